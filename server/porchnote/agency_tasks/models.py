@@ -1,0 +1,32 @@
+from datetime import datetime
+from enum import StrEnum
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped
+
+from porchnote.core.models import TenantModel, build_member_foreign_key, build_tenant_foreign_key
+
+
+class AgencyTaskStatus(StrEnum):
+    OPEN = "open"
+    DONE = "done"
+
+
+class AgencyTask(TenantModel):
+    __tablename__ = "agency_tasks"
+    __table_args__ = (
+        build_member_foreign_key("assignee_uid"),
+        build_tenant_foreign_key("visit_id", "visits"),
+        Index(None, "org_id", "status", "due_at", "id"),
+        Index(None, "org_id", "assignee_uid", "status", "due_at", "id"),
+    )
+
+    assignee_uid: Mapped[UUID]
+    title: Mapped[str]
+    due_at: Mapped[datetime]
+    status: Mapped[AgencyTaskStatus]
+    visit_id: Mapped[UUID | None]
+    created_by: Mapped[UUID]
+    created_at: Mapped[datetime]
+    completed_at: Mapped[datetime | None]

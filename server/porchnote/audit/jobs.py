@@ -1,0 +1,3 @@
+from porchnote.core.jobs import PeriodicJob
+
+JOBS: tuple[PeriodicJob, ...] = ()

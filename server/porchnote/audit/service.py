@@ -1,0 +1,64 @@
+"""Writes audit entries in the caller's transaction."""
+
+from collections.abc import Sequence
+from uuid import UUID, uuid4
+
+from sqlalchemy import select
+
+from porchnote.audit.models import AuditAction, AuditEntry
+from porchnote.core.context import BaseContext, TenantContext
+from porchnote.core.models import TenantModel
+from porchnote.organisations.models import Membership, MembershipStatus, Organisation
+from porchnote.organisations.tenancy import set_current_org_id
+from porchnote.patients.models import Patient
+
+
+def record_audit_entry(
+    context: TenantContext,
+    action: AuditAction,
+    record: TenantModel | Organisation | Membership,
+    changed_fields: Sequence[str] = (),
+) -> None:
+    """Add an entry about `record`, linked to its patient if it has one."""
+    context.session.add(
+        AuditEntry(
+            id=uuid4(),
+            org_id=context.org_id,
+            uid=context.uid,
+            action=action,
+            entity=type(record).__name__,
+            entity_id=record.id,
+            patient_id=record.id if isinstance(record, Patient) else getattr(record, "patient_id", None),
+            changed_fields=list(changed_fields),
+            at=context.now,
+            device=context.device,
+        )
+    )
+
+
+async def record_account_audit_entry(
+    context: BaseContext, action: AuditAction, uid: UUID | None, changed_fields: Sequence[str] = ()
+) -> None:
+    """Add an entry to each organisation where `uid` is active, or one without an organisation."""
+    org_ids: Sequence[UUID | None] = (
+        await context.session.scalars(
+            select(Membership.org_id).where(
+                Membership.uid == uid, Membership.status == MembershipStatus.ACTIVE
+            )
+        )
+    ).all()
+    for org_id in org_ids or [None]:
+        await set_current_org_id(context.session, org_id)
+        context.session.add(
+            AuditEntry(
+                id=uuid4(),
+                org_id=org_id,
+                uid=uid,
+                action=action,
+                entity="User",
+                entity_id=uid,
+                changed_fields=list(changed_fields),
+                at=context.now,
+                device=context.device,
+            )
+        )

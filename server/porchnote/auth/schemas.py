@@ -1,0 +1,36 @@
+from datetime import datetime
+from typing import Annotated
+from uuid import UUID
+
+from pydantic import StringConstraints
+
+from porchnote.auth.models import Language
+from porchnote.core.fields import Email
+from porchnote.core.schemas import ApiModel
+
+MAX_PASSWORD_LENGTH = 128
+
+
+class SignInRequest(ApiModel):
+    email: Email
+    password: Annotated[str, StringConstraints(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
+
+
+class RefreshTokenRequest(ApiModel):
+    refresh_token: Annotated[str, StringConstraints(max_length=2000)]
+
+
+class UserResponse(ApiModel):
+    uid: UUID
+    email: str
+    display_name: str
+    phone: str | None
+    language: Language
+    is_alert_email_enabled: bool
+    created_at: datetime
+
+
+class SessionResponse(ApiModel):
+    access_token: str
+    refresh_token: str
+    user: UserResponse

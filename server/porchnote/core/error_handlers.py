@@ -1,0 +1,56 @@
+"""Renders every error as `{code, message, details?}`."""
+
+from http import HTTPStatus
+from typing import Any
+
+from fastapi import FastAPI, Request
+from fastapi.exceptions import RequestValidationError
+from fastapi.responses import JSONResponse
+from starlette.exceptions import HTTPException
+
+from porchnote.core.errors import ApiError
+
+_LIMIT_CONTEXT_KEYS = ("max_length", "min_length", "le", "ge", "limit")
+
+
+def build_error_response(
+    status: int, code: str, message: str, details: dict[str, Any] | None = None
+) -> JSONResponse:
+    content: dict[str, Any] = {"code": code, "message": message}
+    if details is not None:
+        content["details"] = details
+    return JSONResponse(content, status_code=status)
+
+
+def register_error_handlers(app: FastAPI) -> None:
+    @app.exception_handler(ApiError)
+    async def handle_api_error(_request: Request, error: ApiError) -> JSONResponse:
+        return build_error_response(error.status, error.code, error.message, error.details)
+
+    @app.exception_handler(RequestValidationError)
+    async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
+        fields = [_describe_field_error(field_error) for field_error in error.errors()]
+        summary = "; ".join(_format_field_error(field) for field in fields)
+        return build_error_response(
+            422, "validation_failed", f"Invalid request: {summary}", {"fields": fields}
+        )
+
+    @app.exception_handler(HTTPException)
+    async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        code = "body_too_large" if error.status_code == 413 else HTTPStatus(error.status_code).name.lower()
+        return build_error_response(error.status_code, code, error.detail)
+
+
+def _describe_field_error(error: dict[str, Any]) -> dict[str, Any]:
+    """Keep the location, type and limit. Pydantic's `msg` and `input` can contain submitted text."""
+    error_context = error.get("ctx", {})
+    limits = [error_context.get(key) for key in _LIMIT_CONTEXT_KEYS]
+    return {
+        "field": ".".join(part for part in error["loc"][1:] if isinstance(part, str)) or error["loc"][0],
+        "code": error["type"],
+        "limit": next((limit for limit in limits if isinstance(limit, int | float)), None),
+    }
+
+
+def _format_field_error(field: dict[str, Any]) -> str:
+    return ", ".join(f"{key}={value}" for key, value in field.items() if value is not None)

@@ -1,0 +1,13 @@
+"""Conversions between instants and calendar dates in an organisation's time zone."""
+
+from datetime import UTC, date, datetime, time
+from zoneinfo import ZoneInfo
+
+
+def get_local_date(instant: datetime, time_zone: str) -> date:
+    return instant.astimezone(ZoneInfo(time_zone)).date()
+
+
+def get_day_start(local_date: date, time_zone: str) -> datetime:
+    """Return the first instant of `local_date` in UTC, so that subtraction gives elapsed time."""
+    return datetime.combine(local_date, time.min, ZoneInfo(time_zone)).astimezone(UTC)

@@ -1,0 +1,42 @@
+"""The FastAPI application."""
+
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+from importlib.metadata import version
+
+from fastapi import FastAPI
+
+from porchnote.auth.dependencies import check_access_policies
+from porchnote.core.body_limit import BodyLimitMiddleware
+from porchnote.core.error_handlers import register_error_handlers
+from porchnote.core.response_headers import ResponseHeadersMiddleware
+from porchnote.core.runtime import Clock, get_utc_time, open_runtime
+from porchnote.core.schemas import ErrorResponse
+from porchnote.core.settings import Settings
+from porchnote.routers import ROUTERS
+
+
+def create_app(settings: Settings | None = None, clock: Clock = get_utc_time) -> FastAPI:
+    """Build the application. With `settings=None`, they are read from the environment at startup."""
+
+    @asynccontextmanager
+    async def lifespan(app: FastAPI) -> AsyncIterator[None]:
+        async with open_runtime(settings or Settings(), clock, is_pooled=True) as app.state.runtime:
+            yield
+
+    app = FastAPI(
+        title="Porchnote",
+        version=version("porchnote"),
+        lifespan=lifespan,
+        openapi_url=None,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        separate_input_output_schemas=False,
+    )
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(ResponseHeadersMiddleware, clock=clock)
+    register_error_handlers(app)
+    for router in ROUTERS:
+        check_access_policies(router)
+        app.include_router(router)
+    return app

@@ -1,0 +1,67 @@
+from datetime import datetime
+from enum import StrEnum, auto
+from uuid import UUID
+
+from sqlalchemy import Index
+from sqlalchemy.orm import Mapped, mapped_column
+
+from porchnote.core.models import JsonObject, TenantModel, build_member_foreign_key, build_tenant_foreign_key
+from porchnote.visits.tasks import TaskItem
+
+
+class VisitStatus(StrEnum):
+    SCHEDULED = auto()
+    IN_PROGRESS = auto()
+    SUBMITTED = auto()
+    RETURNED = auto()
+    APPROVED = auto()
+    MISSED = auto()
+    CANCELLED = auto()
+
+
+NOT_STARTED_STATUSES = (VisitStatus.SCHEDULED, VisitStatus.MISSED)
+OPEN_CHART_STATUSES = (VisitStatus.IN_PROGRESS, VisitStatus.RETURNED)
+
+
+class Visit(TenantModel):
+    __tablename__ = "visits"
+    __table_args__ = (
+        build_tenant_foreign_key("patient_id", "patients"),
+        build_tenant_foreign_key("service_type_id", "service_types"),
+        build_member_foreign_key("caregiver_uid"),
+        Index(None, "org_id", "scheduled_start", "id"),
+        Index(None, "org_id", "caregiver_uid", "scheduled_start", "id"),
+        Index(None, "org_id", "patient_id", "scheduled_start", "id"),
+        Index(None, "org_id", "status", "scheduled_start", "id"),
+        Index(None, "org_id", "caregiver_uid", "status"),
+        Index(None, "org_id", "caregiver_uid", "actual_end", postgresql_where="actual_end IS NOT NULL"),
+    )
+
+    patient_id: Mapped[UUID]
+    caregiver_uid: Mapped[UUID]
+    # Earlier assignees. Their queued operations are stored as a conflict note instead of getting 403.
+    previous_caregiver_uids: Mapped[list[UUID]] = mapped_column(default=list)
+    service_type_id: Mapped[UUID]
+    scheduled_start: Mapped[datetime]
+    scheduled_end: Mapped[datetime]
+    # The effective clock times, or a manager's adjustment of them. Pay and exports read these.
+    actual_start: Mapped[datetime | None]
+    actual_end: Mapped[datetime | None]
+    status: Mapped[VisitStatus]
+    # Rises with each manager edit, and not with a caregiver's operations.
+    version: Mapped[int]
+    tasks: Mapped[list[JsonObject]]
+    cancel_reason: Mapped[str | None]
+    submission_count: Mapped[int] = mapped_column(default=0)
+    submitted_at: Mapped[datetime | None]
+    has_sync_conflict: Mapped[bool] = mapped_column(default=False)
+    # The stored result of `compute_evv_exceptions`, and the codes that a manager has acknowledged.
+    exception_codes: Mapped[list[str]] = mapped_column(default=list)
+    acknowledged_exception_codes: Mapped[list[str]] = mapped_column(default=list)
+    created_at: Mapped[datetime]
+
+    def get_tasks(self) -> list[TaskItem]:
+        return [TaskItem.model_validate(task) for task in self.tasks]
+
+    def set_tasks(self, tasks: list[TaskItem]) -> None:
+        self.tasks = [task.model_dump(mode="json") for task in tasks]
