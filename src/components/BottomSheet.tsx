@@ -1,0 +1,125 @@
+import X from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useAppSelector } from '../store/hooks';
+import { selectIsContentHidden } from '../store/lock/lockSlice';
+import { colours, radii, spacing } from '../theme/tokens';
+import { IconButton } from './IconButton';
+import { Toast } from './Toast';
+import { Typography } from './Typography';
+
+interface BottomSheetProps {
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+  /** Buttons that stay visible under the content. */
+  actionBar?: ReactNode;
+  /** Set when `children` is a list that scrolls by itself. The sheet then takes the full height. */
+  hasList?: boolean;
+}
+
+/** A modal sheet that is open while it is mounted. */
+export function BottomSheet({
+  title,
+  onClose,
+  children,
+  actionBar,
+  hasList,
+}: BottomSheetProps) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  // A `Modal` has its own native window, which would cover the unlock screen and the app's `Toast`.
+  const isContentHidden = useAppSelector(selectIsContentHidden);
+
+  return (
+    <Modal
+      aria-label={title}
+      visible={!isContentHidden}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+    >
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={StyleSheet.absoluteFill}
+        />
+        <View
+          style={[
+            styles.sheet,
+            hasList && styles.fullHeight,
+            { paddingBottom: insets.bottom },
+          ]}
+        >
+          <View style={styles.header}>
+            <Typography
+              role="heading"
+              variant="title"
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
+              {title}
+            </Typography>
+            <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
+          </View>
+          {hasList ? (
+            children
+          ) : (
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          )}
+          {actionBar ? <View style={styles.content}>{actionBar}</View> : null}
+        </View>
+        <Toast />
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {
+    flex: 1,
+    justifyContent: 'flex-end',
+    backgroundColor: colours.scrim,
+  },
+  sheet: {
+    flexShrink: 1,
+    backgroundColor: colours.surface,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+  },
+  fullHeight: { flex: 1 },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.gutter,
+  },
+  title: { flex: 1 },
+  content: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.card,
+  },
+});

@@ -1,0 +1,42 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
+import { Avatar } from './Avatar';
+import { Typography } from './Typography';
+
+export interface PersonRowProps {
+  name: string;
+  detail?: string;
+  chip?: ReactNode;
+}
+
+/** An avatar, a name and a secondary line. The chip wraps under a long name. */
+export function PersonRow({ name, detail, chip }: PersonRowProps) {
+  return (
+    <View style={styles.row}>
+      <Avatar name={name} />
+      <View style={styles.text}>
+        <View style={styles.titleRow}>
+          <Typography variant="heading" style={styles.name}>
+            {name}
+          </Typography>
+          {chip}
+        </View>
+        {detail ? <Typography variant="caption">{detail}</Typography> : null}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  text: { flex: 1, gap: 2 },
+  titleRow: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    rowGap: 2,
+  },
+  name: { maxWidth: '100%' },
+});

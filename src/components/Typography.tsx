@@ -1,0 +1,25 @@
+import { Text, type TextProps } from 'react-native';
+import { type ColourName, colours, textStyles } from '../theme/tokens';
+
+interface TypographyProps extends TextProps {
+  variant?: keyof typeof textStyles;
+  colour?: ColourName;
+  align?: 'center' | 'right';
+}
+
+export function Typography({
+  variant = 'body',
+  colour,
+  align,
+  style,
+  ...textProps
+}: TypographyProps) {
+  const color =
+    colours[colour ?? (variant === 'caption' ? 'secondaryText' : 'text')];
+  return (
+    <Text
+      {...textProps}
+      style={[textStyles[variant], { color, textAlign: align }, style]}
+    />
+  );
+}

@@ -1,0 +1,33 @@
+export type SerialExecutor = <Result>(
+  task: () => Promise<Result>,
+) => Promise<Result>;
+
+/** Returns a function that runs tasks one at a time, in call order. A failed task does not stop later ones. */
+export function createSerialExecutor(): SerialExecutor {
+  let lastTask: Promise<unknown> = Promise.resolve();
+  return task => {
+    const result = lastTask.then(task, task);
+    lastTask = result;
+    return result;
+  };
+}
+
+export function waitForMs(delayMs: number): Promise<void> {
+  return new Promise(resolve => setTimeout(resolve, delayMs));
+}
+
+const READ_RETRY_DELAYS_MS = [50, 200, 800];
+
+/** Retries `read`, because the iOS keychain rejects reads at random. */
+export async function retryRead<Result>(
+  read: () => Promise<Result>,
+): Promise<Result> {
+  for (const delayMs of READ_RETRY_DELAYS_MS) {
+    try {
+      return await read();
+    } catch {
+      await waitForMs(delayMs);
+    }
+  }
+  return read();
+}

@@ -1,0 +1,37 @@
+import account from './account.json';
+import alerts from './alerts.json';
+import audit from './audit.json';
+import charting from './charting.json';
+import clinical from './clinical.json';
+import common from './common.json';
+import dashboard from './dashboard.json';
+import exceptions from './exceptions.json';
+import dataExports from './exports.json';
+import organisation from './organisation.json';
+import patients from './patients.json';
+import qa from './qa.json';
+import referrals from './referrals.json';
+import schedule from './schedule.json';
+import sync from './sync.json';
+import tasks from './tasks.json';
+import timesheets from './timesheets.json';
+
+export const englishResources = {
+  account,
+  alerts,
+  audit,
+  charting,
+  clinical,
+  common,
+  dashboard,
+  exceptions,
+  exports: dataExports,
+  organisation,
+  patients,
+  qa,
+  referrals,
+  schedule,
+  sync,
+  tasks,
+  timesheets,
+};

@@ -1,0 +1,5 @@
+import { Screen } from '../../../components/Screen';
+
+export function HoursScreen() {
+  return <Screen title="HoursScreen">{null}</Screen>;
+}

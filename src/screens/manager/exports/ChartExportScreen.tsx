@@ -1,0 +1,5 @@
+import { Screen } from '../../../components/Screen';
+
+export function ChartExportScreen() {
+  return <Screen title="ChartExportScreen">{null}</Screen>;
+}

@@ -1,0 +1,5 @@
+import { Screen } from '../../../components/Screen';
+
+export function ReassignVisitScreen() {
+  return <Screen title="ReassignVisitScreen">{null}</Screen>;
+}

@@ -1,0 +1,22 @@
+import { configureStore } from '@reduxjs/toolkit';
+import { baseApi } from './api/baseApi';
+import { rootReducer } from './rootReducer';
+import { subscribeToEngine } from './sync/subscribeToEngine';
+import type { StoreDependencies } from './types';
+
+export function createStore(dependencies: StoreDependencies) {
+  const store = configureStore({
+    reducer: rootReducer,
+    middleware: getDefaultMiddleware =>
+      getDefaultMiddleware({
+        thunk: { extraArgument: dependencies },
+        // Both development checks walk the whole cached agenda on each action.
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(baseApi.middleware),
+  });
+  subscribeToEngine(dependencies, store.dispatch);
+  return store;
+}
+
+export type AppDispatch = ReturnType<typeof createStore>['dispatch'];

@@ -1,0 +1,4 @@
+export type AccountRouteParams = {
+  SignIn: undefined;
+  MyProfile: undefined;
+};

@@ -1,0 +1,3 @@
+export type AlertRouteParams = {
+  Alerts: undefined;
+};

@@ -1,0 +1,4 @@
+export type ChartingRouteParams = {
+  MyVisits: undefined;
+  VisitDetail: { visitId: string };
+};

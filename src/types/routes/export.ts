@@ -1,0 +1,5 @@
+export type ExportRouteParams = {
+  ChartExport: { visitId: string } | { patientId: string };
+  StateExport: undefined;
+  ExportSettings: undefined;
+};

@@ -1,0 +1,7 @@
+export type OrganisationRouteParams = {
+  OrganisationPicker: undefined;
+  StaffList: undefined;
+  InviteStaff: undefined;
+  OrganisationSettings: undefined;
+  AuditLog: undefined;
+};

@@ -1,0 +1,6 @@
+export type ReviewRouteParams = {
+  QaQueue: undefined;
+  QaReview: { visitId: string };
+  ExceptionList: undefined;
+  VisitVerification: { visitId: string };
+};

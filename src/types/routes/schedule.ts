@@ -1,0 +1,8 @@
+export type ScheduleRouteParams = {
+  VisitOverview: { visitId: string };
+  VisitForm: { patientId?: string; date?: string } | undefined;
+  ReassignVisit: { visitId: string };
+  BulkVisitChange:
+    | { caregiverUid: string; name: string }
+    | { patientId: string; name: string };
+};

@@ -1,0 +1,4 @@
+export type TaskRouteParams = {
+  TaskList: { filter: 'open' | 'overdue' | 'done' } | undefined;
+  TaskForm: { visitId: string } | undefined;
+};

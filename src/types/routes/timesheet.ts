@@ -1,0 +1,4 @@
+export type TimesheetRouteParams = {
+  MyHours: undefined;
+  TimesheetList: undefined;
+};
