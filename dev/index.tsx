@@ -1,0 +1,36 @@
+/** The browser preview's entry point: passes stand-ins for the device services to `App`. */
+import { createRoot } from 'react-dom/client';
+import { App } from '../App';
+import type { AppServices } from '../src/services/types';
+import { createWebSocketPushGateway } from '../src/services/webSocketPushGateway';
+import { canvasCamera } from './preview/canvasCamera';
+import { FakeDatePicker } from './services/FakeDatePicker';
+import { FakeDevice } from './services/FakeDevice';
+import { FakePush } from './services/FakePush';
+import { createBrowserStorage } from './services/keyValueStorage';
+
+const config = {
+  apiBaseUrl: `${window.location.origin}/api`,
+  deviceName: 'Browser preview',
+  languageTag: navigator.language,
+};
+const device = new FakeDevice(createBrowserStorage());
+const push = new FakePush(createWebSocketPushGateway(config.apiBaseUrl));
+
+const services: AppServices = {
+  ...device.createServices(config, (url, init) => fetch(url, init)),
+  push,
+  camera: canvasCamera,
+  // eslint-disable-next-line no-alert
+  dialogs: {
+    requestConfirmation: async ({ title, message }) =>
+      window.confirm(`${title}\n\n${message}`),
+  },
+  DatePicker: FakeDatePicker,
+  MapView: null,
+};
+
+window.porchnotePreview = { device, push };
+createRoot(document.getElementById('root')!).render(
+  <App services={services} />,
+);

@@ -1,0 +1,23 @@
+/** The page around the preview: the phone frame and its controls. */
+import { useState } from 'react';
+import { createRoot } from 'react-dom/client';
+import { DeviceControls } from './DeviceControls';
+import type { PreviewHandle } from './previewHandle';
+
+function PreviewFrame() {
+  const [handle, setHandle] = useState<PreviewHandle>();
+  return (
+    <>
+      <iframe
+        title="Phone"
+        src="./phone.html"
+        onLoad={event =>
+          setHandle(event.currentTarget.contentWindow?.porchnotePreview)
+        }
+      />
+      <aside>{handle && <DeviceControls device={handle.device} />}</aside>
+    </>
+  );
+}
+
+createRoot(document.getElementById('root')!).render(<PreviewFrame />);

@@ -1,0 +1,40 @@
+@font-face {
+  font-family: Inter-Regular;
+  src: url('../../src/assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: Inter-Medium;
+  src: url('../../src/assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: Inter-SemiBold;
+  src: url('../../src/assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: Inter-Bold;
+  src: url('../../src/assets/fonts/Inter-Bold.ttf');
+}
+
+html,
+body,
+#root {
+  height: 100%;
+  margin: 0;
+  overflow: hidden;
+}
+
+#root {
+  display: flex;
+  flex-direction: column;
+}
+
+input,
+textarea {
+  outline: none;
+}
+
+/* The browser would otherwise scroll instead of drawing. */
+[data-testid^='signature-pad'] {
+  touch-action: none;
+  user-select: none;
+}

@@ -1,0 +1,26 @@
+/** What the stand-ins persist to: `localStorage` in the preview, and memory in tests. */
+export interface KeyValueStorage {
+  getItem(key: string): string | null;
+  setItem(key: string, value: string): void;
+  removeItem(key: string): void;
+  listKeys(): string[];
+}
+
+export function createMemoryStorage(): KeyValueStorage {
+  const items = new Map<string, string>();
+  return {
+    getItem: key => items.get(key) ?? null,
+    setItem: (key, value) => items.set(key, value),
+    removeItem: key => items.delete(key),
+    listKeys: () => [...items.keys()],
+  };
+}
+
+export function createBrowserStorage(): KeyValueStorage {
+  return {
+    getItem: key => localStorage.getItem(key),
+    setItem: (key, value) => localStorage.setItem(key, value),
+    removeItem: key => localStorage.removeItem(key),
+    listKeys: () => Object.keys(localStorage),
+  };
+}

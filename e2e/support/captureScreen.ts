@@ -1,0 +1,36 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, test } from './fixtures';
+import type { Phone } from './Phone';
+
+export const LONG_PATIENT_NAME = {
+  firstName: 'María de los Ángeles',
+  lastName: 'Featherstonehaugh-Villaseñor',
+};
+export const LONG_STAFF_NAME = 'Oluwadamilola Vandenberghe-Castellanos';
+
+const AXE_CATEGORIES = [
+  'cat.color',
+  'cat.name-role-value',
+  'cat.aria',
+  'cat.forms',
+  'cat.text-alternatives',
+];
+
+/** Saves `screenshots/<language>-<width>/<name>.png`, and checks the screen's contrast, names and roles. */
+export async function captureScreen({ page }: Phone, name: string) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.screenshot({
+    path: `screenshots/${test.info().project.name}/${name}.png`,
+    animations: 'disabled',
+  });
+
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .withTags(AXE_CATEGORIES)
+    .disableRules('color-contrast-enhanced')
+    .analyze();
+  const findings = violations.flatMap(({ id, nodes }) =>
+    nodes.map(node => `${id}: ${node.html.slice(0, 200)}`),
+  );
+  expect.soft(findings, `Accessibility violations on ${name}`).toEqual([]);
+}
