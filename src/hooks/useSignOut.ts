@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../services/ServicesContext';
+import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { signOut } from '../store/session/sessionThunks';
+import {
+  selectFailedCount,
+  selectPendingCount,
+} from '../store/sync/queueSelectors';
+import { useAsyncAction } from './useAsyncAction';
+
+/** Returns a function that asks for confirmation, with the number of unsent items, and then signs out. */
+export function useSignOut(): () => Promise<void> {
+  const { t } = useTranslation(['account', 'common']);
+  const { dialogs } = useServices();
+  const dispatch = useAppDispatch();
+  const unsentCount = useAppSelector(
+    state => selectPendingCount(state) + selectFailedCount(state),
+  );
+
+  const [confirmSignOut] = useAsyncAction(async () => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t('signOut.title'),
+      message:
+        unsentCount > 0
+          ? t('signOut.unsent', { count: unsentCount })
+          : t('signOut.message'),
+      confirmLabel: t('signOut.action'),
+      cancelLabel: t('common:actions.cancel'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await dispatch(signOut());
+    }
+  });
+  return confirmSignOut;
+}
