@@ -5,6 +5,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { MAX_NAME_LENGTH } from '../../domain/limits';
+import { findTextErrorCode } from '../../domain/text';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { TextField, type TextFieldProps } from './TextField';
 
@@ -35,9 +36,8 @@ export function FormTextField<Values extends FieldValues>({
     if (!value.trim()) {
       return fieldProps.isOptional ? undefined : getCodeMessage('required');
     }
-    return value.trim().length > maxLength
-      ? getCodeMessage('string_too_long', maxLength)
-      : validate?.(value);
+    const errorCode = findTextErrorCode(value, maxLength);
+    return errorCode ? getCodeMessage(errorCode, maxLength) : validate?.(value);
   }
 
   const { field, fieldState } = useController({
