@@ -1,0 +1,59 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { OperationTime } from '../../domain/operations';
+import type { LocationFailure } from '../../services/types';
+import type { Schemas, Visit } from '../../types/api';
+import { setSessionState } from '../session/sessionSlice';
+
+export interface SignatureEntry {
+  body: Pick<
+    Schemas['SignatureRequest'],
+    'signer' | 'svgPath' | 'unableReason'
+  >;
+  time: OperationTime;
+}
+
+/** A tap on Clock in or Clock out that is not queued yet, because it has neither a position nor a reason. */
+export interface ClockAttempt {
+  visit: Pick<Visit, 'id' | 'orgId' | 'patientId' | 'patientName' | 'version'>;
+  type: Schemas['EvvEventType'];
+  locationType: Schemas['LocationType'];
+  time: OperationTime;
+  /** Queued before a clock-out. */
+  signatures: SignatureEntry[];
+  /** Why a reason is required. It is null while the position is read or the event is written. */
+  failure: LocationFailure | 'interrupted' | null;
+}
+
+/** At most one attempt for each visit id, shared by every screen. */
+const initialState: Record<string, ClockAttempt> = {};
+
+export const clockAttemptSlice = createSlice({
+  name: 'clockAttempts',
+  initialState,
+  reducers: {
+    setClockAttempt(state, { payload }: PayloadAction<ClockAttempt>) {
+      state[payload.visit.id] = payload;
+    },
+    removeClockAttempt(state, { payload: visitId }: PayloadAction<string>) {
+      delete state[visitId];
+    },
+  },
+  extraReducers: builder =>
+    builder.addCase(setSessionState, (state, { payload }) => {
+      for (const { visit } of Object.values(state)) {
+        if (visit.orgId !== payload.organisation?.id) {
+          delete state[visit.id];
+        }
+      }
+    }),
+  selectors: {
+    selectClockAttempt: (state, visitId: string) => state[visitId],
+    selectFailedClockAttempt: state =>
+      Object.values(state).find(attempt => attempt.failure !== null),
+  },
+});
+
+export const { setClockAttempt, removeClockAttempt } =
+  clockAttemptSlice.actions;
+export const { selectClockAttempt, selectFailedClockAttempt } =
+  clockAttemptSlice.selectors;
