@@ -81,7 +81,10 @@ export class FakeDevice {
         isConnected.getValue()
           ? sendRequest(url, init)
           : Promise.reject(new TypeError('Network request failed')),
-      clock: { getTimeMs: () => this.getTimeMs() },
+      clock: {
+        getTimeMs: () => this.getTimeMs(),
+        getMonotonicTimeMs: () => performance.now(),
+      },
       location: this.createLocationProvider(),
       files: new InMemoryFileStore(storage),
       secureStorage: {

@@ -99,7 +99,11 @@ export class Phone {
   async unlockApp(password = TEST_PASSWORD) {
     await this.getField(this.t('account:fields.password')).fill(password);
     await this.tapButton(this.t('account:unlock.submit'));
-    await this.tapButton(this.t('account:pinOffer.decline'));
+    await expect(this.getButton(this.t('account:unlock.submit'))).toBeHidden();
+    const declinePinButton = this.getButton(this.t('account:pinOffer.decline'));
+    if (await declinePinButton.isVisible()) {
+      await declinePinButton.click();
+    }
   }
 
   async updateDevice(changes: Partial<DeviceSettings>) {

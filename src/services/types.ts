@@ -15,6 +15,8 @@ export interface AppConfig {
 export interface Clock {
   /** Returns the phone's time in epoch milliseconds. The user can change it. */
   getTimeMs(): number;
+  /** Returns milliseconds since an arbitrary origin. It never decreases, but can pause while the phone sleeps. */
+  getMonotonicTimeMs(): number;
 }
 
 export interface Coordinates {

@@ -3,6 +3,8 @@
 declare function atob(base64: string): string;
 declare function btoa(binary: string): string;
 
+declare const performance: { now(): number };
+
 declare class TextEncoder {
   encode(text: string): Uint8Array;
 }

@@ -23,7 +23,7 @@ export function createNativeServices(): AppServices {
       languageTag: Intl.DateTimeFormat().resolvedOptions().locale,
     },
     fetch: (url, init) => fetch(url, init),
-    clock: { getTimeMs: Date.now },
+    clock: { getTimeMs: Date.now, getMonotonicTimeMs: () => performance.now() },
     location: nativeLocationProvider,
     camera: nativeCamera,
     secureStorage: {
