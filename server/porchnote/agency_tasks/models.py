@@ -3,7 +3,7 @@ from enum import StrEnum
 from uuid import UUID
 
 from sqlalchemy import Index
-from sqlalchemy.orm import Mapped
+from sqlalchemy.orm import Mapped, mapped_column
 
 from porchnote.core.models import TenantModel, build_member_foreign_key, build_tenant_foreign_key
 
@@ -23,6 +23,8 @@ class AgencyTask(TenantModel):
     )
 
     assignee_uid: Mapped[UUID]
+    # Earlier assignees. Their queued completion is accepted instead of getting 403.
+    previous_assignee_uids: Mapped[list[UUID]] = mapped_column(default=list, server_default="{}")
     title: Mapped[str]
     due_at: Mapped[datetime]
     status: Mapped[AgencyTaskStatus]

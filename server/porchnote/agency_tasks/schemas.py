@@ -2,7 +2,22 @@ from datetime import datetime
 from uuid import UUID
 
 from porchnote.agency_tasks.models import AgencyTaskStatus
-from porchnote.core.schemas import ApiModel
+from porchnote.core.fields import Instant, ShortText
+from porchnote.core.schemas import OMITTED, ApiModel
+
+
+class CreateAgencyTaskRequest(ApiModel):
+    title: ShortText
+    assignee_uid: UUID
+    due_at: Instant
+    visit_id: UUID | None = None
+
+
+class UpdateAgencyTaskRequest(ApiModel):
+    title: ShortText = OMITTED
+    assignee_uid: UUID = OMITTED
+    due_at: Instant = OMITTED
+    visit_id: UUID | None = None
 
 
 class AgencyTaskResponse(ApiModel):

@@ -5,7 +5,7 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from porchnote.core.context import Role, TenantContext
-from porchnote.core.live_events import LiveEvent
+from porchnote.core.live_events import LiveEvent, NotificationSummary
 from porchnote.core.models import TenantModel
 from porchnote.notifications.models import Notification, NotificationType
 from porchnote.organisations.models import Membership, MembershipStatus, Organisation
@@ -37,7 +37,15 @@ def create_notification(
         created_at=context.now,
     )
     context.session.add(notification)
-    publish_change(context, notification, uid)
+    context.live_events.append(
+        LiveEvent(
+            org_id=context.org_id,
+            entity=Notification.__name__,
+            entity_id=notification.id,
+            recipient_uids=[uid],
+            notification=NotificationSummary.model_validate(notification),
+        )
+    )
 
 
 async def notify_managers(
