@@ -14,6 +14,7 @@ import { StartupGate } from './src/screens/common/startup/StartupGate';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { AppServices } from './src/services/types';
 import { createStore } from './src/store/createStore';
+import { startIdleMonitor } from './src/store/lock/idleThunks';
 import { createSyncEngine } from './src/sync/syncEngine';
 import { startSyncTriggers } from './src/sync/syncTriggers';
 
@@ -23,6 +24,7 @@ export function App({ services }: { services: AppServices }) {
   const [i18n] = useState(() => createI18n(services.config.languageTag));
 
   useEffect(() => startSyncTriggers(engine, services), [engine, services]);
+  useEffect(() => store.dispatch(startIdleMonitor()), [store]);
 
   return (
     <ServicesContext value={services}>
