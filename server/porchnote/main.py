@@ -29,6 +29,8 @@ def create_app(settings: Settings | None = None, clock: Clock = get_utc_time) ->
         version=version("porchnote"),
         lifespan=lifespan,
         openapi_url=None,
+        # FastAPI's telemetry would export exception messages, which can contain patient data.
+        telemetry={"tracing": False, "metrics": False, "logs": False, "auto_configure": False},
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         separate_input_output_schemas=False,

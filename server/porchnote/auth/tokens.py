@@ -3,6 +3,7 @@
 from dataclasses import dataclass
 from datetime import datetime, timedelta
 from enum import StrEnum
+from functools import lru_cache
 from uuid import UUID
 
 import jwt
@@ -40,17 +41,19 @@ def encode_token(claims: TokenClaims, token_type: TokenType, settings: Settings,
 
 
 def decode_token(token: str, token_type: TokenType, settings: Settings, now: datetime) -> TokenClaims:
+    claims, expiry_timestamp = _verify_token(token, token_type, settings.secret_key.get_secret_value())
+    if expiry_timestamp <= now.timestamp():
+        raise UnauthenticatedError("token_expired", f"Expired {token_type} token")
+    return claims
+
+
+@lru_cache(maxsize=8192)
+def _verify_token(token: str, token_type: TokenType, secret_key: str) -> tuple[TokenClaims, int]:
+    """Return the claims and `exp`. Only the signature check is cached, never expiry or revocation."""
     try:
-        # `exp` is compared with `now` below, because PyJWT would use the system clock.
         payload = jwt.decode(
-            token,
-            settings.secret_key.get_secret_value(),
-            algorithms=[ALGORITHM],
-            audience=token_type,
-            options={"verify_exp": False, "require": ["exp"]},
+            token, secret_key, algorithms=[ALGORITHM], audience=token_type, options={"verify_exp": False}
         )
     except jwt.InvalidTokenError:
         raise UnauthenticatedError("token_invalid", f"Missing or invalid {token_type} token") from None
-    if payload["exp"] <= now.timestamp():
-        raise UnauthenticatedError("token_expired", f"Expired {token_type} token")
-    return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]), payload["gen"])
+    return TokenClaims(UUID(payload["sub"]), UUID(payload["sid"]), payload["gen"]), payload["exp"]

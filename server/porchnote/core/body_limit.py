@@ -21,6 +21,7 @@ class BodyLimitMiddleware:
         is_photo_upload = scope["method"] == "PUT" and "/photos/" in scope["path"]
         limit_bytes = MAX_PHOTO_BYTES if is_photo_upload else MAX_JSON_BYTES
         allowed_bytes = limit_bytes + MULTIPART_OVERHEAD_BYTES if is_photo_upload else limit_bytes
+        declared_bytes = int(Headers(scope=scope).get("content-length", 0))
         received_bytes = 0
 
         def check_size(byte_count: int) -> None:
@@ -30,7 +31,7 @@ class BodyLimitMiddleware:
 
         async def receive_within_limit() -> Message:
             nonlocal received_bytes
-            check_size(int(Headers(scope=scope).get("content-length", 0)))
+            check_size(declared_bytes)
             message = await receive()
             received_bytes += len(message.get("body", b""))
             check_size(received_bytes)

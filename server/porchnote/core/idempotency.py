@@ -4,11 +4,12 @@ from dataclasses import dataclass, field
 from datetime import datetime
 from uuid import UUID, uuid4
 
-from sqlalchemy import update
+from sqlalchemy import bindparam, update
 from sqlalchemy.dialects.postgresql import insert
 from sqlalchemy.ext.asyncio import AsyncSession
 from sqlalchemy.orm import Mapped, mapped_column
 
+from porchnote.core.compiled_statement import CompiledStatement
 from porchnote.core.errors import RuleError
 from porchnote.core.models import Base
 
@@ -55,7 +56,17 @@ class WriteReceipt:
     refusal: Refusal | None = None
 
 
-_INSERT_RECORD = insert(IdempotencyRecord).on_conflict_do_nothing().returning(IdempotencyRecord.key)
+_INSERT_RECORD = CompiledStatement(
+    insert(IdempotencyRecord)
+    .values(
+        {
+            name: bindparam(name)
+            for name in ("org_id", "uid", "key", "request_hash", "record_id", "created_at")
+        }
+    )
+    .on_conflict_do_nothing()
+    .returning(IdempotencyRecord.key)
+)
 
 
 async def claim_idempotency_key(
@@ -63,9 +74,8 @@ async def claim_idempotency_key(
 ) -> WriteReceipt:
     """Insert `key`. The insert waits for a concurrent request with the same key to finish."""
     receipt = WriteReceipt(key=key)
-    connection = await session.connection()
     values = {**vars(key), "request_hash": request_hash, "record_id": receipt.record_id, "created_at": now}
-    if await connection.scalar(_INSERT_RECORD, values):
+    if await _INSERT_RECORD.fetch_row(session, **values):
         return receipt
 
     record = await session.get_one(IdempotencyRecord, vars(key))

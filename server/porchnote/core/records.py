@@ -1,9 +1,11 @@
 """Loading and changing one tenant record."""
 
+from functools import cache
 from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
+from sqlalchemy import Select, bindparam, select
 
 from porchnote.core.context import TenantContext
 from porchnote.core.errors import ForbiddenError
@@ -26,12 +28,18 @@ async def get_record(context: TenantContext, model: type[ModelT], record_id: UUI
 
 async def lock_record(context: TenantContext, model: type[ModelT], record_id: UUID) -> ModelT:
     """Return the current record, locked (FOR NO KEY UPDATE) until the transaction ends."""
-    record = await context.session.get(
-        model, (context.org_id, record_id), with_for_update={"key_share": True}, populate_existing=True
+    record: ModelT | None = await context.session.scalar(
+        _build_lock_statement(model), {"record_id": record_id}
     )
     if record is None:
         raise build_access_error(model, record_id)
     return record
+
+
+@cache
+def _build_lock_statement(model: type[ModelT]) -> Select[ModelT]:
+    statement = select(model).where(model.id == bindparam("record_id")).with_for_update(key_share=True)
+    return statement.execution_options(populate_existing=True)
 
 
 def apply_changes(record: Base, changes: dict[str, Any]) -> list[str]:

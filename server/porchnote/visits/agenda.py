@@ -9,6 +9,7 @@ from porchnote.agency_tasks.models import AgencyTask, AgencyTaskStatus
 from porchnote.agency_tasks.schemas import AgencyTaskResponse
 from porchnote.audit.models import AuditAction, AuditEntry
 from porchnote.auth.models import select_display_name
+from porchnote.core.compiled_statement import CompiledStatement
 from porchnote.core.context import RequestContext
 from porchnote.core.limits import MAX_VISIT_HOURS
 from porchnote.core.local_time import get_day_start, get_local_date
@@ -84,7 +85,7 @@ _INSERT_AUDIT_ENTRIES = (
     .on_conflict_do_nothing()
 )
 
-_SELECT_AGENDA = (
+_SELECT_AGENDA = CompiledStatement(
     select(cast(_AGENDA_DOCUMENT, Text))
     .join_from(Organisation, Membership)
     .where(Organisation.id == _CALLER_ORG_ID, Membership.uid == _CALLER_UID)
@@ -96,15 +97,15 @@ async def read_agenda_json(context: RequestContext) -> str:
     """Return an `AgendaResponse` as JSON text: today, the next two days, and every open chart."""
     today = get_local_date(context.now, context.time_zone)
     range_start = get_day_start(today, context.time_zone)
-    parameters = {
-        "caller_uid": context.uid,
-        "caller_org_id": context.org_id,
-        "caller_device": context.device,
-        "now": context.now,
-        "download_key": f"{context.auth_session_id}/{today}/",
-        "range_start": range_start,
-        "range_end": get_day_start(today + timedelta(days=AGENDA_DAY_COUNT), context.time_zone),
-        "earliest_start": range_start - timedelta(hours=MAX_VISIT_HOURS),
-    }
-    connection = await context.session.connection()
-    return (await connection.execute(_SELECT_AGENDA, parameters)).scalar_one()
+    (agenda_json,) = await _SELECT_AGENDA.fetch_row(
+        context.session,
+        caller_uid=context.uid,
+        caller_org_id=context.org_id,
+        caller_device=context.device,
+        now=context.now,
+        download_key=f"{context.auth_session_id}/{today}/",
+        range_start=range_start,
+        range_end=get_day_start(today + timedelta(days=AGENDA_DAY_COUNT), context.time_zone),
+        earliest_start=range_start - timedelta(hours=MAX_VISIT_HOURS),
+    )
+    return str(agenda_json)

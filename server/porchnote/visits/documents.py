@@ -7,6 +7,7 @@ from sqlalchemy import Text, any_, bindparam, cast, func, select
 from porchnote.auth.models import select_display_name
 from porchnote.charting.models import Note, Photo, RefusedOperation, Signature
 from porchnote.charting.schemas import NoteResponse, RefusedOperationFields, SignatureResponse
+from porchnote.core.compiled_statement import CompiledStatement
 from porchnote.core.context import TenantContext
 from porchnote.core.projection import Expression, build_json_array, build_json_object, select_fields
 from porchnote.evv.models import EvvEvent
@@ -86,11 +87,13 @@ VISIT_DOCUMENT = build_json_object(
     qa_comments=build_json_array(_QA_COMMENTS),
 )
 
-_SELECT_VISIT = select(cast(VISIT_DOCUMENT, Text)).where(Visit.id == bindparam("visit_id"))
+_SELECT_VISIT = CompiledStatement(select(cast(VISIT_DOCUMENT, Text)).where(Visit.id == bindparam("visit_id")))
 
 
 async def fetch_visit_json(context: TenantContext, visit_id: UUID) -> str:
-    return (await context.session.execute(_SELECT_VISIT, {"visit_id": visit_id})).scalar_one()
+    await context.session.flush()
+    (visit_json,) = await _SELECT_VISIT.fetch_row(context.session, visit_id=visit_id)
+    return str(visit_json)
 
 
 async def get_visit_detail(context: TenantContext, visit_id: UUID) -> VisitResponse:

@@ -1,0 +1,58 @@
+"""Statements that are compiled once and sent straight to asyncpg, for the clock-in and agenda paths.
+
+SQLAlchemy spends more Python time on executing a statement than asyncpg does. Use this only where a profile
+shows that cost: values and results get no type conversion, and pending ORM changes are not flushed first.
+"""
+
+from typing import Any
+
+import asyncpg
+from sqlalchemy import ClauseElement, bindparam
+from sqlalchemy.dialects.postgresql import Insert, insert
+from sqlalchemy.dialects.postgresql.asyncpg import PGDialect_asyncpg
+from sqlalchemy.ext.asyncio import AsyncSession
+
+from porchnote.core.models import Base
+
+_DIALECT = PGDialect_asyncpg(paramstyle="numeric_dollar")  # type: ignore[no-untyped-call]
+
+
+class CompiledStatement:
+    def __init__(self, statement: ClauseElement) -> None:
+        compiled = _DIALECT.statement_compiler(_DIALECT, statement)
+        self._sql = compiled.string
+        self._parameter_names = compiled.positiontup or []
+        self._constants = {
+            name: bind.value for bind, name in compiled.bind_names.items() if not bind.required
+        }
+
+    async def fetch_row(self, session: AsyncSession, /, **values: Any) -> asyncpg.Record:
+        """Return the first row, or None. `values` are the statement's bind parameters."""
+        connection = await _get_driver_connection(session)
+        parameters = self._constants | values
+        return await connection.fetchrow(self._sql, *[parameters[name] for name in self._parameter_names])
+
+
+def build_insert(model: type[Base]) -> Insert:
+    """Return an INSERT of one `model` row, whose bind parameters come from `get_insert_values`."""
+    columns = model.__table__.columns
+    return insert(model).values(
+        {column: bindparam(f"{model.__tablename__}_{column.key}") for column in columns}
+    )
+
+
+def get_insert_values(record: Base) -> dict[str, Any]:
+    """Column defaults do not apply, so every non-null attribute of `record` must be set."""
+    return {
+        f"{record.__tablename__}_{column.key}": getattr(record, column.name)
+        for column in record.__table__.columns
+    }
+
+
+async def _get_driver_connection(session: AsyncSession) -> asyncpg.Connection:
+    pooled_connection = await (await session.connection()).get_raw_connection()
+    connection: asyncpg.Connection = pooled_connection.driver_connection
+    # SQLAlchemy sends BEGIN with its first statement. Before that, asyncpg would commit at once.
+    if not connection.is_in_transaction():
+        raise RuntimeError("CompiledStatement needs a session that has already executed a statement")
+    return connection
