@@ -123,5 +123,7 @@ def _validate_category(reason_code: ReasonCode, reason_codes: list[ReasonCode]) 
         raise FieldError("name", "reason_code_exists", f'Duplicate name in category="{reason_code.category}"')
     if not any(other.is_active for other in [reason_code, *siblings]):
         raise FieldError(
-            "isActive", "last_reason_code", f'No active reason would remain: category="{reason_code.category}"'
+            "isActive",
+            "last_reason_code",
+            f'No active reason would remain: category="{reason_code.category}"',
         )

@@ -25,8 +25,12 @@ HAS_OPEN_EXCEPTION = ~Visit.exception_codes.contained_by(Visit.acknowledged_exce
 def compute_evv_exceptions(
     visit: Visit, patient: Patient, events: Sequence[EvvEvent], *, has_overlap: bool, now: datetime
 ) -> list[str]:
-    duration = visit.actual_end - visit.actual_start if visit.actual_start and visit.actual_end else timedelta()
-    is_overdue = visit.status is VisitStatus.IN_PROGRESS and now >= visit.scheduled_end + CLOCK_OUT_GRACE_PERIOD
+    duration = (
+        visit.actual_end - visit.actual_start if visit.actual_start and visit.actual_end else timedelta()
+    )
+    is_overdue = (
+        visit.status is VisitStatus.IN_PROGRESS and now >= visit.scheduled_end + CLOCK_OUT_GRACE_PERIOD
+    )
     is_raised = {
         EvvExceptionCode.CLOCK_SKEW: duration < timedelta(),
         EvvExceptionCode.MISSING_CLOCK_IN: visit.status is VisitStatus.MISSED,

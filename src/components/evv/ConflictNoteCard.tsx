@@ -7,7 +7,6 @@ import { Card, Divider } from '../Card';
 import { SignatureView } from '../chart/SignatureView';
 import { InfoRow } from '../InfoRow';
 import { Notice } from '../Notice';
-import { PhotoThumbnails } from '../photos/PhotoThumbnails';
 
 interface ConflictNoteCardProps {
   note: Note;
@@ -53,7 +52,6 @@ function joinLines(...lines: (string | false | null | undefined)[]): string {
 function RefusedOperationRow({
   operation,
   note,
-  uploadedPhotoIds,
 }: ConflictNoteCardProps & { operation: Note['refusedOperations'][number] }) {
   const { t } = useTranslation(['exceptions', 'common']);
   const { formatDateTime, formatTime } = useDateFormat();
@@ -73,7 +71,10 @@ function RefusedOperationRow({
       return (
         <InfoRow
           label={t(`common:taskCodes.${operation.target}`)}
-          value={joinLines(t(`common:taskResults.${operation.body.result}`), operation.body.note)}
+          value={joinLines(
+            t(`common:taskResults.${operation.body.result}`),
+            operation.body.note,
+          )}
         />
       );
     case 'note':
@@ -83,19 +84,21 @@ function RefusedOperationRow({
             label={`${t(`common:noteTypes.${operation.body.type}`)} · ${formatTime(operation.effectiveTime)}`}
             value={operation.body.text}
           />
-          <PhotoThumbnails
-            visitId={note.visitId}
-            photoIds={operation.body.photoIds ?? []}
-            uploadedPhotoIds={uploadedPhotoIds}
-          />
         </>
       );
     case 'signature': {
       const { signer, svgPath = null, unableReason = null } = operation.body;
       return (
         <SignatureView
-          signature={{ signer, svgPath, unableReason, signedAt: operation.effectiveTime }}
-          signerName={signer === 'staff' ? note.authorName : t('conflict.patient')}
+          signature={{
+            signer,
+            svgPath,
+            unableReason,
+            signedAt: operation.effectiveTime,
+          }}
+          signerName={
+            signer === 'staff' ? note.authorName : t('conflict.patient')
+          }
         />
       );
     }
@@ -109,13 +112,17 @@ function RefusedOperationRow({
             'code' in body
               ? `${body.code} · ${body.description}`
               : `${body.name} · ${body.dose} · ${body.route} · ${body.frequency}`,
-            t(`conflict.statuses.${body.isEnteredInError ? 'enteredInError' : (body.status ?? 'active')}`),
+            t(
+              `conflict.statuses.${body.isEnteredInError ? 'enteredInError' : (body.status ?? 'active')}`,
+            ),
           )}
         />
       );
     }
     case 'note_retraction':
     case 'resubmission':
-      return <InfoRow label={t(`conflict.${operation.kind}`)} value={dateTime} />;
+      return (
+        <InfoRow label={t(`conflict.${operation.kind}`)} value={dateTime} />
+      );
   }
 }

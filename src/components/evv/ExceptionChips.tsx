@@ -36,7 +36,9 @@ export function ExceptionChips({ exceptions }: { exceptions: EvvException[] }) {
             key={exception.code}
             icon={exception.isAcknowledged ? Check : Flag}
             tone={getExceptionTone(exception)}
-            label={exception.isAcknowledged ? t('acknowledged', { label }) : label}
+            label={
+              exception.isAcknowledged ? t('acknowledged', { label }) : label
+            }
           />
         );
       })}
@@ -45,5 +47,10 @@ export function ExceptionChips({ exceptions }: { exceptions: EvvException[] }) {
 }
 
 const styles = StyleSheet.create({
-  chips: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chips: {
+    maxWidth: '100%',
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.sm,
+  },
 });

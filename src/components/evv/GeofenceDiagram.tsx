@@ -58,7 +58,11 @@ export function GeofenceDiagram({
       style={styles.container}
     >
       <View style={styles.canvas}>
-        <Svg width="100%" height="100%" viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}>
+        <Svg
+          width="100%"
+          height="100%"
+          viewBox={`0 0 ${SIZE.width} ${SIZE.height}`}
+        >
           <Circle
             cx={geofence.x}
             cy={geofence.y}
@@ -70,8 +74,17 @@ export function GeofenceDiagram({
           />
           {markers.map(({ type, x, y, radius }) => (
             <G key={type} stroke={EVENT_COLOURS[type]} strokeOpacity={0.4}>
-              <Path d={`M${geofence.x} ${geofence.y} L${x} ${y}`} strokeDasharray="2 4" />
-              <Circle cx={x} cy={y} r={radius} fill={EVENT_COLOURS[type]} fillOpacity={0.12} />
+              <Path
+                d={`M${geofence.x} ${geofence.y} L${x} ${y}`}
+                strokeDasharray="2 4"
+              />
+              <Circle
+                cx={x}
+                cy={y}
+                r={radius}
+                fill={EVENT_COLOURS[type]}
+                fillOpacity={0.12}
+              />
             </G>
           ))}
           <G transform={`translate(${geofence.x} ${geofence.y})`}>
@@ -100,7 +113,11 @@ export function GeofenceDiagram({
       </View>
       <LegendRow marker={<HomeMarker />} label={homeLabel} />
       {markers.map(({ type, label }) => (
-        <LegendRow key={type} marker={<EventMarker type={type} />} label={label} />
+        <LegendRow
+          key={type}
+          marker={<EventMarker type={type} />}
+          label={label}
+        />
       ))}
     </View>
   );
@@ -122,7 +139,11 @@ function HomeMarker() {
 function EventMarker({ type }: Pick<EvvEvent, 'type'>) {
   return (
     <G fill={EVENT_COLOURS[type]} stroke={colours.surface} strokeWidth={1.5}>
-      {type === 'clock_in' ? <Circle r={5} /> : <Path d="M0 -10 L10 0 L0 10 L-10 0 Z" />}
+      {type === 'clock_in' ? (
+        <Circle r={5} />
+      ) : (
+        <Path d="M0 -10 L10 0 L0 10 L-10 0 Z" />
+      )}
     </G>
   );
 }
