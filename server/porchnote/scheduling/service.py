@@ -1,81 +1,86 @@
-"""A manager's changes to the schedule."""
+"""A manager's changes to one visit."""
 
-from datetime import datetime, timedelta
+from typing import Any
 from uuid import UUID
 
-from porchnote.audit.models import AuditAction
-from porchnote.audit.service import record_audit_entry
-from porchnote.core.context import RequestContext, TenantContext
-from porchnote.core.errors import FieldError
-from porchnote.core.limits import MAX_VISIT_HOURS
-from porchnote.core.pagination import PageRequest, fetch_page
-from porchnote.core.records import get_record
-from porchnote.core.schemas import Page
+from porchnote.core.context import TenantContext
 from porchnote.notifications.models import NotificationType
-from porchnote.notifications.service import create_notification, publish_change
-from porchnote.organisations.models import ServiceType
-from porchnote.organisations.service import require_active_member
-from porchnote.patients.access import build_patient_access_filter
-from porchnote.patients.models import Patient, PatientStatus
-from porchnote.scheduling.schemas import CreateVisitRequest
-from porchnote.visits.documents import SELECT_VISIT_SUMMARIES
-from porchnote.visits.models import Visit, VisitStatus
-from porchnote.visits.schemas import VisitSummaryResponse
-from porchnote.visits.tasks import build_task_item
+from porchnote.scheduling.changes import add_visit, apply_cancellation, apply_visit_changes, notify_caregiver
+from porchnote.scheduling.schemas import CancelVisitRequest, CreateVisitRequest, UpdateVisitRequest
+from porchnote.scheduling.validation import (
+    require_visit_version,
+    validate_assignment,
+    validate_assignment_changes,
+    validate_visit_period,
+)
+from porchnote.visits.models import NOT_STARTED_STATUSES, Visit, VisitStatus
+from porchnote.visits.service import lock_visit
+from porchnote.visits.transitions import require_visit_status
 
-
-async def list_visits(context: RequestContext, page: PageRequest) -> Page[VisitSummaryResponse]:
-    return await fetch_page(
-        context.session,
-        SELECT_VISIT_SUMMARIES.where(build_patient_access_filter(context, Visit.patient_id)),
-        page,
-        schema=VisitSummaryResponse,
-        sort_columns=(Visit.scheduled_start, Visit.id),
-    )
+PATIENT_CHANGED_REASON = "Moved to another patient"
 
 
 async def create_visit(context: TenantContext, visit_id: UUID, body: CreateVisitRequest) -> None:
-    await _require_active_patient(context, body.patient_id)
-    await _require_active_service_type(context, body.service_type_id)
-    await require_active_member(context, body.caregiver_uid, field="caregiverUid")
+    await validate_assignment(context, body)
     validate_visit_period(body.scheduled_start, body.scheduled_end, end_field="scheduledEnd")
+    visit = add_visit(context, visit_id, body)
+    notify_caregiver(context, visit.caregiver_uid, NotificationType.VISIT_ASSIGNED, visit)
 
-    visit = Visit(
-        org_id=context.org_id,
-        id=visit_id,
-        status=VisitStatus.SCHEDULED,
-        version=1,
-        created_at=context.now,
-        **body.model_dump(by_alias=False, exclude={"task_codes"}),
+
+async def update_visit(
+    context: TenantContext, visit_id: UUID, body: UpdateVisitRequest, *, replacement_id: UUID
+) -> None:
+    """Edit the visit. A change of patient cancels it and creates the visit `replacement_id`."""
+    visit = await lock_visit(context, visit_id)
+    require_visit_version(visit, body.version)
+    require_visit_status(visit, *NOT_STARTED_STATUSES, VisitStatus.IN_PROGRESS)
+    changes = body.model_dump(by_alias=False, exclude_unset=True, exclude={"version"})
+    if changes.get("patient_id", visit.patient_id) == visit.patient_id:
+        await _edit_visit(context, visit, changes)
+    else:
+        await _replace_visit(context, visit, changes, replacement_id)
+
+
+async def cancel_visit(context: TenantContext, visit_id: UUID, body: CancelVisitRequest) -> None:
+    visit = await lock_visit(context, visit_id)
+    require_visit_version(visit, body.version)
+    await apply_cancellation(context, visit, body.reason)
+    notify_caregiver(context, visit.caregiver_uid, NotificationType.VISIT_CANCELLED, visit)
+
+
+async def get_updated_visit_id(context: TenantContext, visit_id: UUID, *, replacement_id: UUID) -> UUID:
+    """Return `replacement_id` if `update_visit` created that visit, and otherwise `visit_id`."""
+    replacement = await context.session.get(Visit, (context.org_id, replacement_id))
+    return replacement_id if replacement else visit_id
+
+
+async def _edit_visit(context: TenantContext, visit: Visit, changes: dict[str, Any]) -> None:
+    await validate_assignment_changes(context, visit, changes)
+    validate_visit_period(
+        changes.get("scheduled_start", visit.scheduled_start),
+        changes.get("scheduled_end", visit.scheduled_end),
+        end_field="scheduledEnd",
     )
-    visit.set_tasks([build_task_item(code, visit.version) for code in body.task_codes])
-    context.session.add(visit)
-    record_audit_entry(context, AuditAction.VISIT_CREATED, visit)
-    create_notification(context, visit.caregiver_uid, NotificationType.VISIT_ASSIGNED, visit.id)
-    publish_change(context, visit, visit.caregiver_uid)
+    previous_uid = visit.caregiver_uid
+    is_changed = await apply_visit_changes(context, visit, changes)
+    if visit.caregiver_uid != previous_uid:
+        notify_caregiver(context, previous_uid, NotificationType.VISIT_UNASSIGNED, visit)
+        notify_caregiver(context, visit.caregiver_uid, NotificationType.VISIT_ASSIGNED, visit)
+    elif is_changed:
+        notify_caregiver(context, visit.caregiver_uid, NotificationType.VISIT_CHANGED, visit)
 
 
-def validate_visit_period(start: datetime, end: datetime, *, end_field: str) -> None:
-    if end <= start:
-        raise FieldError(end_field, "end_before_start", f"{end_field} must be after the start")
-    if end - start > timedelta(hours=MAX_VISIT_HOURS):
-        raise FieldError(
-            end_field,
-            "visit_too_long",
-            f"Visit duration exceeds limit_hours={MAX_VISIT_HOURS}",
-            MAX_VISIT_HOURS,
-        )
-
-
-async def _require_active_patient(context: TenantContext, patient_id: UUID) -> None:
-    patient = await get_record(context, Patient, patient_id)
-    if patient.status is not PatientStatus.ACTIVE:
-        raise FieldError("patientId", "patient_discharged", f"Patient is discharged: id={patient_id}")
-
-
-async def _require_active_service_type(context: TenantContext, service_type_id: UUID) -> None:
-    service_type = await get_record(context, ServiceType, service_type_id)
-    if not service_type.is_active:
-        raise FieldError(
-            "serviceTypeId", "service_type_inactive", f"Service type is inactive: id={service_type_id}"
-        )
+async def _replace_visit(
+    context: TenantContext, visit: Visit, changes: dict[str, Any], replacement_id: UUID
+) -> None:
+    """A new id keeps the operations that a phone has queued out of the other patient's record."""
+    await cancel_visit(context, visit.id, CancelVisitRequest(reason=PATIENT_CHANGED_REASON))
+    current_values = CreateVisitRequest(
+        patient_id=visit.patient_id,
+        caregiver_uid=visit.caregiver_uid,
+        service_type_id=visit.service_type_id,
+        scheduled_start=visit.scheduled_start,
+        scheduled_end=visit.scheduled_end,
+        task_codes=[task.code for task in visit.get_tasks()],
+    )
+    await create_visit(context, replacement_id, current_values.model_copy(update=changes))

@@ -1,8 +1,9 @@
-from datetime import datetime
+from datetime import date, datetime, time
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index
+from sqlalchemy import Index, SmallInteger
+from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchnote.core.models import JsonObject, TenantModel, build_member_foreign_key, build_tenant_foreign_key
@@ -23,12 +24,49 @@ NOT_STARTED_STATUSES = (VisitStatus.SCHEDULED, VisitStatus.MISSED)
 OPEN_CHART_STATUSES = (VisitStatus.IN_PROGRESS, VisitStatus.RETURNED)
 
 
+class VisitSeries(TenantModel):
+    """A weekly recurrence. Its columns are the template for the dates after `generated_through`."""
+
+    __tablename__ = "visit_series"
+    __table_args__ = (
+        build_tenant_foreign_key("patient_id", "patients"),
+        build_tenant_foreign_key("service_type_id", "service_types"),
+        build_member_foreign_key("caregiver_uid"),
+        Index(None, "org_id", "patient_id"),
+        Index(None, "org_id", "caregiver_uid"),
+        Index(
+            None,
+            "org_id",
+            "generated_through",
+            postgresql_where="end_date IS NULL OR generated_through < end_date",
+        ),
+    )
+
+    patient_id: Mapped[UUID]
+    caregiver_uid: Mapped[UUID]
+    service_type_id: Mapped[UUID]
+    task_codes: Mapped[list[str]]
+    # ISO weekday numbers: Monday is 1.
+    weekdays: Mapped[list[int]] = mapped_column(ARRAY(SmallInteger))
+    # Local to the organisation. An `end_time` that is not after `start_time` is on the next day.
+    start_time: Mapped[time]
+    end_time: Mapped[time]
+    start_date: Mapped[date]
+    end_date: Mapped[date | None]
+    generated_through: Mapped[date]
+    created_at: Mapped[datetime]
+
+
 class Visit(TenantModel):
     __tablename__ = "visits"
     __table_args__ = (
         build_tenant_foreign_key("patient_id", "patients"),
         build_tenant_foreign_key("service_type_id", "service_types"),
         build_member_foreign_key("caregiver_uid"),
+        build_tenant_foreign_key("series_id", "visit_series"),
+        Index(
+            None, "org_id", "series_id", "series_date", unique=True, postgresql_where="series_id IS NOT NULL"
+        ),
         Index(None, "org_id", "scheduled_start", "id"),
         Index(None, "org_id", "caregiver_uid", "scheduled_start", "id"),
         Index(None, "org_id", "patient_id", "scheduled_start", "id"),
@@ -42,6 +80,9 @@ class Visit(TenantModel):
     # Earlier assignees. Their queued operations are stored as a conflict note instead of getting 403.
     previous_caregiver_uids: Mapped[list[UUID]] = mapped_column(default=list)
     service_type_id: Mapped[UUID]
+    series_id: Mapped[UUID | None]
+    # The occurrence that this visit fills, even if it is moved or cancelled. None once the series drops it.
+    series_date: Mapped[date | None]
     scheduled_start: Mapped[datetime]
     scheduled_end: Mapped[datetime]
     # The effective clock times, or a manager's adjustment of them. Pay and exports read these.

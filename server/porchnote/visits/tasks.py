@@ -91,3 +91,16 @@ def build_task_item(code: TaskCode, visit_version: int) -> TaskItem:
         note=None,
         added_in_version=visit_version,
     )
+
+
+def merge_task_items(tasks: list[TaskItem], codes: list[TaskCode], visit_version: int) -> list[TaskItem]:
+    """Return the checklist for `codes`, plus every item of `tasks` that has a recorded result or note."""
+    retained_tasks = {
+        task.code: task
+        for task in tasks
+        if task.code in codes or task.result is not TaskResult.PENDING or task.note
+    }
+    return [
+        retained_tasks.get(code) or build_task_item(code, visit_version)
+        for code in _sort_unique_codes([*codes, *retained_tasks])
+    ]
