@@ -10,6 +10,7 @@ from porchnote.core.local_time import get_day_start, get_local_date
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
 from porchnote.core.schemas import Page
+from porchnote.core.text_search import build_search_filter
 from porchnote.organisations.models import Membership, MembershipStatus, Organisation
 from porchnote.organisations.workweek import get_workweek_start_date
 from porchnote.scheduling.queries import build_booking_filter
@@ -50,8 +51,8 @@ async def search_caregivers(
         .join(Membership, Membership.uid == User.uid)
         .where(Membership.org_id == context.org_id, Membership.status == MembershipStatus.ACTIVE)
     )
-    for word in (body.query or "").split():
-        statement = statement.where(User.display_name.icontains(word, autoescape=True))
+    if body.query:
+        statement = statement.where(build_search_filter(User.display_name, body.query))
     return await fetch_page(
         context.session,
         statement,

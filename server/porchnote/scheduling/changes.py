@@ -107,11 +107,13 @@ class ScheduleChange:
     async def edit_visit(self, visit: Visit, changes: dict[str, Any]) -> None:
         previous_uid = visit.caregiver_uid
         if await apply_visit_changes(self._context, visit, changes):
+            publish_change(self._context, visit)
             self._notify_once(previous_uid, visit)
             self._notify_once(visit.caregiver_uid, visit)
 
     async def cancel_visit(self, visit: Visit, reason: str) -> None:
         await apply_cancellation(self._context, visit, reason)
+        publish_change(self._context, visit)
         self._notify_once(visit.caregiver_uid, visit)
 
     async def drop_occurrence(self, visit: Visit, reason: str) -> None:

@@ -73,6 +73,14 @@ class Visit(TenantModel):
         Index(None, "org_id", "status", "scheduled_start", "id"),
         Index(None, "org_id", "caregiver_uid", "status"),
         Index(None, "org_id", "caregiver_uid", "actual_end", postgresql_where="actual_end IS NOT NULL"),
+        Index(
+            "ix_visits_open_exceptions",
+            "org_id",
+            "scheduled_start",
+            "id",
+            postgresql_where="NOT (exception_codes <@ acknowledged_exception_codes)",
+        ),
+        Index("ix_visits_qa_queue", "org_id", "submitted_at", "id", postgresql_where="status = 'submitted'"),
     )
 
     patient_id: Mapped[UUID]
@@ -88,6 +96,7 @@ class Visit(TenantModel):
     # The effective clock times, or a manager's adjustment of them. Pay and exports read these.
     actual_start: Mapped[datetime | None]
     actual_end: Mapped[datetime | None]
+    is_manually_edited: Mapped[bool] = mapped_column(default=False, server_default="false")
     status: Mapped[VisitStatus]
     # Rises with each manager edit, and not with a caregiver's operations.
     version: Mapped[int]

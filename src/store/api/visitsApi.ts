@@ -9,6 +9,7 @@ import {
   sendRequest,
   type WriteResult,
 } from './queryFunctions';
+import { buildListTags } from './tags';
 
 /** `from` and `to` are instants, and select the visits that overlap that period. */
 export type VisitFilter = Omit<
@@ -43,7 +44,7 @@ export const {
           params: { query: { ...queryArg, cursor: pageParam } },
         }),
       ),
-      providesTags: ['Visit'],
+      providesTags: buildListTags('Visit'),
     }),
     createVisit: build.mutation<
       WriteResult<Visit>,

@@ -1,4 +1,4 @@
-"""Add visit series"""
+"""Add visit series and the review indexes of visits"""
 
 import sqlalchemy as sa
 from alembic import op
@@ -6,8 +6,8 @@ from sqlalchemy.dialects import postgresql
 
 from porchnote.migrations.privileges import secure_tenant_table
 
-revision = "1522656fddf5"
-down_revision = "0001"
+revision = "0004"
+down_revision = "0003"
 
 
 def upgrade() -> None:
@@ -75,4 +75,19 @@ def upgrade() -> None:
         "visit_series",
         ["org_id", "series_id"],
         ["org_id", "id"],
+    )
+    op.add_column(
+        "visits", sa.Column("is_manually_edited", sa.Boolean(), server_default="false", nullable=False)
+    )
+    op.create_index(
+        "ix_visits_open_exceptions",
+        "visits",
+        ["org_id", "scheduled_start", "id"],
+        postgresql_where="NOT (exception_codes <@ acknowledged_exception_codes)",
+    )
+    op.create_index(
+        "ix_visits_qa_queue",
+        "visits",
+        ["org_id", "submitted_at", "id"],
+        postgresql_where="status = 'submitted'",
     )
