@@ -31,6 +31,7 @@ class AuditAction(StrEnum):
     STAFF_DEACTIVATED = auto()
     STAFF_REACTIVATED = auto()
     INVITATION_RESENT = auto()
+    INVITATION_WITHDRAWN = auto()
     INVITATION_ACCEPTED = auto()
     ADMIN_GRANTED = auto()
 

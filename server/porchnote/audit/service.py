@@ -12,28 +12,31 @@ from porchnote.organisations.models import Membership, MembershipStatus, Organis
 from porchnote.organisations.tenancy import set_current_org_id
 from porchnote.patients.models import Patient
 
+AuditedRecord = TenantModel | Organisation | Membership
+
+
+def build_audit_entry(
+    context: TenantContext, action: AuditAction, record: AuditedRecord, changed_fields: Sequence[str] = ()
+) -> AuditEntry:
+    """Return an entry about `record`, linked to its patient if it has one. Every column is set."""
+    return AuditEntry(
+        id=uuid4(),
+        org_id=context.org_id,
+        uid=context.uid,
+        action=action,
+        entity=type(record).__name__,
+        entity_id=record.id,
+        patient_id=record.id if isinstance(record, Patient) else getattr(record, "patient_id", None),
+        changed_fields=list(changed_fields),
+        at=context.now,
+        device=context.device,
+    )
+
 
 def record_audit_entry(
-    context: TenantContext,
-    action: AuditAction,
-    record: TenantModel | Organisation | Membership,
-    changed_fields: Sequence[str] = (),
+    context: TenantContext, action: AuditAction, record: AuditedRecord, changed_fields: Sequence[str] = ()
 ) -> None:
-    """Add an entry about `record`, linked to its patient if it has one."""
-    context.session.add(
-        AuditEntry(
-            id=uuid4(),
-            org_id=context.org_id,
-            uid=context.uid,
-            action=action,
-            entity=type(record).__name__,
-            entity_id=record.id,
-            patient_id=record.id if isinstance(record, Patient) else getattr(record, "patient_id", None),
-            changed_fields=list(changed_fields),
-            at=context.now,
-            device=context.device,
-        )
-    )
+    context.session.add(build_audit_entry(context, action, record, changed_fields))
 
 
 async def record_account_audit_entry(

@@ -12,7 +12,7 @@ def fold_text(text: SQLColumnExpression[str] | str) -> ColumnElement[str]:
     return func.lower(func.regexp_replace(decomposed_text, _IGNORED_CHARACTERS, "", "g"))
 
 
-def build_search_filter(text: SQLColumnExpression[str], query: str | None) -> ColumnElement[bool]:
-    """Return a condition that holds if `text` contains every word of `query`."""
+def build_search_filter(folded_text: SQLColumnExpression[str], query: str | None) -> ColumnElement[bool]:
+    """Return the condition that `folded_text`, a result of `fold_text`, contains every word of `query`."""
     words = (query or "").replace(",", " ").split()
-    return and_(true(), *(func.strpos(fold_text(text), fold_text(word)) > 0 for word in words))
+    return and_(true(), *(func.strpos(folded_text, fold_text(word)) > 0 for word in words))

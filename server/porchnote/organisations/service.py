@@ -1,6 +1,7 @@
-"""Creating and listing organisations."""
+"""Creating, joining, listing and changing organisations."""
 
-from uuid import UUID, uuid4
+import hashlib
+from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy import select
 
@@ -9,25 +10,21 @@ from porchnote.audit.service import record_audit_entry
 from porchnote.auth.models import User
 from porchnote.core.context import RequestContext, Role, TenantContext, UserContext
 from porchnote.core.errors import FieldError
+from porchnote.core.idempotency import IdempotencyKey, claim_idempotency_key
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
-from porchnote.core.records import build_access_error
+from porchnote.core.records import apply_changes, build_access_error
 from porchnote.core.schemas import Page
-from porchnote.organisations.models import Membership, MembershipStatus, Organisation, ServiceType
+from porchnote.notifications.service import publish_change
+from porchnote.organisations.locks import lock_organisation
+from porchnote.organisations.models import Membership, MembershipStatus, Organisation
 from porchnote.organisations.schemas import (
     CreateOrganisationRequest,
     OrganisationResponse,
-    ServiceTypeResponse,
+    UpdateOrganisationRequest,
 )
-from porchnote.organisations.tenancy import enter_organisation
-
-DEFAULT_SERVICE_TYPES = (
-    ("T1019", "Personal care"),
-    ("S5125", "Attendant care"),
-    ("S5130", "Homemaker"),
-    ("S5135", "Companion"),
-    ("S5150", "Respite"),
-)
+from porchnote.organisations.service_types import create_default_service_types
+from porchnote.organisations.tenancy import enter_organisation, set_current_org_id
 
 _SELECT_ORGANISATIONS = (
     select_fields(OrganisationResponse, Organisation, role=Membership.role, status=Membership.status)
@@ -58,7 +55,25 @@ async def get_organisation(context: UserContext | RequestContext, org_id: UUID) 
     return OrganisationResponse.model_validate(row)
 
 
-async def create_organisation(context: UserContext, org_id: UUID, body: CreateOrganisationRequest) -> None:
+async def create_organisation(
+    context: UserContext, body: CreateOrganisationRequest, idempotency_key: UUID
+) -> UUID:
+    """Return the id of the new organisation, or of the one that `idempotency_key` created before."""
+    # Keys are stored per organisation, so a retry must arrive at the same `org_id`.
+    org_id = uuid5(context.uid, str(idempotency_key))
+    await set_current_org_id(context.session, org_id)
+    receipt = await claim_idempotency_key(
+        context.session,
+        IdempotencyKey(org_id, context.uid, idempotency_key),
+        hashlib.sha256(body.model_dump_json().encode()).digest(),
+        context.now,
+    )
+    if not receipt.is_replay:
+        await _insert_organisation(context, org_id, body)
+    return org_id
+
+
+async def _insert_organisation(context: UserContext, org_id: UUID, body: CreateOrganisationRequest) -> None:
     user = await context.session.get_one(User, context.uid)
     organisation = Organisation(id=org_id, name=body.name, time_zone=body.time_zone, created_at=context.now)
     context.session.add(organisation)
@@ -74,29 +89,50 @@ async def create_organisation(context: UserContext, org_id: UUID, body: CreateOr
             created_at=context.now,
         )
     )
-    context.session.add_all(
-        ServiceType(org_id=org_id, id=uuid4(), name=name, procedure_code=procedure_code, sort_index=index)
-        for index, (procedure_code, name) in enumerate(DEFAULT_SERVICE_TYPES)
-    )
+    create_default_service_types(tenant_context)
     record_audit_entry(tenant_context, AuditAction.ORGANISATION_CREATED, organisation)
 
 
-async def list_service_types(context: TenantContext, page: PageRequest) -> Page[ServiceTypeResponse]:
-    return await fetch_page(
-        context.session,
-        select_fields(ServiceTypeResponse, ServiceType),
-        page,
-        schema=ServiceTypeResponse,
-        sort_columns=(ServiceType.sort_index, ServiceType.id),
+async def update_organisation(context: RequestContext, org_id: UUID, body: UpdateOrganisationRequest) -> None:
+    if org_id != context.org_id:
+        raise build_access_error(Organisation, org_id)
+    organisation = await lock_organisation(context)
+    changed_fields = apply_changes(organisation, body.model_dump(by_alias=False, exclude_unset=True))
+    if changed_fields:
+        record_audit_entry(context, AuditAction.ORGANISATION_UPDATED, organisation, changed_fields)
+        publish_change(context, organisation)
+
+
+async def accept_invitation(context: UserContext, org_id: UUID) -> None:
+    """Activate the membership for the caller's address. Accepting again changes nothing."""
+    user = await context.session.get_one(User, context.uid)
+    membership = await context.session.scalar(
+        select(Membership).filter_by(org_id=org_id, email=user.email).with_for_update()
     )
+    if membership is None or membership.status is MembershipStatus.DEACTIVATED:
+        raise build_access_error(Organisation, org_id)
+    if membership.status is MembershipStatus.ACTIVE:
+        return
+    membership.uid = user.uid
+    membership.status = MembershipStatus.ACTIVE
+    organisation = await context.session.get_one(Organisation, org_id)
+    tenant_context = await enter_organisation(context, organisation, user.uid)
+    record_audit_entry(tenant_context, AuditAction.INVITATION_ACCEPTED, membership)
+    publish_change(tenant_context, membership, user.uid)
 
 
-async def require_active_member(context: TenantContext, uid: UUID, *, field: str) -> None:
-    """Check that `uid`, the value of the request field `field`, can be assigned work."""
+async def get_membership_status(context: TenantContext, uid: UUID) -> MembershipStatus:
+    """Raise the access error if `uid` never joined the organisation."""
     status = await context.session.scalar(
         select(Membership.status).where(Membership.org_id == context.org_id, Membership.uid == uid)
     )
     if status is None:
         raise build_access_error(User, uid)
+    return status
+
+
+async def require_active_member(context: TenantContext, uid: UUID, *, field: str) -> None:
+    """Check that `uid`, the value of the request field `field`, can be assigned work."""
+    status = await get_membership_status(context, uid)
     if status is not MembershipStatus.ACTIVE:
         raise FieldError(field, "member_inactive", f'Member is not active: uid={uid}, status="{status}"')

@@ -1,14 +1,23 @@
-"""Lists of an organisation's memberships, in name order."""
+"""Reads an organisation's memberships. Lists are in name order."""
 
-from sqlalchemy import ColumnElement, func, select
+from collections.abc import Sequence
+from uuid import UUID
+
+from sqlalchemy import ColumnElement, func, or_, select
 
 from porchnote.auth.models import User
-from porchnote.core.context import TenantContext
+from porchnote.core.context import Role, TenantContext
 from porchnote.core.pagination import PageRequest, SchemaT, fetch_page
+from porchnote.core.records import build_access_error
 from porchnote.core.schemas import Page
 from porchnote.core.text_search import build_search_filter, fold_text
 from porchnote.organisations.models import Membership, MembershipStatus
-from porchnote.staff.schemas import MemberResponse, SearchMembersRequest
+from porchnote.staff.schemas import (
+    MemberResponse,
+    MembershipResponse,
+    SearchMembersRequest,
+    SearchStaffRequest,
+)
 
 # The join is on `uid`, so an invitation does not reveal whether its address has an account.
 _STAFF = (
@@ -26,10 +35,53 @@ _STAFF = (
 async def search_members(
     context: TenantContext, body: SearchMembersRequest, page: PageRequest
 ) -> Page[MemberResponse]:
-    conditions = [_STAFF.c.uid.is_not(None), build_search_filter(_STAFF.c.display_name, body.query)]
+    conditions = [_STAFF.c.uid.is_not(None), build_search_filter(_STAFF.c.sort_name, body.query)]
     if not body.includes_deactivated:
         conditions.append(_STAFF.c.status == MembershipStatus.ACTIVE)
     return await _fetch_staff_page(context, conditions, page, MemberResponse)
+
+
+async def search_staff(
+    context: TenantContext, body: SearchStaffRequest, page: PageRequest
+) -> Page[MembershipResponse]:
+    """Return members and open invitations. Withdrawn invitations are left out."""
+    conditions = [
+        or_(_STAFF.c.uid.is_not(None), _STAFF.c.status == MembershipStatus.INVITED),
+        build_search_filter(
+            fold_text(func.concat_ws(" ", _STAFF.c.display_name, _STAFF.c.email)), body.query
+        ),
+    ]
+    if body.status:
+        conditions.append(_STAFF.c.status == body.status)
+    if body.role:
+        conditions.append(_STAFF.c.role == body.role)
+    return await _fetch_staff_page(context, conditions, page, MembershipResponse)
+
+
+async def get_membership(context: TenantContext, membership_id: UUID) -> MembershipResponse:
+    result = await context.session.execute(select(_STAFF).filter_by(org_id=context.org_id, id=membership_id))
+    row = result.first()
+    if row is None:
+        raise build_access_error(Membership, membership_id)
+    return MembershipResponse.model_validate(row)
+
+
+async def get_membership_by_email(context: TenantContext, email: str) -> MembershipResponse:
+    result = await context.session.execute(select(_STAFF).filter_by(org_id=context.org_id, email=email))
+    return MembershipResponse.model_validate(result.one())
+
+
+async def list_active_admins(context: TenantContext) -> Sequence[User]:
+    admins = await context.session.scalars(
+        select(User)
+        .join(Membership, Membership.uid == User.uid)
+        .where(
+            Membership.org_id == context.org_id,
+            Membership.role == Role.ADMIN,
+            Membership.status == MembershipStatus.ACTIVE,
+        )
+    )
+    return admins.all()
 
 
 async def _fetch_staff_page(
