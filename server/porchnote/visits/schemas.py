@@ -29,6 +29,7 @@ class VisitSummaryResponse(ApiModel):
     actual_end: datetime | None = Field(description="The effective clock-out time, or its adjustment.")
     status: VisitStatus
     version: int
+    series_id: UUID | None
     cancel_reason: str | None
     submission_count: int
     submitted_at: datetime | None
