@@ -9,7 +9,7 @@ from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import ConflictError
 from porchnote.core.records import apply_changes, build_access_error, lock_record
-from porchnote.notifications.service import publish_change
+from porchnote.patients.changes import publish_patient_change
 from porchnote.patients.models import ClinicalRecord, ClinicalRevision, Diagnosis, Medication, Patient
 from porchnote.patients.schemas import ClinicalRecordRequest, DiagnosisRequest, MedicationRequest
 
@@ -61,7 +61,7 @@ async def save_clinical_record(
         record_audit_entry(context, _CREATE_ACTIONS[model], record)
     else:
         record_audit_entry(context, _UPDATE_ACTIONS[model], record, changed_fields)
-    publish_change(context, patient)
+    await publish_patient_change(context, patient)
 
 
 async def _check_no_change_by_other_user(

@@ -2,10 +2,11 @@ from datetime import date, datetime
 from enum import StrEnum
 from uuid import UUID
 
-from sqlalchemy import Computed, ForeignKeyConstraint, Index, UniqueConstraint
+from sqlalchemy import Computed, ForeignKeyConstraint, Index, UniqueConstraint, literal_column
 from sqlalchemy.orm import Mapped, mapped_column
 
 from porchnote.core.models import JsonObject, TenantModel, build_tenant_foreign_key
+from porchnote.core.text_search import fold_text
 
 
 class PatientStatus(StrEnum):
@@ -29,6 +30,10 @@ class DemographicColumns:
     first_name: Mapped[str]
     last_name: Mapped[str]
     name: Mapped[str] = mapped_column(Computed("first_name || ' ' || last_name", persisted=True))
+    # Stored without case or accents, so that a search folds only its query.
+    sort_name: Mapped[str] = mapped_column(
+        Computed(fold_text(literal_column("last_name || ' ' || first_name")), persisted=True)
+    )
     dob: Mapped[date]
     address_line1: Mapped[str]
     address_line2: Mapped[str | None]
@@ -50,12 +55,13 @@ class Patient(DemographicColumns, TenantModel):
     __table_args__ = (
         ForeignKeyConstraint(["org_id"], ["organisations.id"]),
         Index(None, "org_id", "sort_name", "id"),
+        Index(None, "org_id", "dob"),
     )
 
-    sort_name: Mapped[str] = mapped_column(Computed("lower(last_name || ' ' || first_name)", persisted=True))
     lat: Mapped[float | None]
     lng: Mapped[float | None]
     emergency_contact: Mapped[str | None]
+    emergency_contact_phone: Mapped[str | None]
     allergies: Mapped[str | None]
     care_summary: Mapped[str | None]
     default_task_codes: Mapped[list[str]]
@@ -104,6 +110,7 @@ class ClinicalRevision(TenantModel):
     __table_args__ = (
         build_tenant_foreign_key("patient_id", "patients"),
         UniqueConstraint("org_id", "record_id", "entity", "version"),
+        Index(None, "org_id", "patient_id", "updated_at"),
     )
 
     patient_id: Mapped[UUID]

@@ -16,7 +16,7 @@ from porchnote.core.fields import (
     ShortText,
     Version,
 )
-from porchnote.core.schemas import ApiModel
+from porchnote.core.schemas import OMITTED, ApiModel
 from porchnote.patients.fields import DiagnosisCode, PostalCode, State
 from porchnote.patients.models import DiagnosisStatus, MedicationStatus, PatientStatus
 from porchnote.visits.tasks import TaskCode, TaskCodeList
@@ -34,14 +34,51 @@ class DemographicsRequest(ApiModel):
     phone: OptionalPhone = None
 
 
-class CreatePatientRequest(DemographicsRequest):
+class PatientDetailsRequest(ApiModel):
     lat: Latitude | None = None
     lng: Longitude | None = None
     emergency_contact: OptionalShortText = None
+    emergency_contact_phone: OptionalPhone = None
     allergies: OptionalShortText = None
     care_summary: OptionalLongText = None
     default_task_codes: TaskCodeList = Field(default_factory=list)
     medicaid_id: OptionalName = None
+
+
+class CreatePatientRequest(PatientDetailsRequest, DemographicsRequest):
+    pass
+
+
+class UpdatePatientRequest(PatientDetailsRequest):
+    """An absent field keeps its value."""
+
+    first_name: Name = OMITTED
+    last_name: Name = OMITTED
+    dob: CalendarDate = OMITTED
+    address_line1: Name = OMITTED
+    address_line2: OptionalName = None
+    city: Name = OMITTED
+    state: State = OMITTED
+    postal_code: PostalCode = OMITTED
+    phone: OptionalPhone = None
+
+
+class SearchPatientsRequest(ApiModel):
+    query: OptionalName = None
+    status: PatientStatus | None = None
+
+
+class AdoptClockInPositionRequest(ApiModel):
+    visit_id: UUID
+
+
+class ClockInPositionResponse(ApiModel):
+    visit_id: UUID
+    caregiver_name: str
+    effective_time: datetime
+    lat: float
+    lng: float
+    accuracy_m: float | None
 
 
 class ClinicalRecordRequest(ApiModel):
@@ -67,24 +104,43 @@ class ClinicalRecordResponse(ApiModel):
     id: UUID
     patient_id: UUID
     version: int
-    is_entered_in_error: bool
     updated_by: UUID
     updated_by_name: str
     updated_at: datetime
 
 
-class DiagnosisResponse(ClinicalRecordResponse):
+class DiagnosisContent(ApiModel):
     code: str
     description: str
     status: DiagnosisStatus
+    is_entered_in_error: bool
 
 
-class MedicationResponse(ClinicalRecordResponse):
+class MedicationContent(ApiModel):
     name: str
     dose: str
     route: str
     frequency: str
     status: MedicationStatus
+    is_entered_in_error: bool
+
+
+class DiagnosisResponse(DiagnosisContent, ClinicalRecordResponse):
+    pass
+
+
+class MedicationResponse(MedicationContent, ClinicalRecordResponse):
+    pass
+
+
+class ClinicalRevisionResponse(ApiModel):
+    id: UUID
+    record_id: UUID
+    version: int
+    content: DiagnosisContent | MedicationContent
+    previous_content: DiagnosisContent | MedicationContent | None
+    updated_by_name: str
+    updated_at: datetime
 
 
 class NoteSummaryResponse(ApiModel):
@@ -118,6 +174,7 @@ class PatientResponse(PatientSummaryResponse):
     postal_code: str
     phone: str | None
     emergency_contact: str | None
+    emergency_contact_phone: str | None
     allergies: str | None
     care_summary: str | None
     medicaid_id: str | None

@@ -9,16 +9,23 @@ import {
   type WriteResult,
 } from './queryFunctions';
 
+const CLOCK_IN_POSITION_COUNT = 3;
+
+type PatientWrite = QueueableWrite & { patientId: string };
+
 export const {
-  useListPatientsInfiniteQuery,
+  useSearchPatientsInfiniteQuery,
   useGetPatientQuery,
   useCreatePatientMutation,
+  useUpdatePatientMutation,
+  useListClockInPositionsQuery,
+  useAdoptClockInPositionMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    listPatients: build.infiniteQuery<Page<PatientSummary>, void, Cursor>({
+    searchPatients: build.infiniteQuery<Page<PatientSummary>, Schemas['SearchPatientsRequest'], Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
-      queryFn: sendRequest((client, { pageParam }) =>
-        client.GET('/patients', { params: { query: { cursor: pageParam } } }),
+      queryFn: sendRequest((client, { queryArg, pageParam }) =>
+        client.POST('/patients/search', { params: { query: { cursor: pageParam } }, body: queryArg }),
       ),
       providesTags: ['Patient'],
     }),
@@ -40,6 +47,29 @@ export const {
         client.POST('/patients', { body }),
       ),
       invalidatesTags: ['Patient'],
+    }),
+    updatePatient: build.mutation<WriteResult<Patient>, PatientWrite & { body: Schemas['UpdatePatientRequest'] }>({
+      queryFn: sendOrQueueWrite((client, { patientId, body }) =>
+        client.PATCH('/patients/{patient_id}', { params: { path: { patient_id: patientId } }, body }),
+      ),
+      invalidatesTags: ['Patient', 'Visit'],
+    }),
+    listClockInPositions: build.query<Page<Schemas['ClockInPositionResponse']>, string>({
+      queryFn: sendRequest((client, patientId) =>
+        client.GET('/patients/{patient_id}/clock-in-positions', {
+          params: { path: { patient_id: patientId }, query: { limit: CLOCK_IN_POSITION_COUNT } },
+        }),
+      ),
+      providesTags: ['Visit'],
+    }),
+    adoptClockInPosition: build.mutation<WriteResult<Patient>, PatientWrite & { visitId: string }>({
+      queryFn: sendOrQueueWrite((client, { patientId, visitId }) =>
+        client.POST('/patients/{patient_id}/adopt-clock-in-position', {
+          params: { path: { patient_id: patientId } },
+          body: { visitId },
+        }),
+      ),
+      invalidatesTags: ['Patient', 'Visit'],
     }),
   }),
 });
