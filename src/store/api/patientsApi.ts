@@ -8,6 +8,7 @@ import {
   sendRequest,
   type WriteResult,
 } from './queryFunctions';
+import { buildListTags } from './tags';
 
 const CLOCK_IN_POSITION_COUNT = 3;
 
@@ -27,7 +28,7 @@ export const {
       queryFn: sendRequest((client, { queryArg, pageParam }) =>
         client.POST('/patients/search', { params: { query: { cursor: pageParam } }, body: queryArg }),
       ),
-      providesTags: ['Patient'],
+      providesTags: buildListTags('Patient'),
     }),
     getPatient: build.query<Patient, string>({
       queryFn: sendRequest((client, patientId) =>
@@ -60,7 +61,6 @@ export const {
           params: { path: { patient_id: patientId }, query: { limit: CLOCK_IN_POSITION_COUNT } },
         }),
       ),
-      providesTags: ['Visit'],
     }),
     adoptClockInPosition: build.mutation<WriteResult<Patient>, PatientWrite & { visitId: string }>({
       queryFn: sendOrQueueWrite((client, { patientId, visitId }) =>
