@@ -43,11 +43,16 @@ export function parseDiagnosisCode(text: string): string | null {
   if (!/^[A-Z](\d[\dA-Z]|[A-Z]\d)[\dA-Z]{0,4}$/.test(characters)) {
     return null;
   }
-  return [characters.slice(0, 3), characters.slice(3)].filter(Boolean).join('.');
+  return [characters.slice(0, 3), characters.slice(3)]
+    .filter(Boolean)
+    .join('.');
 }
 
 function splitWords(text: string): string[] {
-  const foldedText = text.normalize('NFD').replace(/[\u0300-\u036f'’]/g, '').toLowerCase();
+  const foldedText = text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f'’]/g, '')
+    .toLowerCase();
   return foldedText.match(/[a-z\d]+/g) ?? [];
 }
 
@@ -71,12 +76,16 @@ export function searchCommonDiagnosisCodes(query: string): DiagnosisCode[] {
       const entryWords = listSearchWords(entry);
       return (
         (codePrefix !== null && entry.code.startsWith(codePrefix)) ||
-        queryWords.every(queryWord => entryWords.some(word => word.startsWith(queryWord)))
+        queryWords.every(queryWord =>
+          entryWords.some(word => word.startsWith(queryWord)),
+        )
       );
     });
 }
 
 /** Returns each code once, in the order of its first occurrence and with its last description. */
-export function mergeDiagnosisCodes(...lists: DiagnosisCode[][]): DiagnosisCode[] {
+export function mergeDiagnosisCodes(
+  ...lists: DiagnosisCode[][]
+): DiagnosisCode[] {
   return [...new Map(lists.flat().map(entry => [entry.code, entry])).values()];
 }

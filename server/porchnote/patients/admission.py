@@ -14,7 +14,9 @@ async def readmit_patient(context: RequestContext, patient_id: UUID) -> None:
     await _set_status(context, patient_id, PatientStatus.ACTIVE, AuditAction.PATIENT_READMITTED)
 
 
-async def _set_status(context: RequestContext, patient_id: UUID, status: PatientStatus, action: AuditAction) -> None:
+async def _set_status(
+    context: RequestContext, patient_id: UUID, status: PatientStatus, action: AuditAction
+) -> None:
     patient = await lock_record(context, Patient, patient_id)
     if patient.status is not status:
         patient.status = status

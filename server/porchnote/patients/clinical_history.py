@@ -2,6 +2,9 @@
 
 from uuid import UUID
 
+from sqlalchemy import select
+from sqlalchemy.orm import aliased
+
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.auth.models import select_display_name
@@ -12,8 +15,6 @@ from porchnote.core.schemas import Page
 from porchnote.patients.access import get_readable_patient
 from porchnote.patients.models import ClinicalRevision
 from porchnote.patients.schemas import ClinicalRevisionResponse
-from sqlalchemy import select
-from sqlalchemy.orm import aliased
 
 _PreviousRevision = aliased(ClinicalRevision)
 _PREVIOUS_CONTENT = (

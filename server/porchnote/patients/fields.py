@@ -37,7 +37,7 @@ def _normalise_postal_code(value: str) -> str:
 
 
 def parse_diagnosis_code(value: str) -> str | None:
-    """Return an ICD-10-CM code in upper case with its dot (`e119` gives `E11.9`), or None if it is not one."""
+    """Return an ICD-10-CM code in upper case with its dot (`e119` gives `E11.9`), or else None."""
     match = re.fullmatch(r"([A-Z][0-9A-Z]{2})([0-9A-Z]{1,4})?", re.sub(r"[ .,]", "", value.upper()))
     if not match or not re.search(r"[0-9]", match[1]):
         return None

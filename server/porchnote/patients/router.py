@@ -53,7 +53,9 @@ async def get_patient(patient_id: UUID, context: MemberContext) -> PatientRespon
 
 
 @router.patch("/{patient_id}")
-async def update_patient(patient_id: UUID, body: UpdatePatientRequest, context: ManagerContext) -> PatientResponse:
+async def update_patient(
+    patient_id: UUID, body: UpdatePatientRequest, context: ManagerContext
+) -> PatientResponse:
     if not context.is_replay:
         await service.update_patient(context, patient_id, body)
     return await get_patient_detail(context, patient_id)
@@ -80,7 +82,9 @@ async def save_diagnosis(
     patient_id: UUID, diagnosis_id: UUID, body: DiagnosisRequest, context: ManagerContext
 ) -> PatientResponse:
     if not context.is_replay:
-        await save_clinical_record(context, Diagnosis, patient_id=patient_id, record_id=diagnosis_id, body=body)
+        await save_clinical_record(
+            context, Diagnosis, patient_id=patient_id, record_id=diagnosis_id, body=body
+        )
     return await get_patient_detail(context, patient_id)
 
 
@@ -89,7 +93,9 @@ async def save_medication(
     patient_id: UUID, medication_id: UUID, body: MedicationRequest, context: ManagerContext
 ) -> PatientResponse:
     if not context.is_replay:
-        await save_clinical_record(context, Medication, patient_id=patient_id, record_id=medication_id, body=body)
+        await save_clinical_record(
+            context, Medication, patient_id=patient_id, record_id=medication_id, body=body
+        )
     return await get_patient_detail(context, patient_id)
 
 

@@ -52,12 +52,17 @@ async def search_patients(
     context: RequestContext, filters: SearchPatientsRequest, page: PageRequest
 ) -> Page[PatientSummaryResponse]:
     statement = select_fields(PatientSummaryResponse, Patient).where(
-        build_patient_access_filter(context, Patient.id), build_search_filter(Patient.sort_name, filters.query)
+        build_patient_access_filter(context, Patient.id),
+        build_search_filter(Patient.sort_name, filters.query),
     )
     if filters.status:
         statement = statement.where(Patient.status == filters.status)
     return await fetch_page(
-        context.session, statement, page, schema=PatientSummaryResponse, sort_columns=(Patient.sort_name, Patient.id)
+        context.session,
+        statement,
+        page,
+        schema=PatientSummaryResponse,
+        sort_columns=(Patient.sort_name, Patient.id),
     )
 
 

@@ -47,14 +47,18 @@ async def get_referral(referral_id: UUID, context: ManagerContext) -> ReferralRe
 
 
 @router.post("/{referral_id}/accept")
-async def accept_referral(referral_id: UUID, body: AcceptReferralRequest, context: ManagerContext) -> ReferralResponse:
+async def accept_referral(
+    referral_id: UUID, body: AcceptReferralRequest, context: ManagerContext
+) -> ReferralResponse:
     if not context.is_replay:
         await service.accept_referral(context, referral_id, patient_id=body.patient_id)
     return await queries.get_referral_detail(context, referral_id)
 
 
 @router.post("/{referral_id}/decline")
-async def decline_referral(referral_id: UUID, body: DeclineReferralRequest, context: ManagerContext) -> ReferralResponse:
+async def decline_referral(
+    referral_id: UUID, body: DeclineReferralRequest, context: ManagerContext
+) -> ReferralResponse:
     if not context.is_replay:
         await service.decline_referral(context, referral_id, decline_reason=body.decline_reason)
     return await queries.get_referral_detail(context, referral_id)

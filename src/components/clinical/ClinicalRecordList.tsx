@@ -3,7 +3,11 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type ClinicalRecord, describeClinicalContent, sortClinicalRecords } from '../../domain/clinicalRecords';
+import {
+  type ClinicalRecord,
+  describeClinicalContent,
+  sortClinicalRecords,
+} from '../../domain/clinicalRecords';
 import { Card, Divider } from '../Card';
 import { IconButton } from '../IconButton';
 import { StatusChip } from '../StatusChip';
@@ -27,19 +31,25 @@ export function ClinicalRecordList<Item extends ClinicalRecord>({
   const { t } = useTranslation('clinical');
   return (
     <Card>
-      {records.length === 0 && <Typography colour="secondaryText">{emptyText}</Typography>}
+      {records.length === 0 && (
+        <Typography colour="secondaryText">{emptyText}</Typography>
+      )}
       {sortClinicalRecords(records).map((record, index) => (
         <Fragment key={record.id}>
           {index > 0 && <Divider />}
           <View style={styles.row}>
             <ClinicalSummary content={record}>
-              {pendingIds.includes(record.id) && <StatusChip icon={CloudUpload} label={t('pending')} />}
+              {pendingIds.includes(record.id) && (
+                <StatusChip icon={CloudUpload} label={t('pending')} />
+              )}
             </ClinicalSummary>
             {onEdit && (
               <IconButton
                 icon={Pencil}
                 colour="primary"
-                label={t('editRecord', { name: describeClinicalContent(record).title })}
+                label={t('editRecord', {
+                  name: describeClinicalContent(record).title,
+                })}
                 onPress={() => onEdit(record)}
               />
             )}

@@ -15,13 +15,18 @@ export interface ClinicalSheetProps<Item, Body> {
 
 type ClinicalValues = { status: string; isEnteredInError: boolean };
 
-interface ClinicalRecordSheetProps<Values extends ClinicalValues> extends ClinicalSheetProps<object, Values> {
+interface ClinicalRecordSheetProps<
+  Values extends ClinicalValues,
+> extends ClinicalSheetProps<object, Values> {
   kind: keyof typeof INACTIVE_STATUSES;
   form: UseFormReturn<Values>;
   children: ReactNode;
 }
 
-const INACTIVE_STATUSES = { diagnosis: 'resolved', medication: 'discontinued' } as const;
+const INACTIVE_STATUSES = {
+  diagnosis: 'resolved',
+  medication: 'discontinued',
+} as const;
 
 /** The part that the diagnosis and medication forms share. An existing record gets its status controls. */
 export function ClinicalRecordSheet<Values extends ClinicalValues>({
@@ -33,7 +38,10 @@ export function ClinicalRecordSheet<Values extends ClinicalValues>({
   children,
 }: ClinicalRecordSheetProps<Values>) {
   const { t } = useTranslation('clinical');
-  const { field: errorField } = useController({ control: form.control, name: 'isEnteredInError' as Path<Values> });
+  const { field: errorField } = useController({
+    control: form.control,
+    name: 'isEnteredInError' as Path<Values>,
+  });
   const { isDirty } = form.formState;
 
   return (
@@ -50,10 +58,12 @@ export function ClinicalRecordSheet<Values extends ClinicalValues>({
           name={'status' as Path<Values>}
           label={t('status')}
           presentation="pills"
-          options={(['active', INACTIVE_STATUSES[kind]] as const).map(value => ({
-            value,
-            label: t(`states.${value}`),
-          }))}
+          options={(['active', INACTIVE_STATUSES[kind]] as const).map(
+            value => ({
+              value,
+              label: t(`states.${value}`),
+            }),
+          )}
         />
       )}
       {children}

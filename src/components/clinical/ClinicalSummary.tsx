@@ -1,12 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { type ClinicalContent, describeClinicalContent, getClinicalState } from '../../domain/clinicalRecords';
+import {
+  type ClinicalContent,
+  describeClinicalContent,
+  getClinicalState,
+} from '../../domain/clinicalRecords';
 import { spacing } from '../../theme/tokens';
 import { StatusChip } from '../StatusChip';
 import { Typography } from '../Typography';
 
-const STATE_TONES = { resolved: 'success', discontinued: 'warning', entered_in_error: 'error' } as const;
+const STATE_TONES = {
+  resolved: 'success',
+  discontinued: 'warning',
+  entered_in_error: 'error',
+} as const;
 
 interface ClinicalSummaryProps {
   content: ClinicalContent;
@@ -22,8 +30,14 @@ export function ClinicalSummary({ content, children }: ClinicalSummaryProps) {
   const textStyle = content.isEnteredInError && styles.struckThrough;
   return (
     <View style={styles.summary}>
-      {state !== 'active' && <StatusChip label={t(`states.${state}`)} tone={STATE_TONES[state]} />}
-      <Typography variant="bodyStrong" colour={state === 'active' ? 'text' : 'secondaryText'} style={textStyle}>
+      {state !== 'active' && (
+        <StatusChip label={t(`states.${state}`)} tone={STATE_TONES[state]} />
+      )}
+      <Typography
+        variant="bodyStrong"
+        colour={state === 'active' ? 'text' : 'secondaryText'}
+        style={textStyle}
+      >
         {title}
       </Typography>
       <Typography colour="secondaryText" style={textStyle}>

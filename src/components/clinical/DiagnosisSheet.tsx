@@ -1,15 +1,25 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { type DiagnosisCode, parseDiagnosisCode } from '../../domain/diagnosisCodes';
+import {
+  type DiagnosisCode,
+  parseDiagnosisCode,
+} from '../../domain/diagnosisCodes';
 import { MAX_SHORT_TEXT_LENGTH } from '../../domain/limits';
 import type { Diagnosis, Schemas } from '../../types/api';
 import { FormTextField } from '../form/FormTextField';
-import { ClinicalRecordSheet, type ClinicalSheetProps } from './ClinicalRecordSheet';
+import {
+  ClinicalRecordSheet,
+  type ClinicalSheetProps,
+} from './ClinicalRecordSheet';
 import { DiagnosisCodeSearch } from './DiagnosisCodeSearch';
 
 type DiagnosisValues = Required<Schemas['DiagnosisRequest']>;
 
-export function DiagnosisSheet({ record, onSave, onClose }: ClinicalSheetProps<Diagnosis, DiagnosisValues>) {
+export function DiagnosisSheet({
+  record,
+  onSave,
+  onClose,
+}: ClinicalSheetProps<Diagnosis, DiagnosisValues>) {
   const { t } = useTranslation('clinical');
   const form = useForm<DiagnosisValues>({
     defaultValues: {
@@ -36,7 +46,13 @@ export function DiagnosisSheet({ record, onSave, onClose }: ClinicalSheetProps<D
   }
 
   return (
-    <ClinicalRecordSheet kind="diagnosis" form={form} record={record} onSave={saveDiagnosis} onClose={onClose}>
+    <ClinicalRecordSheet
+      kind="diagnosis"
+      form={form}
+      record={record}
+      onSave={saveDiagnosis}
+      onClose={onClose}
+    >
       <DiagnosisCodeSearch onSelect={applySearchResult} />
       <FormTextField
         form={form}
@@ -45,7 +61,11 @@ export function DiagnosisSheet({ record, onSave, onClose }: ClinicalSheetProps<D
         label={t('diagnosis.code')}
         autoCapitalize="characters"
         autoCorrect={false}
-        validate={text => (parseDiagnosisCode(text) ? undefined : t('errors.diagnosis_code_invalid'))}
+        validate={text =>
+          parseDiagnosisCode(text)
+            ? undefined
+            : t('errors.diagnosis_code_invalid')
+        }
       />
       <FormTextField
         form={form}

@@ -3,14 +3,26 @@ import { useTranslation } from 'react-i18next';
 import type { Medication, Schemas } from '../../types/api';
 import { FormSuggestions } from '../form/FormSuggestions';
 import { FormTextField } from '../form/FormTextField';
-import { ClinicalRecordSheet, type ClinicalSheetProps } from './ClinicalRecordSheet';
+import {
+  ClinicalRecordSheet,
+  type ClinicalSheetProps,
+} from './ClinicalRecordSheet';
 
 type MedicationValues = Required<Schemas['MedicationRequest']>;
 
 const COMMON_ROUTES = ['oral', 'injection', 'topical', 'inhaled'] as const;
-const COMMON_FREQUENCIES = ['daily', 'twiceDaily', 'bedtime', 'asNeeded'] as const;
+const COMMON_FREQUENCIES = [
+  'daily',
+  'twiceDaily',
+  'bedtime',
+  'asNeeded',
+] as const;
 
-export function MedicationSheet({ record, onSave, onClose }: ClinicalSheetProps<Medication, MedicationValues>) {
+export function MedicationSheet({
+  record,
+  onSave,
+  onClose,
+}: ClinicalSheetProps<Medication, MedicationValues>) {
   const { t } = useTranslation('clinical');
   const form = useForm<MedicationValues>({
     defaultValues: {
@@ -37,8 +49,19 @@ export function MedicationSheet({ record, onSave, onClose }: ClinicalSheetProps<
   // Autocorrect is off because it replaces drug names, units and abbreviations with other words.
   const fieldProps = { form, autoCorrect: false };
   return (
-    <ClinicalRecordSheet kind="medication" form={form} record={record} onSave={saveMedication} onClose={onClose}>
-      <FormTextField {...fieldProps} name="name" nextField="dose" label={t('medication.name')} />
+    <ClinicalRecordSheet
+      kind="medication"
+      form={form}
+      record={record}
+      onSave={saveMedication}
+      onClose={onClose}
+    >
+      <FormTextField
+        {...fieldProps}
+        name="name"
+        nextField="dose"
+        label={t('medication.name')}
+      />
       <FormTextField
         {...fieldProps}
         name="dose"
@@ -47,13 +70,29 @@ export function MedicationSheet({ record, onSave, onClose }: ClinicalSheetProps<
         placeholder={t('medication.dosePlaceholder')}
         autoCapitalize="none"
       />
-      <FormTextField {...fieldProps} name="route" nextField="frequency" label={t('medication.route')} />
-      <FormSuggestions form={form} name="route" suggestions={COMMON_ROUTES.map(key => t(`medication.routes.${key}`))} />
-      <FormTextField {...fieldProps} name="frequency" label={t('medication.frequency')} enterKeyHint="done" />
+      <FormTextField
+        {...fieldProps}
+        name="route"
+        nextField="frequency"
+        label={t('medication.route')}
+      />
+      <FormSuggestions
+        form={form}
+        name="route"
+        suggestions={COMMON_ROUTES.map(key => t(`medication.routes.${key}`))}
+      />
+      <FormTextField
+        {...fieldProps}
+        name="frequency"
+        label={t('medication.frequency')}
+        enterKeyHint="done"
+      />
       <FormSuggestions
         form={form}
         name="frequency"
-        suggestions={COMMON_FREQUENCIES.map(key => t(`medication.frequencies.${key}`))}
+        suggestions={COMMON_FREQUENCIES.map(key =>
+          t(`medication.frequencies.${key}`),
+        )}
       />
     </ClinicalRecordSheet>
   );

@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
-import { type FieldValues, type UseFormReturn, useFormState } from 'react-hook-form';
+import {
+  type FieldValues,
+  type UseFormReturn,
+  useFormState,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { useFormSubmit } from '../../hooks/useFormSubmit';
@@ -19,14 +23,25 @@ interface FormSheetProps<Values extends FieldValues> {
 }
 
 /** A form in a sheet. It asks before closing with unsaved input. */
-export function FormSheet<Values extends FieldValues>({ title, form, onSubmit, onClose, children, submitLabel, isDestructive }: FormSheetProps<Values>) {
+export function FormSheet<Values extends FieldValues>({
+  title,
+  form,
+  onSubmit,
+  onClose,
+  children,
+  submitLabel,
+  isDestructive,
+}: FormSheetProps<Values>) {
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation();
   const { isDirty } = useFormState({ control: form.control });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async values => {
-    await onSubmit(values);
-    onClose();
-  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async values => {
+      await onSubmit(values);
+      onClose();
+    },
+  );
 
   async function requestClose(): Promise<void> {
     if (!isDirty || (await confirmDiscard())) {

@@ -1,4 +1,10 @@
-import { type FieldValues, type Path, type PathValue, type UseFormReturn, useWatch } from 'react-hook-form';
+import {
+  type FieldValues,
+  type Path,
+  type PathValue,
+  type UseFormReturn,
+  useWatch,
+} from 'react-hook-form';
 import { FilterChips } from '../FilterChips';
 
 interface FormSuggestionsProps<Values extends FieldValues> {
@@ -8,7 +14,11 @@ interface FormSuggestionsProps<Values extends FieldValues> {
 }
 
 /** Common values that fill the text field `name` in one tap. They are hidden while it holds other text. */
-export function FormSuggestions<Values extends FieldValues>({ form, name, suggestions }: FormSuggestionsProps<Values>) {
+export function FormSuggestions<Values extends FieldValues>({
+  form,
+  name,
+  suggestions,
+}: FormSuggestionsProps<Values>) {
   const text: string = useWatch({ control: form.control, name });
   if (text && !suggestions.includes(text)) {
     return null;
@@ -18,7 +28,10 @@ export function FormSuggestions<Values extends FieldValues>({ form, name, sugges
       options={suggestions.map(label => ({ value: label, label }))}
       value={text}
       onChange={suggestion =>
-        form.setValue(name, suggestion as PathValue<Values, Path<Values>>, { shouldDirty: true, shouldValidate: true })
+        form.setValue(name, suggestion as PathValue<Values, Path<Values>>, {
+          shouldDirty: true,
+          shouldValidate: true,
+        })
       }
     />
   );

@@ -19,7 +19,11 @@ export function PatientCard({ patient, ...cardProps }: PatientCardProps) {
     <PersonCard
       name={patient.name}
       detail={`${t('bornOn', { date: formatCalendarDate(patient.dob) })}\n${patient.address}`}
-      chip={patient.status === 'discharged' && <StatusChip label={t('statuses.discharged')} />}
+      chip={
+        patient.status === 'discharged' && (
+          <StatusChip label={t('statuses.discharged')} />
+        )
+      }
       {...cardProps}
     />
   );

@@ -14,9 +14,21 @@ interface PatientPickerSheetProps {
 }
 
 /** Selecting a patient closes the sheet. */
-export function PatientPickerSheet({ onSelect, onClose, selectedId, includesDischarged }: PatientPickerSheetProps) {
+export function PatientPickerSheet({
+  onSelect,
+  onClose,
+  selectedId,
+  includesDischarged,
+}: PatientPickerSheetProps) {
   const { t } = useTranslation('patients');
-  const selectedChip = <StatusChip key="selected" tone="info" icon={Check} label={t('picker.selected')} />;
+  const selectedChip = (
+    <StatusChip
+      key="selected"
+      tone="info"
+      icon={Check}
+      label={t('picker.selected')}
+    />
+  );
   return (
     <BottomSheet hasList title={t('picker.title')} onClose={onClose}>
       <PatientSearchList

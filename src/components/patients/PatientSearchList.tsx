@@ -19,7 +19,12 @@ interface PatientSearchListProps {
   emptyAction?: LabelledAction;
 }
 
-export function PatientSearchList({ status, renderPatient, filters, emptyAction }: PatientSearchListProps) {
+export function PatientSearchList({
+  status,
+  renderPatient,
+  filters,
+  emptyAction,
+}: PatientSearchListProps) {
   const { t } = useTranslation('patients');
   const [searchText, setSearchText] = useState('');
   const query = useDebouncedValue(searchText.trim());
@@ -31,7 +36,11 @@ export function PatientSearchList({ status, renderPatient, filters, emptyAction 
       query={patientsQuery}
       header={
         <>
-          <SearchField label={t('list.search')} value={searchText} onChange={setSearchText} />
+          <SearchField
+            label={t('list.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
           {filters}
         </>
       }

@@ -1,5 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { TASK_CATEGORIES, TASK_CODES, toggleTaskCode } from '../../domain/taskCodes';
+import {
+  TASK_CATEGORIES,
+  TASK_CODES,
+  toggleTaskCode,
+} from '../../domain/taskCodes';
 import type { TaskCode } from '../../types/api';
 import { FieldFrame } from '../form/FieldFrame';
 import { Pill, PillGroup } from '../Pill';
@@ -14,15 +18,17 @@ export function TaskCodePicker({ value, onChange }: TaskCodePickerProps) {
   return (['ADL', 'IADL'] as const).map(category => (
     <FieldFrame key={category} label={t(`taskCategories.${category}`)}>
       <PillGroup>
-        {TASK_CODES.filter(code => TASK_CATEGORIES[code] === category).map(code => (
-          <Pill
-            key={code}
-            role="checkbox"
-            label={t(`taskCodes.${code}`)}
-            isSelected={value.includes(code)}
-            onPress={() => onChange(toggleTaskCode(value, code))}
-          />
-        ))}
+        {TASK_CODES.filter(code => TASK_CATEGORIES[code] === category).map(
+          code => (
+            <Pill
+              key={code}
+              role="checkbox"
+              label={t(`taskCodes.${code}`)}
+              isSelected={value.includes(code)}
+              onPress={() => onChange(toggleTaskCode(value, code))}
+            />
+          ),
+        )}
       </PillGroup>
     </FieldFrame>
   ));

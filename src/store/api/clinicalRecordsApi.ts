@@ -9,7 +9,11 @@ import {
   type WriteResult,
 } from './queryFunctions';
 
-type RecordWrite<Body> = QueueableWrite & { patientId: string; recordId: string; body: Body };
+type RecordWrite<Body> = QueueableWrite & {
+  patientId: string;
+  recordId: string;
+  body: Body;
+};
 
 export const {
   useSaveDiagnosisMutation,
@@ -18,7 +22,10 @@ export const {
   useSearchDiagnosisCodesQuery,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    saveDiagnosis: build.mutation<WriteResult<Patient>, RecordWrite<Schemas['DiagnosisRequest']>>({
+    saveDiagnosis: build.mutation<
+      WriteResult<Patient>,
+      RecordWrite<Schemas['DiagnosisRequest']>
+    >({
       queryFn: sendOrQueueWrite((client, { patientId, recordId, body }) =>
         client.PUT('/patients/{patient_id}/diagnoses/{diagnosis_id}', {
           params: { path: { patient_id: patientId, diagnosis_id: recordId } },
@@ -27,7 +34,10 @@ export const {
       ),
       invalidatesTags: ['Patient'],
     }),
-    saveMedication: build.mutation<WriteResult<Patient>, RecordWrite<Schemas['MedicationRequest']>>({
+    saveMedication: build.mutation<
+      WriteResult<Patient>,
+      RecordWrite<Schemas['MedicationRequest']>
+    >({
       queryFn: sendOrQueueWrite((client, { patientId, recordId, body }) =>
         client.PUT('/patients/{patient_id}/medications/{medication_id}', {
           params: { path: { patient_id: patientId, medication_id: recordId } },
@@ -36,17 +46,31 @@ export const {
       ),
       invalidatesTags: ['Patient'],
     }),
-    listClinicalRevisions: build.infiniteQuery<Page<Schemas['ClinicalRevisionResponse']>, string, Cursor>({
+    listClinicalRevisions: build.infiniteQuery<
+      Page<Schemas['ClinicalRevisionResponse']>,
+      string,
+      Cursor
+    >({
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: sendRequest((client, { queryArg, pageParam }) =>
         client.GET('/patients/{patient_id}/clinical-revisions', {
-          params: { path: { patient_id: queryArg }, query: { cursor: pageParam } },
+          params: {
+            path: { patient_id: queryArg },
+            query: { cursor: pageParam },
+          },
         }),
       ),
-      providesTags: (_page, _error, patientId) => [{ type: 'Patient', id: patientId }],
+      providesTags: (_page, _error, patientId) => [
+        { type: 'Patient', id: patientId },
+      ],
     }),
-    searchDiagnosisCodes: build.query<Page<Schemas['DiagnosisCodeResponse']>, string>({
-      queryFn: sendRequest((client, query) => client.POST('/diagnosis-codes/search', { body: { query } })),
+    searchDiagnosisCodes: build.query<
+      Page<Schemas['DiagnosisCodeResponse']>,
+      string
+    >({
+      queryFn: sendRequest((client, query) =>
+        client.POST('/diagnosis-codes/search', { body: { query } }),
+      ),
     }),
   }),
 });

@@ -23,10 +23,17 @@ export const {
   useAdoptClockInPositionMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
-    searchPatients: build.infiniteQuery<Page<PatientSummary>, Schemas['SearchPatientsRequest'], Cursor>({
+    searchPatients: build.infiniteQuery<
+      Page<PatientSummary>,
+      Schemas['SearchPatientsRequest'],
+      Cursor
+    >({
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: sendRequest((client, { queryArg, pageParam }) =>
-        client.POST('/patients/search', { params: { query: { cursor: pageParam } }, body: queryArg }),
+        client.POST('/patients/search', {
+          params: { query: { cursor: pageParam } },
+          body: queryArg,
+        }),
       ),
       providesTags: buildListTags('Patient'),
     }),
@@ -49,20 +56,35 @@ export const {
       ),
       invalidatesTags: ['Patient'],
     }),
-    updatePatient: build.mutation<WriteResult<Patient>, PatientWrite & { body: Schemas['UpdatePatientRequest'] }>({
+    updatePatient: build.mutation<
+      WriteResult<Patient>,
+      PatientWrite & { body: Schemas['UpdatePatientRequest'] }
+    >({
       queryFn: sendOrQueueWrite((client, { patientId, body }) =>
-        client.PATCH('/patients/{patient_id}', { params: { path: { patient_id: patientId } }, body }),
+        client.PATCH('/patients/{patient_id}', {
+          params: { path: { patient_id: patientId } },
+          body,
+        }),
       ),
       invalidatesTags: ['Patient', 'Visit'],
     }),
-    listClockInPositions: build.query<Page<Schemas['ClockInPositionResponse']>, string>({
+    listClockInPositions: build.query<
+      Page<Schemas['ClockInPositionResponse']>,
+      string
+    >({
       queryFn: sendRequest((client, patientId) =>
         client.GET('/patients/{patient_id}/clock-in-positions', {
-          params: { path: { patient_id: patientId }, query: { limit: CLOCK_IN_POSITION_COUNT } },
+          params: {
+            path: { patient_id: patientId },
+            query: { limit: CLOCK_IN_POSITION_COUNT },
+          },
         }),
       ),
     }),
-    adoptClockInPosition: build.mutation<WriteResult<Patient>, PatientWrite & { visitId: string }>({
+    adoptClockInPosition: build.mutation<
+      WriteResult<Patient>,
+      PatientWrite & { visitId: string }
+    >({
       queryFn: sendOrQueueWrite((client, { patientId, visitId }) =>
         client.POST('/patients/{patient_id}/adopt-clock-in-position', {
           params: { path: { patient_id: patientId } },
