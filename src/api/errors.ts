@@ -21,6 +21,8 @@ const CONNECTION_FAILURE_CODES = [
 
 type LocalErrorCode =
   | (typeof CONNECTION_FAILURE_CODES)[number]
+  | 'photo_too_large'
+  | 'photo_unreadable'
   | 'session_ended'
   | 'storage_failed';
 
@@ -52,12 +54,21 @@ export function isConnectionFailure(failure: Failure): boolean {
 }
 
 /** Returns true if the same request can succeed later without a change. */
-export function isTransientFailure({ status }: Failure): boolean {
+export function isTransientFailure({ status, code }: Failure): boolean {
+  if (status === null) {
+ return code !== 'photo_unreadable';
+ }
   return (
-    status === null ||
     status === 401 ||
     status === 408 ||
     status === 429 ||
     status >= 500
   );
+}
+
+/** A rejection handler for a write whose value is also in memory, so that a full disk stops nothing else. */
+export function ignoreStorageFailure(error: unknown): void {
+  if (convertToFailure(error).code !== 'storage_failed') {
+    throw error;
+  }
 }

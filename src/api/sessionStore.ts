@@ -2,6 +2,7 @@ import { createSerialExecutor, retryRead } from '../domain/async';
 import { createObservable, type ReadonlyObservable } from '../services/emitter';
 import type { SecureStorage } from '../services/types';
 import type { Organisation, Schemas } from '../types/api';
+import { createLocalError } from './errors';
 
 const STORAGE_KEY = 'session.v1';
 
@@ -11,11 +12,15 @@ export type Session = Schemas['SessionResponse'] & {
   clockOffsetMs: number;
 };
 
-/** The signed-in user. A change is written to secure storage before it takes effect. */
+/** The signed-in user, kept in secure storage. */
 export interface SessionStore extends ReadonlyObservable<Session | null> {
   loadSession(): Promise<void>;
+  /** Rejects, and changes nothing, if secure storage cannot be written. */
   replaceSession(session: Session | null): Promise<void>;
-  /** Does nothing unless `uid` is still signed in. */
+  /**
+   * Does nothing unless `uid` is still signed in. If secure storage cannot be written, the change takes effect
+   * in memory alone: a full disk must not stop a token refresh, and with it the queue.
+   */
   updateSession(uid: string, changes: Partial<Session>): Promise<void>;
 }
 
@@ -24,7 +29,13 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   const runSerially = createSerialExecutor();
 
   async function saveSession(value: Session | null): Promise<void> {
-    await secureStorage.setItem(STORAGE_KEY, JSON.stringify(value));
+    try {
+      await (value
+        ? secureStorage.setItem(STORAGE_KEY, JSON.stringify(value))
+        : secureStorage.removeItem(STORAGE_KEY));
+    } catch {
+      throw createLocalError('storage_failed', `Secure storage write failed: key="${STORAGE_KEY}"`);
+    }
     session.setValue(value);
   }
 
@@ -40,7 +51,8 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
       runSerially(async () => {
         const currentSession = session.getValue();
         if (currentSession?.user.uid === uid) {
-          await saveSession({ ...currentSession, ...changes });
+          const value = { ...currentSession, ...changes };
+          await saveSession(value).catch(() => session.setValue(value));
         }
       }),
   };

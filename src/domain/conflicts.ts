@@ -8,7 +8,7 @@ export interface SyncConflict {
   patientName: string;
   /** The version that the refused operations carried. An end time is recorded against the same one. */
   visitVersion: number;
-  /** Why the first operation was refused. */
+  /** Why the clock-in was refused, which explains every later refusal; otherwise the latest cause. */
   errorCode: string;
   /** The effective times of a refused clock-in and clock-out. */
   clockInTime: string | null;
@@ -20,15 +20,16 @@ export function addRefusedOperation(
   operation: VisitOperation,
   errorCode: string,
 ): SyncConflict {
-  const current = conflict ?? {
+  const current = {
     orgId: operation.orgId,
     visitId: operation.visitId,
     patientId: operation.patientId,
     patientName: operation.subject,
     visitVersion: operation.body.visitVersion,
-    errorCode,
     clockInTime: null,
     clockOutTime: null,
+    ...conflict,
+    errorCode: conflict?.clockInTime ? conflict.errorCode : errorCode,
   };
   if (operation.kind !== 'clock_event') {
     return current;

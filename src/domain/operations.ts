@@ -48,9 +48,20 @@ export interface OperationIdentity {
   subject: string;
 }
 
+export interface QueuePosition {
+  /** Orders a queue. The phone's clock cannot, because the user can change it. */
+  sequence: number;
+  createdAtMs: number;
+}
+
 /** One write, stored on the phone until the server acknowledges it. It is immutable. */
-export type Operation = OperationContent &
-  OperationIdentity & { sequence: number; createdAtMs: number };
+export type Operation = OperationContent & OperationIdentity & QueuePosition;
+
+/** An entry of the photo upload queue. Its `id` is the photo's. */
+export interface PhotoUpload extends OperationIdentity {
+  kind: 'photo_upload';
+  visitId: string;
+}
 
 export type VisitOperation = Operation & VisitOperationContent;
 

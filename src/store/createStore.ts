@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { baseApi } from './api/baseApi';
+import { retainLoadedQueries } from './api/retainLoadedQueries';
 import { rootReducer } from './rootReducer';
 import { subscribeToEngine } from './sync/subscribeToEngine';
 import type { StoreDependencies } from './types';
@@ -13,7 +14,7 @@ export function createStore(dependencies: StoreDependencies) {
         // Both development checks walk the whole cached agenda on each action.
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(baseApi.middleware),
+      }).concat(retainLoadedQueries, baseApi.middleware),
   });
   subscribeToEngine(dependencies, store.dispatch);
   return store;

@@ -1,4 +1,4 @@
-import { createSerialExecutor } from '../domain/async';
+import { ignoreStorageFailure } from '../api/errors';
 import type { ReadonlyObservable } from '../services/emitter';
 import type { FileStore } from '../services/types';
 import type { AgencyTask, Agenda, Patient, Schemas, Visit } from '../types/api';
@@ -13,7 +13,10 @@ export interface AgendaUpdate {
   hasQueuedOperations(visitId: string): boolean;
 }
 
-/** The server's last copy of one organisation's agenda. Writes for any other organisation are ignored. */
+/**
+ * The server's last copy of one organisation's agenda. Writes for any other organisation are ignored.
+ * With a full disk, an update succeeds in memory alone: the server has the data.
+ */
 export interface AgendaCache {
   visits: ReadonlyObservable<Record<string, Visit>>;
   patients: ReadonlyObservable<Record<string, Patient>>;
@@ -21,31 +24,34 @@ export interface AgendaCache {
   /** Has the record `fetchedAtMs` once an agenda is stored. */
   metadata: ReadonlyObservable<Record<string, number>>;
   openCache(files: FileStore, path: string, orgId: string): Promise<void>;
-  deleteCache(): Promise<void>;
+  /** Empties the cache in memory. Resolves after the pending writes, when its files can be deleted. */
+  closeCache(): Promise<void>;
   getRevision(): number;
   storeAgenda(update: AgendaUpdate): Promise<void>;
   storeVisitReply(reply: Schemas['OperationResponse']): Promise<void>;
   storeTaskReply(task: AgencyTask): Promise<void>;
+  markPhotoUploaded(visitId: string, photoId: string): Promise<void>;
   /** Removes a visit that is no longer the caller's, and its patient unless another visit needs it. */
   removeVisit(orgId: string, visitId: string): Promise<void>;
 }
 
-async function storeChangedRecord<Value extends { id: string }>(
+/** Stores the `records` that differ from their cached copy, and deletes the ids that `shouldDelete` selects. */
+function updateMap<Value extends { id: string }>(
   map: PersistentMap<Value>,
-  record: Value,
+  records: Value[],
+  shouldDelete: (id: string) => boolean = () => false,
 ): Promise<void> {
-  if (JSON.stringify(map.getValue()[record.id]) !== JSON.stringify(record)) {
-    await map.setRecord(record.id, record);
+  const cachedRecords = map.getValue();
+  const changes: Record<string, Value | undefined> = {};
+  for (const id of Object.keys(cachedRecords).filter(shouldDelete)) {
+    changes[id] = undefined;
   }
-}
-
-async function deleteRecords<Value>(
-  map: PersistentMap<Value>,
-  shouldDelete: (id: string) => boolean,
-): Promise<void> {
-  for (const id of Object.keys(map.getValue()).filter(shouldDelete)) {
-    await map.deleteRecord(id);
+  for (const record of records.filter(({ id }) => !shouldDelete(id))) {
+    if (JSON.stringify(cachedRecords[record.id]) !== JSON.stringify(record)) {
+      changes[record.id] = record;
+    }
   }
+  return map.updateRecords(changes);
 }
 
 export function createAgendaCache(): AgendaCache {
@@ -55,18 +61,20 @@ export function createAgendaCache(): AgendaCache {
     tasks: createPersistentMap<AgencyTask>(),
     metadata: createPersistentMap<number>(),
   };
-  const runSerially = createSerialExecutor();
   const revisionsByRecordId = new Map<string, number>();
   let currentRevision = 0;
   let currentOrgId: string | null = null;
 
-  function updateCache(
+  /** `startWrites` changes the memory synchronously, so updates cannot interleave. */
+  async function updateCache(
     orgId: string,
-    update: () => Promise<void>,
+    startWrites: () => Promise<void>[],
   ): Promise<void> {
-    return runSerially(async () =>
-      orgId === currentOrgId ? update() : undefined,
-    );
+    if (orgId === currentOrgId) {
+      await Promise.all(
+        startWrites().map(write => write.catch(ignoreStorageFailure)),
+      );
+    }
   }
 
   function markChanged(recordId: string): void {
@@ -74,46 +82,54 @@ export function createAgendaCache(): AgendaCache {
     revisionsByRecordId.set(recordId, currentRevision);
   }
 
+  function storeReplyRecords<Value extends { id: string }>(
+    map: PersistentMap<Value>,
+    records: Value[],
+  ): Promise<void> {
+    records.forEach(({ id }) => markChanged(id));
+    return updateMap(map, records);
+  }
+
+  /** A photo's upload can finish after the server built `visit`. */
+  function mergeUploadedPhotoIds(visit: Visit): Visit {
+    const cachedIds = maps.visits.getValue()[visit.id]?.uploadedPhotoIds ?? [];
+    return {
+      ...visit,
+      uploadedPhotoIds: [...new Set([...visit.uploadedPhotoIds, ...cachedIds])],
+    };
+  }
+
   function deleteUnusedPatients(): Promise<void> {
     const patientIds = new Set(
       Object.values(maps.visits.getValue()).map(visit => visit.patientId),
     );
-    return deleteRecords(maps.patients, id => !patientIds.has(id));
+    return updateMap(maps.patients, [], id => !patientIds.has(id));
   }
 
-  async function replaceRecords({
+  function replaceRecords({
     agenda,
     fetchedAtMs,
     revision,
     hasQueuedOperations,
-  }: AgendaUpdate): Promise<void> {
-    const isNewerThanAgenda = (id: string) =>
-      (revisionsByRecordId.get(id) ?? 0) > revision;
+  }: AgendaUpdate): Promise<void>[] {
+    const isUpToDate = ({ id }: { id: string }) =>
+      (revisionsByRecordId.get(id) ?? 0) <= revision;
     const agendaIds = new Set(
       [...agenda.visits, ...agenda.tasks].map(({ id }) => id),
     );
-    const isObsolete = (id: string) =>
-      !agendaIds.has(id) && !isNewerThanAgenda(id);
+    const isObsolete = (id: string) => !agendaIds.has(id) && isUpToDate({ id });
 
-    async function storeRecords<Value extends { id: string }>(
-      map: PersistentMap<Value>,
-      records: Value[],
-    ): Promise<void> {
-      for (const record of records.filter(({ id }) => !isNewerThanAgenda(id))) {
-        await storeChangedRecord(map, record);
-      }
-    }
-
-    await storeRecords(maps.patients, agenda.patients);
-    await storeRecords(maps.visits, agenda.visits);
-    await storeRecords(maps.tasks, agenda.tasks);
-    await deleteRecords(
-      maps.visits,
-      id => isObsolete(id) && !hasQueuedOperations(id),
-    );
-    await deleteRecords(maps.tasks, isObsolete);
-    await deleteUnusedPatients();
-    await maps.metadata.setRecord('fetchedAtMs', fetchedAtMs);
+    return [
+      updateMap(maps.patients, agenda.patients.filter(isUpToDate)),
+      updateMap(
+        maps.visits,
+        agenda.visits.filter(isUpToDate).map(mergeUploadedPhotoIds),
+        id => isObsolete(id) && !hasQueuedOperations(id),
+      ),
+      updateMap(maps.tasks, agenda.tasks.filter(isUpToDate), isObsolete),
+      deleteUnusedPatients(),
+      maps.metadata.setRecord('fetchedAtMs', fetchedAtMs),
+    ];
   }
 
   return {
@@ -122,49 +138,53 @@ export function createAgendaCache(): AgendaCache {
     storeAgenda: update =>
       updateCache(update.agenda.organisation.id, () => replaceRecords(update)),
 
-    openCache: (files, path, orgId) =>
-      runSerially(async () => {
-        await Promise.all(
-          Object.entries(maps).map(([name, map]) =>
-            map.openDirectory(files, `${path}/${name}`),
-          ),
-        );
-        currentOrgId = orgId;
-      }),
+    async openCache(files, path, orgId) {
+      await Promise.all(
+        Object.entries(maps).map(([name, map]) =>
+          map.openDirectory(files, `${path}/${name}`),
+        ),
+      );
+      currentOrgId = orgId;
+    },
 
-    deleteCache: () =>
-      runSerially(async () => {
-        currentOrgId = null;
-        revisionsByRecordId.clear();
-        await Promise.all(
-          Object.values(maps).map(map => map.deleteDirectory()),
-        );
-      }),
+    async closeCache() {
+      currentOrgId = null;
+      revisionsByRecordId.clear();
+      await Promise.all(Object.values(maps).map(map => map.closeDirectory()));
+    },
 
     storeVisitReply: ({ patient, ...visit }) =>
-      updateCache(visit.orgId, async () => {
-        if (patient) {
-          markChanged(patient.id);
-          await storeChangedRecord(maps.patients, patient);
-        }
+      updateCache(visit.orgId, () => {
         // An agenda with a later manager edit can overtake this reply.
-        if (visit.version >= (maps.visits.getValue()[visit.id]?.version ?? 0)) {
-          markChanged(visit.id);
-          await storeChangedRecord(maps.visits, visit);
-        }
+        const isStale =
+          visit.version < (maps.visits.getValue()[visit.id]?.version ?? 0);
+        return [
+          storeReplyRecords(maps.patients, patient ? [patient] : []),
+          storeReplyRecords(
+            maps.visits,
+            isStale ? [] : [mergeUploadedPhotoIds(visit)],
+          ),
+        ];
       }),
 
     storeTaskReply: task =>
-      updateCache(task.orgId, () => {
-        markChanged(task.id);
-        return storeChangedRecord(maps.tasks, task);
-      }),
+      updateCache(task.orgId, () => [storeReplyRecords(maps.tasks, [task])]),
+
+    async markPhotoUploaded(visitId, photoId) {
+      const visit = maps.visits.getValue()[visitId];
+      if (visit) {
+        await updateCache(visit.orgId, () => [
+          updateMap(maps.visits, [
+            mergeUploadedPhotoIds({ ...visit, uploadedPhotoIds: [photoId] }),
+          ]),
+        ]);
+      }
+    },
 
     removeVisit: (orgId, visitId) =>
-      updateCache(orgId, async () => {
+      updateCache(orgId, () => {
         markChanged(visitId);
-        await maps.visits.deleteRecord(visitId);
-        await deleteUnusedPatients();
+        return [maps.visits.deleteRecord(visitId), deleteUnusedPatients()];
       }),
   };
 }

@@ -18,6 +18,7 @@ interface StoredKey {
   keyBase64: string;
 }
 
+/** `writeFile` is for new paths: after a failed write, the path does not exist. */
 export interface EncryptedFileStore extends FileStore {
   /** True if files from an earlier key exist and that key was found missing during this start. */
   isKeyLost: boolean;
@@ -76,6 +77,8 @@ export async function openEncryptedFileStore({
           FORMAT_PREFIX + encodeBase64(ciphertext),
         );
       } catch {
+        // An incomplete file would count as unreadable work at the next start.
+        await files.deletePath(resolvePath(path)).catch(() => undefined);
         throw createLocalError(
           'storage_failed',
           `File write failed: path="${path}"`,

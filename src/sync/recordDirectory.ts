@@ -8,8 +8,6 @@ export interface RecordDirectory<Value> {
   unreadableCount: number;
   writeRecord(name: string, value: Value): Promise<void>;
   deleteRecord(name: string): Promise<void>;
-  /** Deletes the directory after the pending writes, and ignores later ones. */
-  deleteDirectory(): Promise<void>;
 }
 
 /**
@@ -28,7 +26,6 @@ export async function openRecordDirectory<Value>(
   const runSerially = createSerialExecutor();
   const buildPath = (name: string, generation: number) =>
     `${directory}/${name}.${generation}`;
-  let isDeleted = false;
 
   async function readNewestGeneration(
     name: string,
@@ -60,9 +57,6 @@ export async function openRecordDirectory<Value>(
     name: string,
     value: Value,
   ): Promise<void> {
-    if (isDeleted) {
-      return;
-    }
     const earlierGenerations = generationsByName.get(name) ?? [];
     const generation = (earlierGenerations.at(-1) ?? 0) + 1;
     generationsByName.set(name, [...earlierGenerations, generation]);
@@ -88,12 +82,6 @@ export async function openRecordDirectory<Value>(
       runSerially(async () => {
         await deleteGenerations(name, generationsByName.get(name) ?? []);
         generationsByName.delete(name);
-      }),
-    deleteDirectory: () =>
-      runSerially(async () => {
-        isDeleted = true;
-        generationsByName.clear();
-        await files.deletePath(directory);
       }),
   };
 }

@@ -7,18 +7,11 @@ import {
 import { createSessionStore, type Session } from '../api/sessionStore';
 import { createTransport, readJson } from '../api/transport';
 import { createSerialExecutor } from '../domain/async';
-import type { SyncConflict } from '../domain/conflicts';
 import { createObservable } from '../services/emitter';
 import type { AppServices } from '../services/types';
 import type { Agenda, Schemas } from '../types/api';
-import { type AgendaUpdate, createAgendaCache } from './agendaCache';
-import {
-  type EncryptedFileStore,
-  openEncryptedFileStore,
-} from './encryptedFileStore';
-import { createOperationQueue } from './operationQueue';
-import { createPersistentMap } from './persistentMap';
-import { createReplyHandlers } from './replyHandlers';
+import type { AgendaUpdate } from './agendaCache';
+import { createLocalData } from './localData';
 
 /** A smaller change of the clock offset is network jitter. */
 const CLOCK_OFFSET_TOLERANCE_MS = 3_000;
@@ -57,26 +50,14 @@ export function createSyncEngine(services: SyncServices) {
   const session = createSessionStore(services.secureStorage);
   const transport = createTransport(services);
   const api = createApiClient(transport, session);
-  const cache = createAgendaCache();
-  const conflicts = createPersistentMap<SyncConflict>();
-  const drafts = createPersistentMap<unknown>();
-  const operationQueue = createOperationQueue(
-    api,
-    services.clock,
-    createReplyHandlers(cache, conflicts, session),
-  );
+  const localData = createLocalData(services, api);
+  const { cache, operationQueue, photoUploadQueue } = localData.stores;
   const runTransition = createSerialExecutor();
   const runAgendaRefresh = createSerialExecutor();
-  let openedFiles: EncryptedFileStore | null = null;
   let waitingAgendaRefresh: Promise<void> | null = null;
 
   function updateStatus(changes: Partial<SyncStatus>): void {
     status.setValue({ ...status.getValue(), ...changes });
-  }
-
-  async function openFiles(): Promise<EncryptedFileStore> {
-    openedFiles ??= await openEncryptedFileStore(services);
-    return openedFiles;
   }
 
   function requireSession(): Session {
@@ -94,30 +75,8 @@ export function createSyncEngine(services: SyncServices) {
     );
   }
 
-  async function openUserData(uid: string): Promise<void> {
-    const files = await openFiles();
-    await conflicts.openDirectory(files, `${uid}/conflicts`);
-    updateStatus({
-      unreadableOperationCount: await operationQueue.openQueue(
-        files,
-        `${uid}/operations`,
-        uid,
-      ),
-    });
-  }
-
-  async function openOrganisationData(
-    uid: string,
-    orgId: string,
-  ): Promise<void> {
-    const files = await openFiles();
-    await drafts.openDirectory(files, `${uid}/drafts/${orgId}`);
-    await cache.openCache(files, `${uid}/cache/${orgId}`, orgId);
-  }
-
   async function closeOrganisationData(): Promise<void> {
-    await cache.deleteCache();
-    drafts.closeDirectory();
+    await localData.closeOrganisationData();
     updateStatus({ agendaFailure: null });
   }
 
@@ -125,16 +84,20 @@ export function createSyncEngine(services: SyncServices) {
   async function loadStoredData(): Promise<void> {
     updateStatus({ startup: 'loading' });
     try {
-      const { isKeyLost } = await openFiles();
+      const { isKeyLost } = await localData.openFiles();
       await session.loadSession();
       const { uid, orgId } = api.getCurrentScope();
+      const unreadableOperationCount = uid ? await localData.openUserData(uid) : 0;
       if (uid && orgId) {
-        await openOrganisationData(uid, orgId);
+        const unreadableDraftCount = await localData.openOrganisationData(uid, orgId);
+        // An unreadable record can refer to any photo.
+        if (unreadableOperationCount + unreadableDraftCount === 0) {
+          await localData.deleteOrphanedPhotos(orgId);
+        }
+      } else {
+        await localData.deleteCache();
       }
-      if (uid) {
-        await openUserData(uid);
-      }
-      updateStatus({ startup: 'ready', isKeyLost });
+      updateStatus({ startup: 'ready', isKeyLost, unreadableOperationCount });
     } catch (error) {
       services.crashReporter.reportError(error);
       updateStatus({ startup: 'failed' });
@@ -144,21 +107,25 @@ export function createSyncEngine(services: SyncServices) {
   async function startSession(
     tokens: Schemas['SessionResponse'],
   ): Promise<void> {
-    await openUserData(tokens.user.uid);
-    await session.replaceSession({
-      ...tokens,
-      organisation: null,
-      clockOffsetMs: 0,
-    });
+    if (session.getValue()) {
+      await endSession();
+    }
+    try {
+      const unreadableOperationCount = await localData.openUserData(tokens.user.uid);
+      await session.replaceSession({ ...tokens, organisation: null, clockOffsetMs: 0 });
+      updateStatus({ unreadableOperationCount });
+    } catch (error) {
+      await localData.closeUserData();
+      throw error;
+    }
     await saveClockOffset(transport.clockOffsetMs.getValue());
+    sendQueues();
   }
 
   async function endSession(): Promise<void> {
     await session.replaceSession(null);
-    operationQueue.closeQueue();
-    conflicts.closeDirectory();
-    updateStatus({ isAccessDenied: false, unreadableOperationCount: 0 });
-    await closeOrganisationData();
+    updateStatus({ isAccessDenied: false, unreadableOperationCount: 0, agendaFailure: null });
+    await localData.closeUserData();
   }
 
   async function signOut(): Promise<void> {
@@ -195,7 +162,7 @@ export function createSyncEngine(services: SyncServices) {
     const update = await fetchAgenda({ uid, orgId });
     if (!isCurrentScope({ uid, orgId })) {
       await closeOrganisationData();
-      await openOrganisationData(uid, orgId);
+      await localData.openOrganisationData(uid, orgId);
     }
     await session.updateSession(uid, {
       organisation: update.agenda.organisation,
@@ -247,12 +214,18 @@ export function createSyncEngine(services: SyncServices) {
     return waitingAgendaRefresh;
   }
 
+  /** Operations go first. The uploads continue in the background, because they can take minutes. */
+  async function sendQueues(): Promise<void> {
+    await operationQueue.sendPendingOperations();
+    photoUploadQueue.sendPendingOperations();
+  }
+
   /** Sends what is queued and fetches the agenda. Never rejects. */
   async function synchroniseNow(): Promise<void> {
-    await Promise.all([
-      operationQueue.sendPendingOperations(),
-      refreshAgenda(),
-    ]);
+    // During startup, the cache is not open and could not store a reply.
+    if (status.getValue().startup === 'ready') {
+ await Promise.all([sendQueues(), refreshAgenda()]);
+}
   }
 
   async function handleAccessDenial(scope: RequestScope): Promise<void> {
@@ -263,8 +236,8 @@ export function createSyncEngine(services: SyncServices) {
       !status.getValue().isAccessDenied
     ) {
       updateStatus({ isAccessDenied: true });
-      await closeOrganisationData();
-      await openOrganisationData(scope.uid, scope.orgId);
+      await localData.deleteCache();
+      await localData.openCache(scope.uid, scope.orgId);
       refreshAgenda();
     }
   }
@@ -297,10 +270,7 @@ export function createSyncEngine(services: SyncServices) {
     session,
     isReachable: transport.isReachable,
     api,
-    cache,
-    conflicts,
-    drafts,
-    operationQueue,
+    ...localData.stores,
     refreshAgenda,
     synchroniseNow,
     loadStoredData: () => runTransition(loadStoredData),
@@ -312,6 +282,6 @@ export function createSyncEngine(services: SyncServices) {
     dismissNotices: () =>
       updateStatus({ isKeyLost: false, isAccessDenied: false }),
     /** Stops the retry timers, as when the app's process ends. */
-    stopEngine: operationQueue.closeQueue,
+    stopEngine: localData.closeQueues,
   };
 }

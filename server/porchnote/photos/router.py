@@ -1,3 +1,28 @@
-from fastapi import APIRouter
+from uuid import UUID
 
-router = APIRouter(tags=["photos"])
+from fastapi import APIRouter, Response, UploadFile
+
+from porchnote.auth.dependencies import MemberContext
+from porchnote.photos import service
+from porchnote.photos.schemas import PhotoResponse
+from porchnote.photos.storage import PhotoSize
+
+router = APIRouter(prefix="/visits/{visit_id}/photos", tags=["photos"])
+
+
+@router.put("/{photo_id}")
+async def upload_photo(
+    visit_id: UUID, photo_id: UUID, file: UploadFile, context: MemberContext
+) -> PhotoResponse:
+    photo = await service.store_photo(
+        context, visit_id=visit_id, photo_id=photo_id, file=file.file, size_bytes=file.size or 0
+    )
+    return PhotoResponse.model_validate(photo)
+
+
+@router.get("/{photo_id}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}})
+async def get_photo(
+    visit_id: UUID, photo_id: UUID, context: MemberContext, size: PhotoSize = PhotoSize.FULL
+) -> Response:
+    jpeg = await service.read_photo(context, visit_id=visit_id, photo_id=photo_id, size=size)
+    return Response(jpeg, media_type="image/jpeg")

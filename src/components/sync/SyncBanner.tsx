@@ -1,32 +1,31 @@
-import { useNavigation } from '@react-navigation/native';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import { useTranslation } from 'react-i18next';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { StyleSheet } from 'react-native';
-import { useAppSelector } from '../../store/hooks';
-import { selectPendingCount } from '../../store/sync/queueSelectors';
-import { selectIsReachable } from '../../store/sync/syncSlice';
-import { colours, sizes, spacing } from '../../theme/tokens';
+import { sizes, spacing, tones } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
+import { useSyncSummary } from './useSyncSummary';
 
 export function SyncBanner() {
-  const { t } = useTranslation('sync');
   const navigation = useNavigation();
-  const isReachable = useAppSelector(selectIsReachable);
-  const pendingCount = useAppSelector(selectPendingCount);
-  if (isReachable || pendingCount === 0) {
+  const route = useRoute();
+  const { needsAttention, icon, tone, title } = useSyncSummary();
+  if (!needsAttention || route.name === 'SyncStatus') {
     return null;
   }
+  const { foreground, background } = tones[tone];
   return (
     <Touchable
+      aria-live="polite"
       onPress={() => navigation.navigate('SyncStatus')}
-      style={styles.banner}
+      style={[styles.banner, { backgroundColor: background }]}
     >
-      <Icon source={CloudOff} colour="warning" />
-      <Typography variant="label" colour="warning">
-        {t('banner.pending', { count: pendingCount })}
+      <Icon source={icon} colour={foreground} />
+      <Typography variant="label" colour={foreground} style={styles.text}>
+        {title}
       </Typography>
+      <Icon source={ChevronRight} colour={foreground} />
     </Touchable>
   );
 }
@@ -38,6 +37,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.gutter,
-    backgroundColor: colours.warningTint,
+    paddingVertical: spacing.xs,
   },
+  text: { flex: 1 },
 });

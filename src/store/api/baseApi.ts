@@ -19,7 +19,7 @@ export const TAG_TYPES = [
 ] as const;
 
 /** A screen that is opened again without a connection shows data up to this old. */
-const UNUSED_DATA_LIFETIME_SECONDS = 12 * 60 * 60;
+export const UNUSED_DATA_LIFETIME_SECONDS = 12 * 60 * 60;
 
 /** Each resource injects its endpoints from its own file in this directory. */
 export const baseApi = createApi({

@@ -4,10 +4,12 @@ import { v4 as createUuid } from 'uuid';
 import type { TypedClient } from '../../api/apiClient';
 import {
   convertToFailure,
+  createLocalError,
   type Failure,
   isConnectionFailure,
 } from '../../api/errors';
 import type { HttpRequest } from '../../api/transport';
+import type { SyncEngine } from '../../sync/syncEngine';
 import type { Page } from '../../types/api';
 import type { StoreDependencies } from '../types';
 
@@ -29,7 +31,7 @@ export interface QueueableWrite {
 export type WriteResult<Data> =
   { isQueued: false; record: Data } | { isQueued: true };
 
-async function captureResult<Data>(
+export async function captureResult<Data>(
   request: Promise<Data>,
 ): Promise<{ data: Data } | { error: Failure }> {
   try {
@@ -53,6 +55,15 @@ export function sendRequest<Argument, Data>(
   };
 }
 
+/** An edit must not overtake a queued edit of the same record, which would then overwrite it. */
+function hasPendingEdit(engine: SyncEngine, { method, path }: HttpRequest): boolean {
+  const entries = engine.operationQueue.groups.getValue().form_submission ?? [];
+  return (
+    method !== 'POST' &&
+    entries.some(({ operation, failure }) => !failure && operation.kind === 'form_submission' && operation.path === path)
+  );
+}
+
 /** For a form. It sends at once; after a timeout or network error it joins the queue under the same key. */
 export function sendOrQueueWrite<Argument extends QueueableWrite, Data>(
   call: ApiCall<Argument, Data>,
@@ -72,6 +83,9 @@ export function sendOrQueueWrite<Argument extends QueueableWrite, Data>(
         client => call(client, argument),
         request => {
           sentRequest = request;
+          if (hasPendingEdit(engine, request)) {
+            throw createLocalError('network_error', 'An earlier edit of the record is still queued');
+          }
         },
       );
       return { isQueued: false, record };

@@ -9,7 +9,8 @@ import {
   isVisitOperation,
   type Operation,
 } from '../../domain/operations';
-import { listQueueEntries, type QueueEntry } from '../../sync/operationQueue';
+import type { QueueEntry } from '../../sync/operationQueue';
+import { listQueueEntries } from '../../sync/persistentQueue';
 import type { AgencyTask, Patient, User, Visit } from '../../types/api';
 import type { RootState } from '../rootReducer';
 import { type SessionState, selectUser } from '../session/sessionSlice';
@@ -68,6 +69,11 @@ export function selectAgendaVisit(
       session,
     )
   );
+}
+
+export function selectIsChartOpen(state: RootState, visitId: string): boolean {
+  const status = selectAgendaVisit(state, visitId)?.status;
+  return status === 'in_progress' || status === 'returned';
 }
 
 /** Returns every cached visit in start-time order. */

@@ -1,19 +1,39 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { listQueueEntries } from '../../sync/operationQueue';
+import {
+  getNoteDraftName,
+  hasNoteContent,
+  type NoteDraft,
+} from '../../domain/drafts';
+import type { PhotoUpload } from '../../domain/operations';
+import type { QueueEntry } from '../../sync/operationQueue';
+import { listQueueEntries } from '../../sync/persistentQueue';
+import type { PersistentQueueEntry } from '../../sync/queueTypes';
 import type { RootState } from '../rootReducer';
 import { selectOrganisation } from '../session/sessionSlice';
-import { selectQueueGroups } from './syncSlice';
+import { selectPhotoUploadGroups, selectQueueGroups } from './syncSlice';
+
+export type UnsentEntry = QueueEntry | PersistentQueueEntry<PhotoUpload>;
+
+/** Returns the entries of both queues by group key. A visit's photos follow its operations. */
+export const selectUnsentGroups = createSelector(
+  [selectQueueGroups, selectPhotoUploadGroups],
+  (queueGroups, photoUploadGroups) => {
+    const groups: Record<string, UnsentEntry[]> = { ...queueGroups };
+    for (const [visitId, uploads] of Object.entries(photoUploadGroups)) {
+      groups[visitId] = [...(queueGroups[visitId] ?? []), ...uploads];
+    }
+    return groups;
+  },
+);
 
 export const selectPendingCount = createSelector(
-  [selectQueueGroups],
-  queueGroups =>
-    listQueueEntries(queueGroups).filter(entry => !entry.failure).length,
+  [selectUnsentGroups],
+  groups => listQueueEntries(groups).filter(entry => !entry.failure).length,
 );
 
 export const selectFailedCount = createSelector(
-  [selectQueueGroups],
-  queueGroups =>
-    listQueueEntries(queueGroups).filter(entry => entry.failure).length,
+  [selectUnsentGroups],
+  groups => listQueueEntries(groups).filter(entry => entry.failure).length,
 );
 
 /** Returns whether the office has everything that was saved for the visit. */
@@ -21,11 +41,27 @@ export function selectVisitSyncState(
   state: RootState,
   visitId: string,
 ): 'received' | 'pending' | 'failed' {
-  const entries = selectQueueGroups(state)[visitId];
+  const entries = selectUnsentGroups(state)[visitId];
   if (!entries) {
     return 'received';
   }
   return entries.some(entry => entry.failure) ? 'failed' : 'pending';
+}
+
+export function selectHasQueuedClockOut(
+  state: RootState,
+  visitId: string,
+): boolean {
+  return !!selectQueueGroups(state)[visitId]?.some(
+    ({ operation }) =>
+      operation.kind === 'clock_event' && operation.body.type === 'clock_out',
+  );
+}
+
+export function selectHasNoteDraft(state: RootState, visitId: string): boolean {
+  return hasNoteContent(
+    state.sync.drafts[getNoteDraftName(visitId)] as NoteDraft | undefined,
+  );
 }
 
 /** Returns the undismissed conflicts of the selected organisation. */

@@ -5,12 +5,15 @@ import { setSessionState, SIGNED_OUT_STATE } from '../session/sessionSlice';
 import type { StoreDependencies } from '../types';
 import { updateSyncState } from './syncSlice';
 
+const SEND_DELAY_THRESHOLD_MS = 5_000;
+
 /** Mirrors the engine's state into the store, and keeps the query cache in step with it. */
 export function subscribeToEngine(
   { engine, services }: StoreDependencies,
   dispatch: Dispatch,
 ): void {
   mirrorState(engine, dispatch);
+  trackSendDelay(engine, dispatch);
   clearQueriesOnScopeChange(engine, dispatch);
   refetchQueriesAfterSync(engine, dispatch);
   services.connectivity.subscribe(
@@ -33,6 +36,9 @@ function mirrorState(engine: SyncEngine, dispatch: Dispatch): void {
   engine.operationQueue.groups.subscribe(queueGroups =>
     dispatch(updateSyncState({ queueGroups })),
   );
+  engine.photoUploadQueue.groups.subscribe(photoUploadGroups =>
+ dispatch(updateSyncState({ photoUploadGroups })));
+  engine.drafts.subscribe(drafts => dispatch(updateSyncState({ drafts })));
   engine.conflicts.subscribe(conflicts =>
     dispatch(updateSyncState({ conflicts })),
   );
@@ -46,6 +52,22 @@ function mirrorState(engine: SyncEngine, dispatch: Dispatch): void {
   engine.cache.metadata.subscribe(({ fetchedAtMs = null }) =>
     dispatch(updateSyncState({ agendaFetchedAtMs: fetchedAtMs })),
   );
+}
+
+function trackSendDelay(engine: SyncEngine, dispatch: Dispatch): void {
+  const queues = [engine.operationQueue, engine.photoUploadQueue];
+  let timer: ReturnType<typeof setTimeout> | null = null;
+
+  function updateTimer(): void {
+    if (queues.some(queue => queue.getPendingCount() > 0)) {
+      timer ??= setTimeout(() => dispatch(updateSyncState({ isSendDelayed: true })), SEND_DELAY_THRESHOLD_MS);
+    } else if (timer !== null) {
+      clearTimeout(timer);
+      timer = null;
+      dispatch(updateSyncState({ isSendDelayed: false }));
+    }
+  }
+  queues.forEach(queue => queue.groups.subscribe(updateTimer));
 }
 
 function clearQueriesOnScopeChange(

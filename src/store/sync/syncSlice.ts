@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { SyncConflict } from '../../domain/conflicts';
 import type { QueueGroups } from '../../sync/operationQueue';
+import type { PhotoUploadGroups } from '../../sync/photoUploadQueue';
 import { INITIAL_SYNC_STATUS, type SyncStatus } from '../../sync/syncEngine';
 import type { AgencyTask, Patient, Visit } from '../../types/api';
 
@@ -8,7 +9,11 @@ import type { AgencyTask, Patient, Visit } from '../../types/api';
 export interface SyncState {
   status: SyncStatus;
   isReachable: boolean;
+  /** True once something has been pending for longer than an online write takes. */
+  isSendDelayed: boolean;
   queueGroups: QueueGroups;
+  photoUploadGroups: PhotoUploadGroups;
+  drafts: Record<string, unknown>;
   conflicts: Record<string, SyncConflict>;
   visits: Record<string, Visit>;
   patients: Record<string, Patient>;
@@ -19,7 +24,10 @@ export interface SyncState {
 const initialState: SyncState = {
   status: INITIAL_SYNC_STATUS,
   isReachable: true,
+  isSendDelayed: false,
   queueGroups: {},
+  photoUploadGroups: {},
+  drafts: {},
   conflicts: {},
   visits: {},
   patients: {},
@@ -38,6 +46,8 @@ export const syncSlice = createSlice({
   selectors: {
     selectSyncStatus: state => state.status,
     selectIsReachable: state => state.isReachable,
+    selectIsSendDelayed: state => state.isSendDelayed,
+    selectPhotoUploadGroups: state => state.photoUploadGroups,
     selectQueueGroups: state => state.queueGroups,
     selectAgendaFetchedAtMs: state => state.agendaFetchedAtMs,
   },
@@ -47,6 +57,8 @@ export const { updateSyncState } = syncSlice.actions;
 export const {
   selectSyncStatus,
   selectIsReachable,
+  selectIsSendDelayed,
+  selectPhotoUploadGroups,
   selectQueueGroups,
   selectAgendaFetchedAtMs,
 } = syncSlice.selectors;

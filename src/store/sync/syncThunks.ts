@@ -1,4 +1,5 @@
 import { v4 as createUuid } from 'uuid';
+import { ignoreStorageFailure } from '../../api/errors';
 import type {
   OperationTime,
   VisitOperationContent,
@@ -7,6 +8,9 @@ import { formatInstant } from '../../domain/time';
 import type { AgencyTask, Schemas, Visit } from '../../types/api';
 import type { AppThunk } from '../rootReducer';
 import { selectClockOffsetMs } from '../session/sessionSlice';
+import type { UnsentEntry } from './queueSelectors';
+
+export type VisitReference = Pick<Visit, 'id' | 'orgId' | 'patientId' | 'patientName' | 'version'>;
 
 type WithoutVisitFields<Content> = Content extends VisitOperationContent
   ? Omit<Content, 'visitId' | 'patientId' | 'body'> & {
@@ -29,11 +33,11 @@ export function captureOperationTime(): AppThunk<OperationTime> {
  * Pass `time` when the tap came earlier, as it does before a position is read.
  */
 export function enqueueVisitOperation(
-  visit: Pick<Visit, 'id' | 'orgId' | 'patientId' | 'patientName' | 'version'>,
+  visit: VisitReference,
   input: VisitOperationInput,
   time?: OperationTime,
 ): AppThunk {
-  return (dispatch, _getState, { engine }) => {
+  return async (dispatch, _getState, { engine }) => {
     const body = {
       ...input.body,
       ...(time ?? dispatch(captureOperationTime())),
@@ -45,12 +49,12 @@ export function enqueueVisitOperation(
       visitId: visit.id,
       patientId: visit.patientId,
     } as VisitOperationContent;
-    return engine.operationQueue.enqueueOperation({
-      ...content,
-      id: createUuid(),
-      orgId: visit.orgId,
-      subject: visit.patientName,
-    });
+    const owner = { orgId: visit.orgId, subject: visit.patientName };
+    // The photos are queued first, so that a kill cannot leave a saved note without them.
+    if (content.kind === 'note' && content.body.photoIds?.length) {
+      await engine.photoUploadQueue.enqueuePhotos({ ...owner, visitId: visit.id }, content.body.photoIds);
+    }
+    await engine.operationQueue.enqueueOperation({ ...content, ...owner, id: createUuid() });
   };
 }
 
@@ -77,4 +81,37 @@ export function retryStartup(): AppThunk {
 
 export function dismissNotices(): AppThunk<void> {
   return (_dispatch, _getState, { engine }) => engine.dismissNotices();
+}
+
+export function dismissConflict(visitId: string): AppThunk {
+  return (_dispatch, _getState, { engine }) =>
+    engine.conflicts.deleteRecord(visitId).catch(ignoreStorageFailure);
+}
+
+export function retryFailedGroup(groupKey: string): AppThunk {
+  return async (_dispatch, _getState, { engine }) => {
+    await engine.operationQueue.retryGroup(groupKey);
+    await engine.photoUploadQueue.retryGroup(groupKey);
+  };
+}
+
+const DAMAGED_PHOTO_CODES = ['photo_invalid', 'photo_unreadable'];
+
+/** A failed form or a damaged photo can be discarded. A caregiver's operation never can. */
+export function isDiscardable({ operation, failure }: UnsentEntry): boolean {
+  return (
+    failure !== null &&
+    (operation.kind === 'form_submission' || DAMAGED_PHOTO_CODES.includes(failure.code))
+  );
+}
+
+export function discardFailedEntry(entry: UnsentEntry): AppThunk {
+  return async (_dispatch, _getState, { engine }) => {
+    const { id, kind } = entry.operation;
+    if (!isDiscardable(entry)) {
+      throw new Error(`Entry cannot be discarded: kind="${kind}"`);
+    }
+    const queue = kind === 'photo_upload' ? engine.photoUploadQueue : engine.operationQueue;
+    await queue.discardFailedOperation(id);
+  };
 }

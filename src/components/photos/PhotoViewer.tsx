@@ -1,0 +1,142 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import Trash from 'lucide-react-native/icons/trash';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { Image, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { usePhotoUriQuery } from '../../store/api/photosApi';
+import { useAppSelector } from '../../store/hooks';
+import { selectIsContentHidden } from '../../store/lock/lockSlice';
+import { colours, spacing } from '../../theme/tokens';
+import { IconButton } from '../IconButton';
+import { ErrorState, LoadingState } from '../LoadStates';
+import { Typography } from '../Typography';
+import type { ChartPhoto } from './PhotoTile';
+
+const MAX_ZOOM_SCALE = 4;
+
+function FullPhoto({ photo, label }: { photo: ChartPhoto; label: string }) {
+  const { t } = useTranslation('sync');
+  const {
+    data: uri,
+    error,
+    isFetching,
+    refetch,
+  } = usePhotoUriQuery({ ...photo, size: 'full' });
+
+  if (uri) {
+    return (
+      <ScrollView
+        maximumZoomScale={MAX_ZOOM_SCALE}
+        contentContainerStyle={styles.photo}
+      >
+        <Image
+          accessible
+          aria-label={label}
+          source={{ uri }}
+          resizeMode="contain"
+          style={styles.photo}
+        />
+      </ScrollView>
+    );
+  }
+  if (isFetching) {
+    return <LoadingState />;
+  }
+  return error ? (
+    <ErrorState error={error} onRetry={refetch} />
+  ) : (
+    <Typography align="center">{t('photos.uploadingDetail')}</Typography>
+  );
+}
+
+interface PhotoViewerProps {
+  photo: ChartPhoto;
+  index: number;
+  photoCount: number;
+  onChangeIndex(index: number): void;
+  onClose(): void;
+  onRemove?(photoId: string): void;
+}
+
+/** A full-screen photo that is open while it is mounted. */
+export function PhotoViewer({
+  photo,
+  index,
+  photoCount,
+  onChangeIndex,
+  onClose,
+  onRemove,
+}: PhotoViewerProps) {
+  const { t } = useTranslation(['sync', 'common']);
+  const { top, bottom } = useSafeAreaInsets();
+  // A `Modal` has its own native window, which would cover the unlock screen.
+  const isContentHidden = useAppSelector(selectIsContentHidden);
+  const title = t('photos.position', { number: index + 1, total: photoCount });
+
+  return (
+    <Modal
+      animationType="fade"
+      aria-label={title}
+      navigationBarTranslucent
+      onRequestClose={onClose}
+      statusBarTranslucent
+      visible={!isContentHidden}
+    >
+      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+        <View style={styles.bar}>
+          <IconButton
+            icon={X}
+            label={t('common:actions.close')}
+            onPress={onClose}
+          />
+          <Typography role="heading" variant="heading" style={styles.title}>
+            {title}
+          </Typography>
+          {onRemove && (
+            <IconButton
+              icon={Trash}
+              colour="error"
+              label={t('photos.remove.confirm')}
+              onPress={() => onRemove(photo.photoId)}
+            />
+          )}
+        </View>
+        <View style={styles.content}>
+          <FullPhoto key={photo.photoId} photo={photo} label={title} />
+        </View>
+        {photoCount > 1 && (
+          <View style={styles.bar}>
+            <IconButton
+              icon={ChevronLeft}
+              label={t('photos.previous')}
+              isDisabled={index === 0}
+              onPress={() => onChangeIndex(index - 1)}
+            />
+            <IconButton
+              icon={ChevronRight}
+              label={t('photos.next')}
+              isDisabled={index === photoCount - 1}
+              onPress={() => onChangeIndex(index + 1)}
+            />
+          </View>
+        )}
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { flex: 1, backgroundColor: colours.surface },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    padding: spacing.sm,
+  },
+  title: { flex: 1 },
+  content: { flex: 1, justifyContent: 'center' },
+  photo: { flex: 1, backgroundColor: colours.text },
+});
