@@ -56,14 +56,9 @@ export function isConnectionFailure(failure: Failure): boolean {
 /** Returns true if the same request can succeed later without a change. */
 export function isTransientFailure({ status, code }: Failure): boolean {
   if (status === null) {
- return code !== 'photo_unreadable';
- }
-  return (
-    status === 401 ||
-    status === 408 ||
-    status === 429 ||
-    status >= 500
-  );
+    return code !== 'photo_unreadable';
+  }
+  return status === 401 || status === 408 || status === 429 || status >= 500;
 }
 
 /** A rejection handler for a write whose value is also in memory, so that a full disk stops nothing else. */

@@ -64,6 +64,7 @@ export function downloadPhoto(
       path: `${getPhotoPath(photo)}?size=${size}`,
       timeoutMs: size === 'full' ? PHOTO_TIMEOUT_MS : undefined,
     },
-    async response => encodeBase64(new Uint8Array(await response.arrayBuffer())),
+    async response =>
+      encodeBase64(new Uint8Array(await response.arrayBuffer())),
   );
 }

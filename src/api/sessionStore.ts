@@ -34,7 +34,10 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
         ? secureStorage.setItem(STORAGE_KEY, JSON.stringify(value))
         : secureStorage.removeItem(STORAGE_KEY));
     } catch {
-      throw createLocalError('storage_failed', `Secure storage write failed: key="${STORAGE_KEY}"`);
+      throw createLocalError(
+        'storage_failed',
+        `Secure storage write failed: key="${STORAGE_KEY}"`,
+      );
     }
     session.setValue(value);
   }

@@ -4,6 +4,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { baseApi } from './api/baseApi';
+import { clockAttemptSlice } from './charting/clockAttemptSlice';
 import { lockSlice } from './lock/lockSlice';
 import { sessionSlice } from './session/sessionSlice';
 import { syncSlice } from './sync/syncSlice';
@@ -15,6 +16,7 @@ export const rootReducer = combineSlices(
   sessionSlice,
   syncSlice,
   lockSlice,
+  clockAttemptSlice,
   toastSlice,
 );
 

@@ -208,7 +208,9 @@ export function createPersistentQueue<Content extends OperationIdentity>(
       );
       const loadedGroups: EntryGroups<Content> = {};
       for (const entry of entries) {
-        (loadedGroups[handlers.getGroupKey(entry.operation)] ??= []).push(entry);
+        (loadedGroups[handlers.getGroupKey(entry.operation)] ??= []).push(
+          entry,
+        );
       }
       currentQueue = {
         uid,

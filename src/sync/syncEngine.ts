@@ -87,9 +87,14 @@ export function createSyncEngine(services: SyncServices) {
       const { isKeyLost } = await localData.openFiles();
       await session.loadSession();
       const { uid, orgId } = api.getCurrentScope();
-      const unreadableOperationCount = uid ? await localData.openUserData(uid) : 0;
+      const unreadableOperationCount = uid
+        ? await localData.openUserData(uid)
+        : 0;
       if (uid && orgId) {
-        const unreadableDraftCount = await localData.openOrganisationData(uid, orgId);
+        const unreadableDraftCount = await localData.openOrganisationData(
+          uid,
+          orgId,
+        );
         // An unreadable record can refer to any photo.
         if (unreadableOperationCount + unreadableDraftCount === 0) {
           await localData.deleteOrphanedPhotos(orgId);
@@ -111,8 +116,14 @@ export function createSyncEngine(services: SyncServices) {
       await endSession();
     }
     try {
-      const unreadableOperationCount = await localData.openUserData(tokens.user.uid);
-      await session.replaceSession({ ...tokens, organisation: null, clockOffsetMs: 0 });
+      const unreadableOperationCount = await localData.openUserData(
+        tokens.user.uid,
+      );
+      await session.replaceSession({
+        ...tokens,
+        organisation: null,
+        clockOffsetMs: 0,
+      });
       updateStatus({ unreadableOperationCount });
     } catch (error) {
       await localData.closeUserData();
@@ -124,7 +135,11 @@ export function createSyncEngine(services: SyncServices) {
 
   async function endSession(): Promise<void> {
     await session.replaceSession(null);
-    updateStatus({ isAccessDenied: false, unreadableOperationCount: 0, agendaFailure: null });
+    updateStatus({
+      isAccessDenied: false,
+      unreadableOperationCount: 0,
+      agendaFailure: null,
+    });
     await localData.closeUserData();
   }
 
@@ -224,8 +239,8 @@ export function createSyncEngine(services: SyncServices) {
   async function synchroniseNow(): Promise<void> {
     // During startup, the cache is not open and could not store a reply.
     if (status.getValue().startup === 'ready') {
- await Promise.all([sendQueues(), refreshAgenda()]);
-}
+      await Promise.all([sendQueues(), refreshAgenda()]);
+    }
   }
 
   async function handleAccessDenial(scope: RequestScope): Promise<void> {

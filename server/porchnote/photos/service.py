@@ -4,11 +4,12 @@ from typing import BinaryIO
 from uuid import UUID
 
 import structlog
+from sqlalchemy import exists, select
 from sqlalchemy.dialects.postgresql import insert
 
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
-from porchnote.charting.models import Photo
+from porchnote.charting.models import Note, Photo
 from porchnote.charting.operations import require_current_or_previous_assignee
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import ApiError, PayloadTooLargeError
@@ -68,9 +69,15 @@ async def _insert_photo(context: RequestContext, visit: Visit, photo_id: UUID) -
 
 async def _get_visit_photo(context: RequestContext, visit: Visit, photo_id: UUID) -> Photo:
     photo = await get_record(context, Photo, photo_id)
-    if photo.visit_id != visit.id:
+    if photo.visit_id != visit.id and not await _is_listed_in_note(context, visit, photo):
         raise build_access_error(Photo, photo_id)
     return photo
+
+
+async def _is_listed_in_note(context: RequestContext, visit: Visit, photo: Photo) -> bool:
+    """A visit that a manager made from a conflict note lists the photos of the original visit."""
+    is_listed = exists().where(Note.visit_id == visit.id, Note.photo_ids.contains([photo.id]))
+    return photo.patient_id == visit.patient_id and bool(await context.session.scalar(select(is_listed)))
 
 
 async def _write_files(context: RequestContext, photo_id: UUID, jpegs: dict[PhotoSize, bytes]) -> None:

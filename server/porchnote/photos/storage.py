@@ -17,7 +17,9 @@ class PhotoSize(StrEnum):
     THUMBNAIL = auto()
 
 
-def get_photo_path(settings: Settings, org_id: UUID, photo_id: UUID, size: PhotoSize = PhotoSize.FULL) -> Path:
+def get_photo_path(
+    settings: Settings, org_id: UUID, photo_id: UUID, size: PhotoSize = PhotoSize.FULL
+) -> Path:
     """The first two digits of `photo_id` spread an organisation's files over 256 directories."""
     return settings.storage_directory / "photos" / str(org_id) / photo_id.hex[:2] / f"{photo_id}-{size}.jpg"
 

@@ -32,7 +32,9 @@ export function ConflictCard({ conflict }: { conflict: SyncConflict }) {
   const { formatDateTime } = useDateFormat();
   const { getCodeMessage } = useErrorMessage();
   // While the chart is open, its own screens save the note and clock out.
-  const isChartOpen = useAppSelector(state => selectIsChartOpen(state, visitId));
+  const isChartOpen = useAppSelector(state =>
+    selectIsChartOpen(state, visitId),
+  );
   const hasUnsentNote = useAppSelector(
     state => !isChartOpen && selectHasNoteDraft(state, visitId),
   );

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
 import { EMPTY_NOTE_DRAFT, getNoteDraftName } from '../../domain/drafts';
+import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useServices } from '../../services/ServicesContext';
@@ -13,7 +14,6 @@ import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { TextField } from '../form/TextField';
 import { PhotoThumbnails } from '../photos/PhotoThumbnails';
-import { MAX_NOTE_LENGTH } from '../../domain/limits';
 
 /** Lets the caregiver finish and send a note whose chart has closed. The server keeps it in a conflict note. */
 export function UnsentNoteDraft({ visit }: { visit: VisitReference }) {

@@ -56,11 +56,19 @@ export function sendRequest<Argument, Data>(
 }
 
 /** An edit must not overtake a queued edit of the same record, which would then overwrite it. */
-function hasPendingEdit(engine: SyncEngine, { method, path }: HttpRequest): boolean {
+function hasPendingEdit(
+  engine: SyncEngine,
+  { method, path }: HttpRequest,
+): boolean {
   const entries = engine.operationQueue.groups.getValue().form_submission ?? [];
   return (
     method !== 'POST' &&
-    entries.some(({ operation, failure }) => !failure && operation.kind === 'form_submission' && operation.path === path)
+    entries.some(
+      ({ operation, failure }) =>
+        !failure &&
+        operation.kind === 'form_submission' &&
+        operation.path === path,
+    )
   );
 }
 
@@ -84,7 +92,10 @@ export function sendOrQueueWrite<Argument extends QueueableWrite, Data>(
         request => {
           sentRequest = request;
           if (hasPendingEdit(engine, request)) {
-            throw createLocalError('network_error', 'An earlier edit of the record is still queued');
+            throw createLocalError(
+              'network_error',
+              'An earlier edit of the record is still queued',
+            );
           }
         },
       );

@@ -37,7 +37,8 @@ function mirrorState(engine: SyncEngine, dispatch: Dispatch): void {
     dispatch(updateSyncState({ queueGroups })),
   );
   engine.photoUploadQueue.groups.subscribe(photoUploadGroups =>
- dispatch(updateSyncState({ photoUploadGroups })));
+    dispatch(updateSyncState({ photoUploadGroups })),
+  );
   engine.drafts.subscribe(drafts => dispatch(updateSyncState({ drafts })));
   engine.conflicts.subscribe(conflicts =>
     dispatch(updateSyncState({ conflicts })),
@@ -60,7 +61,10 @@ function trackSendDelay(engine: SyncEngine, dispatch: Dispatch): void {
 
   function updateTimer(): void {
     if (queues.some(queue => queue.getPendingCount() > 0)) {
-      timer ??= setTimeout(() => dispatch(updateSyncState({ isSendDelayed: true })), SEND_DELAY_THRESHOLD_MS);
+      timer ??= setTimeout(
+        () => dispatch(updateSyncState({ isSendDelayed: true })),
+        SEND_DELAY_THRESHOLD_MS,
+      );
     } else if (timer !== null) {
       clearTimeout(timer);
       timer = null;

@@ -10,7 +10,10 @@ import type { AppThunk } from '../rootReducer';
 import { selectClockOffsetMs } from '../session/sessionSlice';
 import type { UnsentEntry } from './queueSelectors';
 
-export type VisitReference = Pick<Visit, 'id' | 'orgId' | 'patientId' | 'patientName' | 'version'>;
+export type VisitReference = Pick<
+  Visit,
+  'id' | 'orgId' | 'patientId' | 'patientName' | 'version'
+>;
 
 type WithoutVisitFields<Content> = Content extends VisitOperationContent
   ? Omit<Content, 'visitId' | 'patientId' | 'body'> & {
@@ -52,9 +55,16 @@ export function enqueueVisitOperation(
     const owner = { orgId: visit.orgId, subject: visit.patientName };
     // The photos are queued first, so that a kill cannot leave a saved note without them.
     if (content.kind === 'note' && content.body.photoIds?.length) {
-      await engine.photoUploadQueue.enqueuePhotos({ ...owner, visitId: visit.id }, content.body.photoIds);
+      await engine.photoUploadQueue.enqueuePhotos(
+        { ...owner, visitId: visit.id },
+        content.body.photoIds,
+      );
     }
-    await engine.operationQueue.enqueueOperation({ ...content, ...owner, id: createUuid() });
+    await engine.operationQueue.enqueueOperation({
+      ...content,
+      ...owner,
+      id: createUuid(),
+    });
   };
 }
 
@@ -101,7 +111,8 @@ const DAMAGED_PHOTO_CODES = ['photo_invalid', 'photo_unreadable'];
 export function isDiscardable({ operation, failure }: UnsentEntry): boolean {
   return (
     failure !== null &&
-    (operation.kind === 'form_submission' || DAMAGED_PHOTO_CODES.includes(failure.code))
+    (operation.kind === 'form_submission' ||
+      DAMAGED_PHOTO_CODES.includes(failure.code))
   );
 }
 
@@ -111,7 +122,8 @@ export function discardFailedEntry(entry: UnsentEntry): AppThunk {
     if (!isDiscardable(entry)) {
       throw new Error(`Entry cannot be discarded: kind="${kind}"`);
     }
-    const queue = kind === 'photo_upload' ? engine.photoUploadQueue : engine.operationQueue;
+    const queue =
+      kind === 'photo_upload' ? engine.photoUploadQueue : engine.operationQueue;
     await queue.discardFailedOperation(id);
   };
 }

@@ -65,7 +65,9 @@ export function SyncStatusScreen() {
               : t('status.lastSync', { time: formatDateTime(fetchedAtMs) })
           }
         />
-        {pendingCount > 0 && <Typography>{t('status.pendingAdvice')}</Typography>}
+        {pendingCount > 0 && (
+          <Typography>{t('status.pendingAdvice')}</Typography>
+        )}
         {agendaFailure && (
           <Typography variant="caption">
             {getErrorMessage(agendaFailure)}
