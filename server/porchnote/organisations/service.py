@@ -5,6 +5,7 @@ from uuid import UUID, uuid4, uuid5
 
 from sqlalchemy import select
 
+from porchnote.adjustments.reason_codes import create_default_reason_codes
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.auth.models import User
@@ -90,6 +91,7 @@ async def _insert_organisation(context: UserContext, org_id: UUID, body: CreateO
         )
     )
     create_default_service_types(tenant_context)
+    create_default_reason_codes(tenant_context)
     record_audit_entry(tenant_context, AuditAction.ORGANISATION_CREATED, organisation)
 
 
