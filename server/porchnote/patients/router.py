@@ -5,7 +5,7 @@ from fastapi import APIRouter
 from porchnote.auth.dependencies import ManagerContext, MemberContext
 from porchnote.core.pagination import PageQuery
 from porchnote.core.schemas import Page
-from porchnote.patients import clinical_history, home_location, service
+from porchnote.patients import admission, clinical_history, home_location, service
 from porchnote.patients.clinical_records import save_clinical_record
 from porchnote.patients.documents import get_patient_detail
 from porchnote.patients.models import Diagnosis, Medication, PatientStatus
@@ -58,6 +58,20 @@ async def update_patient(
 ) -> PatientResponse:
     if not context.is_replay:
         await service.update_patient(context, patient_id, body)
+    return await get_patient_detail(context, patient_id)
+
+
+@router.post("/{patient_id}/discharge")
+async def discharge_patient(patient_id: UUID, context: ManagerContext) -> PatientResponse:
+    if not context.is_replay:
+        await admission.discharge_patient(context, patient_id)
+    return await get_patient_detail(context, patient_id)
+
+
+@router.post("/{patient_id}/readmit")
+async def readmit_patient(patient_id: UUID, context: ManagerContext) -> PatientResponse:
+    if not context.is_replay:
+        await admission.readmit_patient(context, patient_id)
     return await get_patient_detail(context, patient_id)
 
 

@@ -19,6 +19,8 @@ export const {
   useGetPatientQuery,
   useCreatePatientMutation,
   useUpdatePatientMutation,
+  useDischargePatientMutation,
+  useReadmitPatientMutation,
   useListClockInPositionsQuery,
   useAdoptClockInPositionMutation,
 } = baseApi.injectEndpoints({
@@ -67,6 +69,22 @@ export const {
         }),
       ),
       invalidatesTags: ['Patient', 'Visit'],
+    }),
+    dischargePatient: build.mutation<WriteResult<Patient>, PatientWrite>({
+      queryFn: sendOrQueueWrite((client, { patientId }) =>
+        client.POST('/patients/{patient_id}/discharge', {
+          params: { path: { patient_id: patientId } },
+        }),
+      ),
+      invalidatesTags: ['Patient', 'Visit'],
+    }),
+    readmitPatient: build.mutation<WriteResult<Patient>, PatientWrite>({
+      queryFn: sendOrQueueWrite((client, { patientId }) =>
+        client.POST('/patients/{patient_id}/readmit', {
+          params: { path: { patient_id: patientId } },
+        }),
+      ),
+      invalidatesTags: ['Patient'],
     }),
     listClockInPositions: build.query<
       Page<Schemas['ClockInPositionResponse']>,
