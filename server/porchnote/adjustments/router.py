@@ -2,13 +2,39 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from porchnote.adjustments import reason_codes
-from porchnote.adjustments.schemas import CreateReasonCodeRequest, ReasonCodeResponse, UpdateReasonCodeRequest
+from porchnote.adjustments import reason_codes, service, verification
+from porchnote.adjustments.schemas import AdjustmentRequest, UnscheduledPaperVisitRequest, CreateReasonCodeRequest, ReasonCodeResponse, UpdateReasonCodeRequest
 from porchnote.auth.dependencies import AdminContext, ManagerContext
 from porchnote.core.pagination import PageQuery
 from porchnote.core.schemas import Page
+from porchnote.visits.schemas import VisitResponse, VisitSummaryResponse
 
 router = APIRouter(tags=["adjustments"])
+
+
+@router.get("/evv-exceptions")
+async def list_exception_visits(page: PageQuery, context: ManagerContext) -> Page[VisitSummaryResponse]:
+    return await verification.list_exception_visits(context, page)
+
+
+@router.get("/visits/{visit_id}/verification")
+async def get_visit_verification(visit_id: UUID, context: ManagerContext) -> verification.VisitVerificationResponse:
+    return await verification.read_visit_verification(context, visit_id)
+
+
+@router.post("/visits/{visit_id}/adjustments", status_code=201)
+async def adjust_visit(visit_id: UUID, body: AdjustmentRequest, context: ManagerContext) -> VisitResponse:
+    """Returns the adjusted visit. For a conflict conversion, that is the worked visit, which may be new."""
+    if not context.is_replay:
+        await service.adjust_visit(context, visit_id, body)
+    return await service.get_adjusted_visit(context, context.receipt.record_id)
+
+
+@router.post("/paper-visits", status_code=201)
+async def create_paper_visit(body: UnscheduledPaperVisitRequest, context: ManagerContext) -> VisitResponse:
+    if not context.is_replay:
+        await service.create_paper_visit(context, body)
+    return await service.get_adjusted_visit(context, context.receipt.record_id)
 
 
 @router.get("/reason-codes")

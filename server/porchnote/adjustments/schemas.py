@@ -68,6 +68,7 @@ class WorkedPeriod(ApiModel):
 
 class PaperChart(WorkedPeriod):
     done_task_codes: TaskCodeList = Field(description="Any other task of the visit becomes not_done.")
+    note_type: NoteType = NoteType.NOTE
     note_text: OptionalLongText = None
 
 

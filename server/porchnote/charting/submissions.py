@@ -34,16 +34,21 @@ async def check_chart_complete(context: RequestContext, visit: Visit, phone_vers
             "tasks_incomplete", f"Tasks need a result or a note: codes={','.join(incomplete_codes)}"
         )
 
+    if missing_signers := await find_missing_signers(context, visit):
+        raise RuleError(
+            "signatures_missing", f"Signatures are missing: signers={','.join(sorted(missing_signers))}"
+        )
+
+
+async def find_missing_signers(context: RequestContext, visit: Visit) -> set[Signer]:
+    """Return who has yet to sign the next submission. The patient signs only the first."""
     signers = await context.session.scalars(
         select(Signature.signer).where(
             Signature.visit_id == visit.id, Signature.submission_number == visit.submission_count + 1
         )
     )
     required_signers = set(Signer) if visit.submission_count == 0 else {Signer.STAFF}
-    if missing_signers := required_signers - set(signers):
-        raise RuleError(
-            "signatures_missing", f"Signatures are missing: signers={','.join(sorted(missing_signers))}"
-        )
+    return required_signers - set(signers)
 
 
 async def resubmit_chart(context: RequestContext, visit: Visit, body: VisitOperationRequest) -> None:
@@ -86,7 +91,12 @@ async def submit_chart(context: RequestContext, visit: Visit, *, is_incomplete: 
 async def build_chart_content(context: RequestContext, visit: Visit) -> ChartContent:
     chart = await get_visit_detail(context, visit.id)
     patient = await get_patient_detail(context, visit.patient_id)
-    latest_signatures = {signature.signer: signature for signature in chart.signatures}
+    # An earlier staff signature does not cover later edits. The patient's keeps its `submission_number`.
+    latest_signatures = {
+        signature.signer: signature
+        for signature in chart.signatures
+        if signature.signer is Signer.PATIENT or signature.submission_number == visit.submission_count
+    }
     return ChartContent(
         tasks=chart.tasks,
         notes=[note for note in chart.notes if not note.is_conflict],

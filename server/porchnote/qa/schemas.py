@@ -1,13 +1,26 @@
 from datetime import datetime
 from uuid import UUID
 
-from porchnote.core.fields import LongText
+from pydantic import Field
+
+from porchnote.core.fields import LongText, Version
 from porchnote.core.schemas import ApiModel
 from porchnote.qa.models import ChartSection
 
 
-class ReturnChartRequest(ApiModel):
+class ReviewRequest(ApiModel):
+    submission_number: Version | None = Field(
+        default=None, description="The submission that the manager read. Any but the latest gets 409."
+    )
+
+
+class ReturnChartRequest(ReviewRequest):
     comment: LongText
+
+
+class QaCommentRequest(ReviewRequest):
+    section: ChartSection
+    text: LongText
 
 
 class QaCommentResponse(ApiModel):
