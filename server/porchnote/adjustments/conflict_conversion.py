@@ -85,7 +85,9 @@ async def _submit_refused_operations(context: RequestContext, visit: Visit, note
     """Diagnoses and medications stay in `note`, because the patient's record may have changed since."""
     operations_by_kind: dict[OperationKind, list[RefusedOperation]] = {kind: [] for kind in OperationKind}
     for operation in await context.session.scalars(
-        select(RefusedOperation).where(RefusedOperation.note_id == note.id).order_by(RefusedOperation.sequence)
+        select(RefusedOperation)
+        .where(RefusedOperation.note_id == note.id)
+        .order_by(RefusedOperation.sequence)
     ):
         operations_by_kind[operation.kind].append(operation)
 

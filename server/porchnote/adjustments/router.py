@@ -3,7 +3,13 @@ from uuid import UUID
 from fastapi import APIRouter
 
 from porchnote.adjustments import reason_codes, service, verification
-from porchnote.adjustments.schemas import AdjustmentRequest, UnscheduledPaperVisitRequest, CreateReasonCodeRequest, ReasonCodeResponse, UpdateReasonCodeRequest
+from porchnote.adjustments.schemas import (
+    AdjustmentRequest,
+    CreateReasonCodeRequest,
+    ReasonCodeResponse,
+    UnscheduledPaperVisitRequest,
+    UpdateReasonCodeRequest,
+)
 from porchnote.auth.dependencies import AdminContext, ManagerContext
 from porchnote.core.pagination import PageQuery
 from porchnote.core.schemas import Page
@@ -18,7 +24,9 @@ async def list_exception_visits(page: PageQuery, context: ManagerContext) -> Pag
 
 
 @router.get("/visits/{visit_id}/verification")
-async def get_visit_verification(visit_id: UUID, context: ManagerContext) -> verification.VisitVerificationResponse:
+async def get_visit_verification(
+    visit_id: UUID, context: ManagerContext
+) -> verification.VisitVerificationResponse:
     return await verification.read_visit_verification(context, visit_id)
 
 

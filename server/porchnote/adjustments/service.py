@@ -43,7 +43,12 @@ from porchnote.visits.service import lock_visit
 from porchnote.visits.tasks import TaskResult, build_task_item
 from porchnote.visits.transitions import require_visit_status
 
-_STARTED_STATUSES = (VisitStatus.IN_PROGRESS, VisitStatus.SUBMITTED, VisitStatus.RETURNED, VisitStatus.APPROVED)
+_STARTED_STATUSES = (
+    VisitStatus.IN_PROGRESS,
+    VisitStatus.SUBMITTED,
+    VisitStatus.RETURNED,
+    VisitStatus.APPROVED,
+)
 
 # These mean that time may be unpaid, so they need times or a missed-visit reason.
 _UNACKNOWLEDGEABLE_CODES = {EvvExceptionCode.MISSING_CLOCK_IN, EvvExceptionCode.MISSING_CLOCK_OUT}

@@ -10,7 +10,7 @@ from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import FieldError, RuleError
-from porchnote.scheduling.service import validate_visit_period
+from porchnote.scheduling.validation import validate_visit_period
 from porchnote.visits.models import Visit, VisitStatus
 from porchnote.visits.transitions import transition_visit
 
@@ -68,10 +68,7 @@ async def start_worked_visit(context: RequestContext, visit: Visit, period: Work
             Visit.id != visit.id,
             Visit.actual_start < period.actual_end,
             (Visit.actual_end > period.actual_start)
-            | (
-                (Visit.status == VisitStatus.IN_PROGRESS)
-                & (Visit.scheduled_end > period.actual_start)
-            ),
+            | ((Visit.status == VisitStatus.IN_PROGRESS) & (Visit.scheduled_end > period.actual_start)),
         )
     )
     if duplicate_visit_id:

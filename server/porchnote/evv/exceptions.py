@@ -23,7 +23,7 @@ HAS_OPEN_EXCEPTION = ~Visit.exception_codes.contained_by(Visit.acknowledged_exce
 
 
 def compute_evv_exceptions(
-    visit: Visit, patient: Patient, events: Sequence[EvvEvent], *, has_overlap: bool, now: datetime
+    visit: Visit, events: Sequence[EvvEvent], *, has_home_location: bool, has_overlap: bool, now: datetime
 ) -> list[str]:
     duration = (
         visit.actual_end - visit.actual_start if visit.actual_start and visit.actual_end else timedelta()
@@ -39,11 +39,15 @@ def compute_evv_exceptions(
         EvvExceptionCode.OVERLAPPING_VISIT: has_overlap,
         EvvExceptionCode.SYNC_CONFLICT: visit.has_sync_conflict,
     }
-    event_codes = {code for event in events for code in compute_event_exceptions(event, patient)}
+    event_codes = {
+        code
+        for event in events
+        for code in compute_event_exceptions(event, has_home_location=has_home_location)
+    }
     return [code for code in EvvExceptionCode if is_raised.get(code) or code in event_codes]
 
 
-def compute_event_exceptions(event: EvvEvent, patient: Patient) -> list[str]:
+def compute_event_exceptions(event: EvvEvent, *, has_home_location: bool) -> list[str]:
     send_skew = timedelta(milliseconds=event.send_skew_ms or 0)
     clock_skew = max(abs(event.effective_time - event.device_time), abs(send_skew))
     is_raised = {
@@ -51,7 +55,7 @@ def compute_event_exceptions(event: EvvEvent, patient: Patient) -> list[str]:
         EvvExceptionCode.LOCATION_MISSING: event.lat is None,
         EvvExceptionCode.LOW_ACCURACY: (event.accuracy_m or 0) > event.geofence_meters,
         EvvExceptionCode.MOCK_LOCATION: event.is_mocked,
-        EvvExceptionCode.HOME_LOCATION_UNSET: patient.lat is None and event.distance_m is None,
+        EvvExceptionCode.HOME_LOCATION_UNSET: not has_home_location and event.distance_m is None,
         EvvExceptionCode.CLOCK_SKEW: clock_skew > MAX_CLOCK_SKEW,
     }
     return [code for code in is_raised if is_raised[code]]
@@ -82,7 +86,7 @@ async def refresh_evv_exceptions(context: TenantContext, visit: Visit) -> None:
 
 async def refresh_after_clock_out(context: TenantContext, visit: Visit, event: EvvEvent) -> None:
     patient = await get_record(context, Patient, visit.patient_id)
-    reopen_exceptions(visit, compute_event_exceptions(event, patient))
+    reopen_exceptions(visit, compute_event_exceptions(event, has_home_location=patient.lat is not None))
     await refresh_after_time_change(context, visit, previous_overlap_ids=set())
 
 
@@ -129,7 +133,9 @@ async def find_overlapping_visit_ids(context: TenantContext, visit: Visit) -> se
 async def _store_exceptions(context: TenantContext, visit: Visit, *, has_overlap: bool) -> None:
     patient = await get_record(context, Patient, visit.patient_id)
     events = (await context.session.scalars(select(EvvEvent).where(EvvEvent.visit_id == visit.id))).all()
-    codes = compute_evv_exceptions(visit, patient, events, has_overlap=has_overlap, now=context.now)
+    codes = compute_evv_exceptions(
+        visit, events, has_home_location=patient.lat is not None, has_overlap=has_overlap, now=context.now
+    )
     visit.exception_codes = codes
     # A cleared exception loses its acknowledgement, so that it is open if it is raised again.
     reopen_exceptions(visit, set(visit.acknowledged_exception_codes) - set(codes))

@@ -9,7 +9,7 @@ from porchnote.charting.submissions import check_chart_complete, submit_caregive
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import RuleError
 from porchnote.core.records import get_record
-from porchnote.evv.exceptions import compute_evv_exceptions, refresh_evv_exceptions
+from porchnote.evv.exceptions import compute_evv_exceptions, refresh_after_clock_out
 from porchnote.evv.models import EvvEvent, EvvEventType
 from porchnote.evv.rules import compute_distance_m, get_clock_in_window_state
 from porchnote.evv.schemas import EvvEventRequest
@@ -22,7 +22,7 @@ async def record_clock_event(
     context: RequestContext, visit: Visit, body: EvvEventRequest, *, device_sent_at: datetime | None
 ) -> None:
     patient = await get_record(context, Patient, visit.patient_id)
-    event = _build_evv_event(context, visit, patient, body, device_sent_at)
+    event = build_evv_event(context, visit, patient, body, device_sent_at)
     if body.type is EvvEventType.CLOCK_IN:
         _record_clock_in(context, visit, patient, event)
     else:
@@ -40,7 +40,7 @@ def _record_clock_in(context: RequestContext, visit: Visit, patient: Patient, ev
     transition_visit(visit, VisitStatus.IN_PROGRESS)
     visit.actual_start = event.effective_time
     visit.exception_codes = compute_evv_exceptions(
-        visit, patient, [event], has_overlap=False, now=context.now
+        visit, [event], has_home_location=patient.lat is not None, has_overlap=False, now=context.now
     )
     context.session.add(event)
     record_audit_entry(context, AuditAction.CLOCKED_IN, visit)
@@ -55,10 +55,10 @@ async def _record_clock_out(
     context.session.add(event)
     record_audit_entry(context, AuditAction.CLOCKED_OUT, visit)
     await submit_caregiver_chart(context, visit)
-    await refresh_evv_exceptions(context, visit)
+    await refresh_after_clock_out(context, visit, event)
 
 
-def _build_evv_event(
+def build_evv_event(
     context: RequestContext,
     visit: Visit,
     patient: Patient,

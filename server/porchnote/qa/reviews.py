@@ -71,7 +71,9 @@ async def read_chart_review(context: RequestContext, visit_id: UUID) -> ChartRev
         raise RuleError("chart_not_submitted", f'Visit has no submission: status="{visit.status}"')
 
     # The bound excludes a submission that commits between these statements.
-    is_submission = (ChartSubmission.visit_id == visit_id) & (ChartSubmission.number <= visit.submission_count)
+    is_submission = (ChartSubmission.visit_id == visit_id) & (
+        ChartSubmission.number <= visit.submission_count
+    )
     snapshots = await context.session.scalars(
         select(ChartSubmission.content).where(is_submission).order_by(ChartSubmission.number.desc()).limit(2)
     )
