@@ -2,8 +2,9 @@
 
 from uuid import UUID
 
-from sqlalchemy import Text, any_, bindparam, cast, func, select
+from sqlalchemy import Text, any_, bindparam, cast, func, select, union
 
+from porchnote.adjustments.documents import VISIT_ADJUSTMENTS
 from porchnote.auth.models import select_display_name
 from porchnote.charting.models import Note, Photo, RefusedOperation, Signature
 from porchnote.charting.schemas import NoteResponse, RefusedOperationFields, SignatureResponse
@@ -63,6 +64,12 @@ _NOTES = (
     .where(Note.visit_id == Visit.id)
     .order_by(Note.created_at, Note.id)
 )
+# The notes of a visit made from a conflict note list photos that were uploaded to the original visit.
+_LISTED_PHOTO_IDS = select(Photo.id).where(
+    Note.visit_id == Visit.id, Photo.id == any_(Note.photo_ids), Photo.patient_id == Visit.patient_id
+)
+_OWN_PHOTO_IDS = select(Photo.id).where(Photo.visit_id == Visit.id)
+_UPLOADED_PHOTO_IDS = union(_OWN_PHOTO_IDS.correlate(Visit), _LISTED_PHOTO_IDS.correlate(Visit))
 _SIGNATURES = (
     select(build_json_object(SignatureResponse, Signature))
     .where(Signature.visit_id == Visit.id)
@@ -82,9 +89,10 @@ VISIT_DOCUMENT = build_json_object(
     **VISIT_SUMMARY_EXPRESSIONS,
     evv_events=build_json_array(_EVV_EVENTS),
     notes=build_json_array(_NOTES),
-    uploaded_photo_ids=build_json_array(select(Photo.id).where(Photo.visit_id == Visit.id)),
+    uploaded_photo_ids=func.array(_UPLOADED_PHOTO_IDS.scalar_subquery()),
     signatures=build_json_array(_SIGNATURES),
     qa_comments=build_json_array(_QA_COMMENTS),
+    adjustments=VISIT_ADJUSTMENTS,
 )
 
 _SELECT_VISIT = CompiledStatement(select(cast(VISIT_DOCUMENT, Text)).where(Visit.id == bindparam("visit_id")))

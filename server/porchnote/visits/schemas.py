@@ -3,6 +3,7 @@ from uuid import UUID
 
 from pydantic import Field
 
+from porchnote.adjustments.schemas import VisitAdjustmentResponse
 from porchnote.agency_tasks.schemas import AgencyTaskResponse
 from porchnote.charting.schemas import NoteResponse, SignatureResponse
 from porchnote.core.schemas import ApiModel
@@ -45,6 +46,7 @@ class VisitResponse(VisitSummaryResponse):
     )
     signatures: list[SignatureResponse]
     qa_comments: list[QaCommentResponse]
+    adjustments: list[VisitAdjustmentResponse]
 
 
 class OperationResponse(VisitResponse):

@@ -7,6 +7,7 @@ import { Card, Divider } from '../Card';
 import { SignatureView } from '../chart/SignatureView';
 import { InfoRow } from '../InfoRow';
 import { Notice } from '../Notice';
+import { PhotoThumbnails } from '../photos/PhotoThumbnails';
 
 interface ConflictNoteCardProps {
   note: Note;
@@ -52,6 +53,7 @@ function joinLines(...lines: (string | false | null | undefined)[]): string {
 function RefusedOperationRow({
   operation,
   note,
+  uploadedPhotoIds,
 }: ConflictNoteCardProps & { operation: Note['refusedOperations'][number] }) {
   const { t } = useTranslation(['exceptions', 'common']);
   const { formatDateTime, formatTime } = useDateFormat();
@@ -83,6 +85,11 @@ function RefusedOperationRow({
           <InfoRow
             label={`${t(`common:noteTypes.${operation.body.type}`)} · ${formatTime(operation.effectiveTime)}`}
             value={operation.body.text}
+          />
+          <PhotoThumbnails
+            visitId={note.visitId}
+            photoIds={operation.body.photoIds ?? []}
+            uploadedPhotoIds={uploadedPhotoIds}
           />
         </>
       );
