@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
@@ -9,13 +10,16 @@ import { TASK_RESULT_STYLES } from './taskResultStyles';
 
 interface TaskSummaryProps {
   tasks: Pick<TaskItem, 'code' | 'result' | 'note'>[];
+  /** Rows above the tasks, inside the card. */
+  children?: ReactNode;
 }
 
 /** A read-only card of tasks with their results and notes. */
-export function TaskSummary({ tasks }: TaskSummaryProps) {
+export function TaskSummary({ tasks, children }: TaskSummaryProps) {
   const { t } = useTranslation(['charting', 'common']);
   return (
     <Card>
+      {children}
       {tasks.length === 0 && (
         <Typography colour="secondaryText">{t('tasks.empty')}</Typography>
       )}

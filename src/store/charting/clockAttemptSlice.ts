@@ -3,6 +3,7 @@ import type { OperationTime } from '../../domain/operations';
 import type { LocationFailure } from '../../services/types';
 import type { Schemas, Visit } from '../../types/api';
 import { setSessionState } from '../session/sessionSlice';
+import type { VisitReference } from '../sync/syncThunks';
 
 export interface SignatureEntry {
   body: Pick<
@@ -14,13 +15,13 @@ export interface SignatureEntry {
 
 /** A tap on Clock in or Clock out that is not queued yet, because it has neither a position nor a reason. */
 export interface ClockAttempt {
-  visit: Pick<Visit, 'id' | 'orgId' | 'patientId' | 'patientName' | 'version'>;
+  visit: VisitReference;
   type: Schemas['EvvEventType'];
   locationType: Schemas['LocationType'];
   time: OperationTime;
   /** Queued before a clock-out. */
   signatures: SignatureEntry[];
-  /** Why a reason is required. It is null while the position is read or the event is written. */
+  /** Why a reason is required. It is null while the position is read. */
   failure: LocationFailure | 'interrupted' | null;
 }
 
@@ -48,6 +49,8 @@ export const clockAttemptSlice = createSlice({
     }),
   selectors: {
     selectClockAttempt: (state, visitId: string) => state[visitId],
+    selectIsLocating: (state, visitId: string) =>
+      state[visitId]?.failure === null,
     selectFailedClockAttempt: state =>
       Object.values(state).find(attempt => attempt.failure !== null),
   },
@@ -55,5 +58,8 @@ export const clockAttemptSlice = createSlice({
 
 export const { setClockAttempt, removeClockAttempt } =
   clockAttemptSlice.actions;
-export const { selectClockAttempt, selectFailedClockAttempt } =
-  clockAttemptSlice.selectors;
+export const {
+  selectClockAttempt,
+  selectIsLocating,
+  selectFailedClockAttempt,
+} = clockAttemptSlice.selectors;

@@ -1,0 +1,60 @@
+import { useTranslation } from 'react-i18next';
+import { ButtonRow } from '../../../components/ButtonRow';
+import { VisitSyncChip } from '../../../components/sync/VisitSyncChip';
+import { Typography } from '../../../components/Typography';
+import { VisitCard } from '../../../components/VisitCard';
+import { isVisitUnstarted } from '../../../domain/chartRules';
+import { getLocalDate } from '../../../domain/time';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useAppSelector } from '../../../store/hooks';
+import { selectTimeZone } from '../../../store/session/sessionSlice';
+import { selectAgendaPatient } from '../../../store/sync/agendaSelectors';
+import type { Visit } from '../../../types/api';
+import { ClockInButton } from '../visit/clock/ClockInButton';
+import { useClockInWindow } from '../visit/clock/useClockInWindow';
+import { DirectionsButton } from '../visit/DirectionsButton';
+
+export function TodayVisitCard({
+  visit,
+  onOpen,
+}: {
+  visit: Visit;
+  onOpen(): void;
+}) {
+  const { t } = useTranslation('charting');
+  const timeZone = useAppSelector(selectTimeZone);
+  const today = getLocalDate(useCurrentTime(), timeZone);
+  const address = useAppSelector(
+    state => selectAgendaPatient(state, visit.patientId)?.address,
+  );
+  const { windowState, opensAtMessage } = useClockInWindow(visit);
+  const isUnstarted = isVisitUnstarted(visit);
+  const { status } = visit;
+
+  return (
+    <VisitCard
+      visit={visit}
+      detail={address ?? visit.serviceTypeName}
+      showsDate={getLocalDate(visit.scheduledStart, timeZone) !== today}
+      flags={
+        isUnstarted ? [] : [<VisitSyncChip key="sync" visitId={visit.id} />]
+      }
+      actionLabel={t(
+        status === 'in_progress' || status === 'returned'
+          ? `today.action.${status}`
+          : 'today.action.view',
+      )}
+      onPress={onOpen}
+    >
+      {isUnstarted && windowState === 'too_early' && (
+        <Typography variant="caption">{opensAtMessage}</Typography>
+      )}
+      {isUnstarted && windowState === 'open' && (
+        <ButtonRow>
+          {address ? <DirectionsButton address={address} /> : null}
+          <ClockInButton visit={visit} onClockedIn={onOpen} />
+        </ButtonRow>
+      )}
+    </VisitCard>
+  );
+}
