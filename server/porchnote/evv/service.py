@@ -4,15 +4,15 @@ from datetime import datetime, timedelta
 from uuid import uuid4
 
 from porchnote.audit.models import AuditAction
-from porchnote.audit.service import record_audit_entry
+from porchnote.audit.service import build_audit_entry, record_audit_entry
 from porchnote.charting.submissions import check_chart_complete, submit_caregiver_chart
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import RuleError
-from porchnote.core.records import get_record
 from porchnote.evv.exceptions import compute_evv_exceptions, refresh_after_clock_out
 from porchnote.evv.models import EvvEvent, EvvEventType
 from porchnote.evv.rules import compute_distance_m, get_clock_in_window_state
 from porchnote.evv.schemas import EvvEventRequest
+from porchnote.evv.statements import HomeLocation, get_home_location, save_clock_in
 from porchnote.patients.models import Patient
 from porchnote.visits.models import NOT_STARTED_STATUSES, Visit, VisitStatus
 from porchnote.visits.transitions import require_visit_status, transition_visit
@@ -21,15 +21,17 @@ from porchnote.visits.transitions import require_visit_status, transition_visit
 async def record_clock_event(
     context: RequestContext, visit: Visit, body: EvvEventRequest, *, device_sent_at: datetime | None
 ) -> None:
-    patient = await get_record(context, Patient, visit.patient_id)
-    event = build_evv_event(context, visit, patient, body, device_sent_at)
+    home = await get_home_location(context.session, visit.patient_id)
+    event = build_evv_event(context, visit, home, body, device_sent_at)
     if body.type is EvvEventType.CLOCK_IN:
-        _record_clock_in(context, visit, patient, event)
+        await _record_clock_in(context, visit, home, event)
     else:
         await _record_clock_out(context, visit, event, body.visit_version)
 
 
-def _record_clock_in(context: RequestContext, visit: Visit, patient: Patient, event: EvvEvent) -> None:
+async def _record_clock_in(
+    context: RequestContext, visit: Visit, home: HomeLocation, event: EvvEvent
+) -> None:
     require_visit_status(visit, *NOT_STARTED_STATUSES)
     window_state = get_clock_in_window_state(visit.scheduled_start, visit.scheduled_end, event.effective_time)
     if window_state != "open":
@@ -40,10 +42,11 @@ def _record_clock_in(context: RequestContext, visit: Visit, patient: Patient, ev
     transition_visit(visit, VisitStatus.IN_PROGRESS)
     visit.actual_start = event.effective_time
     visit.exception_codes = compute_evv_exceptions(
-        visit, [event], has_home_location=patient.lat is not None, has_overlap=False, now=context.now
+        visit, [event], has_home_location=home.lat is not None, has_overlap=False, now=context.now
     )
-    context.session.add(event)
-    record_audit_entry(context, AuditAction.CLOCKED_IN, visit)
+    await save_clock_in(
+        context.session, visit, event, build_audit_entry(context, AuditAction.CLOCKED_IN, visit)
+    )
 
 
 async def _record_clock_out(
@@ -61,13 +64,13 @@ async def _record_clock_out(
 def build_evv_event(
     context: RequestContext,
     visit: Visit,
-    patient: Patient,
+    home: HomeLocation | Patient,
     body: EvvEventRequest,
     device_sent_at: datetime | None,
 ) -> EvvEvent:
     distance_m = None
-    if body.lat is not None and body.lng is not None and patient.lat is not None and patient.lng is not None:
-        distance_m = compute_distance_m(body.lat, body.lng, patient.lat, patient.lng)
+    if body.lat is not None and body.lng is not None and home.lat is not None and home.lng is not None:
+        distance_m = compute_distance_m(body.lat, body.lng, home.lat, home.lng)
     return EvvEvent(
         org_id=context.org_id,
         id=uuid4(),
