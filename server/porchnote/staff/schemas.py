@@ -60,6 +60,7 @@ class OpenChartResponse(ApiModel):
     patient_name: str
     status: VisitStatus
     scheduled_start: datetime
+    scheduled_end: datetime
 
 
 class WorkloadResponse(ApiModel):

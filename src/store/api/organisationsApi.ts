@@ -1,10 +1,17 @@
 import type { Organisation, Page, Schemas } from '../../types/api';
 import { baseApi } from './baseApi';
-import { type Cursor, CURSOR_PAGINATION, sendRequest } from './queryFunctions';
+import {
+  type Cursor,
+  CURSOR_PAGINATION,
+  type QueueableWrite,
+  sendOrQueueWrite,
+  sendRequest,
+  type WriteResult,
+} from './queryFunctions';
 
 export const {
   useListOrganisationsInfiniteQuery,
-  useCreateOrganisationMutation,
+  useUpdateOrganisationMutation,
 } = baseApi.injectEndpoints({
   endpoints: build => ({
     listOrganisations: build.infiniteQuery<Page<Organisation>, void, Cursor>({
@@ -14,12 +21,20 @@ export const {
       ),
       providesTags: ['Organisation', 'Membership'],
     }),
-    createOrganisation: build.mutation<
-      Organisation,
-      Schemas['CreateOrganisationRequest']
+    updateOrganisation: build.mutation<
+      WriteResult<Organisation>,
+      QueueableWrite & {
+        orgId: string;
+        body: Schemas['UpdateOrganisationRequest'];
+      }
     >({
-      queryFn: sendRequest((client, body) => client.POST('/orgs', { body })),
-      invalidatesTags: ['Organisation'],
+      queryFn: sendOrQueueWrite((client, { orgId, body }) =>
+        client.PATCH('/orgs/{org_id}', {
+          params: { path: { org_id: orgId } },
+          body,
+        }),
+      ),
+      invalidatesTags: ['Organisation', 'Timesheet'],
     }),
   }),
 });

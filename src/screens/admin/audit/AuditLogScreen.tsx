@@ -1,5 +1,31 @@
-import { Screen } from '../../../components/Screen';
+import ScrollText from 'lucide-react-native/icons/scroll-text';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ListScreen } from '../../../components/ListScreen';
+import { PagedList } from '../../../components/PagedList';
+import { type AuditFilter, buildAuditQuery } from '../../../domain/auditFilter';
+import { useListAuditEntriesInfiniteQuery } from '../../../store/api/auditApi';
+import { AuditEntryCard } from './AuditEntryCard';
+import { AuditFilterBar } from './AuditFilterBar';
 
 export function AuditLogScreen() {
-  return <Screen title="AuditLogScreen">{null}</Screen>;
+  const { t } = useTranslation(['audit', 'common']);
+  const [filter, setFilter] = useState<AuditFilter>({});
+  const query = useListAuditEntriesInfiniteQuery(buildAuditQuery(filter));
+
+  return (
+    <ListScreen title={t('common:menu.AuditLog')} subtitle={t('subtitle')}>
+      <PagedList
+        query={query}
+        header={<AuditFilterBar filter={filter} onChange={setFilter} />}
+        renderItem={entry => <AuditEntryCard entry={entry} />}
+        emptyState={{
+          icon: ScrollText,
+          title: t('emptyTitle'),
+          message: t('emptyMessage'),
+          action: { label: t('clearFilters'), onPress: () => setFilter({}) },
+        }}
+      />
+    </ListScreen>
+  );
 }

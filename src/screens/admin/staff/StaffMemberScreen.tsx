@@ -1,0 +1,100 @@
+import Mail from 'lucide-react-native/icons/mail';
+import Phone from 'lucide-react-native/icons/phone';
+import { useTranslation } from 'react-i18next';
+import { Card, Divider } from '../../../components/Card';
+import { InfoRow } from '../../../components/InfoRow';
+import { QueryView } from '../../../components/QueryView';
+import { Screen } from '../../../components/Screen';
+import { Typography } from '../../../components/Typography';
+import { useGetMembershipQuery } from '../../../store/api/staffApi';
+import { useAppDispatch, useAppSelector } from '../../../store/hooks';
+import { selectUser } from '../../../store/session/sessionSlice';
+import { synchroniseNow } from '../../../store/sync/syncThunks';
+import type { Schemas } from '../../../types/api';
+import type { ScreenProps } from '../../../types/routes';
+import { useTimestampFormat } from '../useTimestampFormat';
+import { LastSyncRow } from './LastSyncRow';
+import { MembershipActions } from './MembershipActions';
+import { MembershipRow } from './MembershipRow';
+import { RoleSection } from './RoleSection';
+import { useMembershipChange } from './useMembershipChange';
+
+export function StaffMemberScreen({ route }: ScreenProps<'StaffMember'>) {
+  const { t } = useTranslation('organisation');
+  const query = useGetMembershipQuery(route.params.membershipId);
+  const membership = query.currentData;
+  const isOwnMembership = useAppSelector(selectUser)?.uid === membership?.uid;
+
+  return (
+    <Screen
+      title={t(
+        membership?.status === 'invited' ? 'picker.invitation' : 'member.title',
+      )}
+      onRefresh={query.refetch}
+      actionBar={
+        membership &&
+        !isOwnMembership && <MembershipActions membership={membership} />
+      }
+    >
+      <QueryView query={query}>
+        {detail => (
+          <MembershipDetail
+            membership={detail}
+            isOwnMembership={isOwnMembership}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
+
+interface MembershipDetailProps {
+  membership: Schemas['MembershipDetailResponse'];
+  isOwnMembership: boolean;
+}
+
+function MembershipDetail({
+  membership,
+  isOwnMembership,
+}: MembershipDetailProps) {
+  const { t } = useTranslation('organisation');
+  const dispatch = useAppDispatch();
+  const formatTimestamp = useTimestampFormat();
+  const [changeRole] = useMembershipChange(
+    membership,
+    isOwnMembership ? 'ownRole' : 'role',
+    () => isOwnMembership && dispatch(synchroniseNow()),
+  );
+  const { email, phone, workload, createdAt } = membership;
+
+  return (
+    <>
+      <Card>
+        <MembershipRow membership={membership} />
+        <Divider />
+        {workload ? (
+          <>
+            <InfoRow icon={Mail} label={t('fields.email')} value={email} />
+            {phone ? (
+              <InfoRow icon={Phone} label={t('fields.phone')} value={phone} />
+            ) : null}
+            <LastSyncRow lastSyncAt={workload.lastSyncAt} />
+          </>
+        ) : (
+          <InfoRow
+            icon={Mail}
+            label={t('member.invitedOn')}
+            value={formatTimestamp(createdAt)}
+          />
+        )}
+      </Card>
+      <RoleSection
+        value={membership.role}
+        onChange={role => changeRole({ role })}
+      />
+      {isOwnMembership && (
+        <Typography variant="caption">{t('member.ownMembership')}</Typography>
+      )}
+    </>
+  );
+}
