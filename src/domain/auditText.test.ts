@@ -7,7 +7,7 @@ import {
   describeDevice,
 } from './auditText';
 
-const t = createI18n('en').getFixedT(null, 'audit');
+const t = createI18n('en').getFixedT(null, ['audit', 'common']);
 const NAMES = {
   userName: 'Carla Jiménez',
   patientName: 'Eleanor Whitfield',
@@ -43,6 +43,12 @@ test('an entry without a user is attributed to the app', () => {
 test('the parts of an address are listed once', () => {
   expect(describeChangedFields(['dob', 'city', 'postalCode'], t)).toBe(
     'Changed: date of birth, address',
+  );
+});
+
+test('a task result is named by its care task', () => {
+  expect(describeChangedFields(['tasks.oral_care'], t)).toBe(
+    'Changed: Oral care',
   );
 });
 

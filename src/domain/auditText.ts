@@ -3,7 +3,7 @@ import type { TFunction } from 'i18next';
 import type { Schemas } from '../types/api';
 
 type AuditEntry = Schemas['AuditEntryResponse'];
-type Translate = TFunction<'audit'>;
+type Translate = TFunction<['audit', 'common']>;
 
 export function describeAuditEntry(
   entry: Pick<AuditEntry, 'action' | 'userName' | 'patientName' | 'entityName'>,
@@ -17,18 +17,21 @@ export function describeAuditEntry(
   });
 }
 
+/** `field` is a request field, or `tasks.<code>` for the result of a care task. */
+function getFieldName(field: string, t: Translate): string {
+  const taskCode = field.replace('tasks.', '');
+  return t([`fields.${field}`, `common:taskCodes.${taskCode}`], {
+    defaultValue: t('unknown.field'),
+  });
+}
+
 /** Fields that share a name, such as the parts of an address, are listed once. */
 export function describeChangedFields(
   changedFields: string[],
   t: Translate,
 ): string {
-  const namesByField: Partial<Record<string, string>> = t('fields', {
-    returnObjects: true,
-  });
-  const names = changedFields.map(
-    field => namesByField[field] ?? t('unknown.field'),
-  );
-  return t('changedFields', { fields: [...new Set(names)].join(', ') });
+  const names = new Set(changedFields.map(field => getFieldName(field, t)));
+  return t('changedFields', { fields: [...names].join(', ') });
 }
 
 export function describeDevice(

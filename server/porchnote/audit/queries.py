@@ -5,6 +5,7 @@ from typing import Any
 
 from sqlalchemy import ColumnElement, Select, case, func, select
 
+from porchnote.adjustments.models import ReasonCode
 from porchnote.agency_tasks.models import AgencyTask
 from porchnote.audit.filters import AuditFilter
 from porchnote.audit.models import AuditEntry
@@ -20,6 +21,7 @@ from porchnote.core.schemas import Page
 from porchnote.organisations.models import Membership, ServiceType
 from porchnote.organisations.service import get_membership_status
 from porchnote.patients.models import Patient
+from porchnote.referrals.models import Referral
 
 
 def _select_entity_name(name: Expression, id_column: Expression) -> Expression:
@@ -32,6 +34,8 @@ _NAMES_BY_ENTITY = {
         func.coalesce(select_display_name(Membership.uid), Membership.email), Membership.id
     ),
     ServiceType.__name__: _select_entity_name(ServiceType.name, ServiceType.id),
+    ReasonCode.__name__: _select_entity_name(ReasonCode.name, ReasonCode.id),
+    Referral.__name__: _select_entity_name(Referral.name, Referral.id),
     AgencyTask.__name__: _select_entity_name(AgencyTask.title, AgencyTask.id),
 }
 

@@ -45,7 +45,7 @@ const WARNING_ACTIONS: AuditAction[] = [
 ];
 
 export const AuditEntryCard = memo(function ({ entry }: { entry: AuditEntry }) {
-  const { t } = useTranslation('audit');
+  const { t } = useTranslation(['audit', 'common']);
   const formatTimestamp = useTimestampFormat();
   return (
     <Card style={styles.card}>

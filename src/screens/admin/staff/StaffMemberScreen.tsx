@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../../components/Card';
 import { InfoRow } from '../../../components/InfoRow';
+import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Typography } from '../../../components/Typography';
@@ -15,7 +17,7 @@ import type { ScreenProps } from '../../../types/routes';
 import { useTimestampFormat } from '../useTimestampFormat';
 import { LastSyncRow } from './LastSyncRow';
 import { MembershipActions } from './MembershipActions';
-import { MembershipRow } from './MembershipRow';
+import { getMembershipName, MembershipRow } from './MembershipRow';
 import { RoleSection } from './RoleSection';
 import { useMembershipChange } from './useMembershipChange';
 
@@ -58,6 +60,7 @@ function MembershipDetail({
   isOwnMembership,
 }: MembershipDetailProps) {
   const { t } = useTranslation('organisation');
+  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const formatTimestamp = useTimestampFormat();
   const [changeRole] = useMembershipChange(
@@ -65,7 +68,7 @@ function MembershipDetail({
     isOwnMembership ? 'ownRole' : 'role',
     () => isOwnMembership && dispatch(synchroniseNow()),
   );
-  const { email, phone, workload, createdAt } = membership;
+  const { uid, status, email, phone, workload, createdAt } = membership;
 
   return (
     <>
@@ -88,6 +91,22 @@ function MembershipDetail({
           />
         )}
       </Card>
+      {status === 'deactivated' && uid && workload?.upcomingVisitCount ? (
+        <Notice
+          tone="warning"
+          message={t('deactivation.uncoveredVisits')}
+          action={{
+            label: t('deactivation.reassign', {
+              count: workload.upcomingVisitCount,
+            }),
+            onPress: () =>
+              navigation.navigate('BulkVisitChange', {
+                caregiverUid: uid,
+                name: getMembershipName(membership),
+              }),
+          }}
+        />
+      ) : null}
       <RoleSection
         value={membership.role}
         onChange={role => changeRole({ role })}
