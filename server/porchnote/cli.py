@@ -1,13 +1,19 @@
 """The `porchnote` command."""
 
-from typing import Annotated, TypeVar
+import asyncio
+from typing import Annotated, NoReturn, TypeVar
 
 import typer
 import uvicorn
 from pydantic import ValidationError
 
+from porchnote.accounts.admin_recovery import grant_admin_role
+from porchnote.config_checks import CHECKS, check_database, describe_failure
+from porchnote.core.errors import RuleError
+from porchnote.core.runtime import open_runtime
 from porchnote.core.settings import DatabaseSettings, Settings
 from porchnote.migrations.runner import upgrade_database
+from porchnote.organisations.tenancy import create_job_context
 from porchnote.worker import create_celery_app
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
@@ -25,10 +31,23 @@ def load_settings(settings_class: type[SettingsT]) -> SettingsT:
         raise typer.Exit(2) from None
 
 
+def exit_with_error(message: str) -> NoReturn:
+    typer.echo(message, err=True)
+    raise typer.Exit(1)
+
+
+def require_database(settings: DatabaseSettings) -> None:
+    """Exit with one line if the database is unreachable."""
+    if failure := asyncio.run(describe_failure(check_database(settings))):
+        exit_with_error(f"Cannot connect to the database of DATABASE_URL: {failure}")
+
+
 @app.command("migrate")
 def migrate_database() -> None:
     """Apply the pending database migrations."""
-    upgrade_database(load_settings(DatabaseSettings).database_url)
+    settings = load_settings(DatabaseSettings)
+    require_database(settings)
+    upgrade_database(settings.database_url)
 
 
 @app.command("serve")
@@ -56,3 +75,38 @@ def run_worker(concurrency: Annotated[int, typer.Option(min=1, help="Number of j
     create_celery_app(load_settings(Settings)).worker_main(
         ["--quiet", "worker", "--beat", "--scheduler=celery.beat:Scheduler", f"--concurrency={concurrency}"]
     )
+
+
+@app.command("check-config")
+def check_config() -> None:
+    """Try the database, its migrations, Redis, storage and mail, and name what is wrong."""
+    settings = load_settings(Settings)
+    failure_count = 0
+    for name, check in CHECKS.items():
+        failure = asyncio.run(describe_failure(check(settings)))
+        typer.echo(f"FAILED  {name}: {failure}" if failure else f"ok      {name}")
+        failure_count += bool(failure)
+    if failure_count:
+        exit_with_error(f"{failure_count} of {len(CHECKS)} checks failed.")
+
+
+@app.command("grant-admin")
+def grant_admin(
+    email: Annotated[str, typer.Argument(help="The address of an existing account.")],
+    organisation: Annotated[str, typer.Argument(help="The organisation's name or id.")],
+) -> None:
+    """Make a user an active admin of an organisation, and record that in its audit log."""
+    settings = load_settings(Settings)
+    require_database(settings)
+    try:
+        asyncio.run(_commit_admin_grant(settings, email, organisation))
+    except RuleError as error:
+        exit_with_error(error.message)
+
+
+async def _commit_admin_grant(settings: Settings, email: str, name_or_id: str) -> None:
+    async with open_runtime(settings) as runtime, runtime.create_session() as session:
+        context = create_job_context(runtime, session)
+        organisation = await grant_admin_role(context, email=email, organisation_name_or_id=name_or_id)
+        await runtime.commit_transaction(context)
+    typer.echo(f"{email} is now an admin of {organisation.name} ({organisation.id}).")

@@ -40,6 +40,16 @@ class AuthSession(Base):
     revoked_at: Mapped[datetime | None]
 
 
+class AttemptCounter(Base):
+    """`key` is a keyed hash of a throttle and an e-mail address."""
+
+    __tablename__ = "attempt_counters"
+
+    key: Mapped[bytes] = mapped_column(primary_key=True)
+    attempt_count: Mapped[int]
+    window_ends_at: Mapped[datetime]
+
+
 def select_display_name(
     uid: SQLColumnExpression[UUID] | SQLColumnExpression[UUID | None],
 ) -> ScalarSelect[str]:

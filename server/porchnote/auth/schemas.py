@@ -8,12 +8,18 @@ from porchnote.auth.models import Language
 from porchnote.core.fields import Email
 from porchnote.core.schemas import ApiModel
 
+MIN_PASSWORD_LENGTH = 10
 MAX_PASSWORD_LENGTH = 128
+
+Password = Annotated[str, StringConstraints(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
+NewPassword = Annotated[
+    str, StringConstraints(min_length=MIN_PASSWORD_LENGTH, max_length=MAX_PASSWORD_LENGTH)
+]
 
 
 class SignInRequest(ApiModel):
     email: Email
-    password: Annotated[str, StringConstraints(min_length=1, max_length=MAX_PASSWORD_LENGTH)]
+    password: Password
 
 
 class RefreshTokenRequest(ApiModel):

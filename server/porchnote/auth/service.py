@@ -1,28 +1,56 @@
 """Sign-in, token refresh and sign-out."""
 
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import select
 
-from porchnote.audit.models import AuditAction
+from porchnote.audit.models import AuditAction, AuditEntry
 from porchnote.audit.service import record_account_audit_entry
 from porchnote.auth.models import AuthSession, User
 from porchnote.auth.passwords import verify_password
 from porchnote.auth.schemas import SessionResponse, UserResponse
+from porchnote.auth.throttling import PASSWORD_THROTTLE, clear_attempts, count_attempt
 from porchnote.auth.tokens import TokenClaims, TokenType, decode_token, encode_token
 from porchnote.core.context import BaseContext
 from porchnote.core.errors import UnauthenticatedError
 from porchnote.core.live_events import LiveEvent
 
 
+async def find_user(context: BaseContext, email: str) -> User | None:
+    return (await context.session.scalars(select(User).where(User.email == email))).first()
+
+
+async def release_connection(context: BaseContext) -> None:
+    """Commit, which returns the connection to the pool.
+
+    Only a request that is about to run Argon2 commits early: a burst of sign-ins would otherwise hold every
+    connection while it waits for a thread.
+    """
+    await context.session.commit()
+
+
+async def authenticate_user(context: BaseContext, *, email: str, password: str) -> User | None:
+    """Return the locked user, or None for wrong credentials. Raising would roll back the audit entry."""
+    # Counting before the comparison also limits concurrent guesses.
+    await count_attempt(context, PASSWORD_THROTTLE, email)
+    user = await find_user(context, email)
+    password_hash = user.password_hash if user else None
+    await release_connection(context)
+
+    if await verify_password(password, password_hash) and user:
+        # The password can have been replaced during the comparison.
+        await context.session.refresh(user, with_for_update={"key_share": True})
+        if user.password_hash == password_hash:
+            await clear_attempts(context, PASSWORD_THROTTLE, email)
+            return user
+    await record_account_audit_entry(context, AuditAction.SIGN_IN_FAILED, user.uid if user else None)
+    return None
+
+
 async def sign_in(context: BaseContext, *, email: str, password: str) -> SessionResponse | None:
-    """Return None for wrong credentials. Raising would roll back the audit entry."""
-    user = await context.session.scalar(select(User).where(User.email == email))
-    is_password_correct = await verify_password(password, user.password_hash if user else None)
-    if user is None or not is_password_correct:
-        await record_account_audit_entry(context, AuditAction.SIGN_IN_FAILED, user.uid if user else None)
-        return None
-    return await start_session(context, user)
+    """Return None for wrong credentials."""
+    user = await authenticate_user(context, email=email, password=password)
+    return await start_session(context, user) if user else None
 
 
 async def start_session(context: BaseContext, user: User) -> SessionResponse:
@@ -47,6 +75,7 @@ async def refresh_session(context: BaseContext, refresh_token: str) -> SessionRe
         raise UnauthenticatedError("session_ended", "The refresh token was revoked or superseded")
     auth_session.refresh_generation = claims.generation
     auth_session.refreshed_at = context.now
+    _record_refresh_audit_entry(context, auth_session)
     return _issue_tokens(context, auth_session, await context.session.get_one(User, claims.uid))
 
 
@@ -63,6 +92,31 @@ def revoke_session(context: BaseContext, auth_session: AuthSession) -> None:
     context.live_events.append(
         LiveEvent(
             org_id=None, entity="AuthSession", entity_id=auth_session.id, recipient_uids=[auth_session.uid]
+        )
+    )
+
+
+async def revoke_user_sessions(
+    context: BaseContext, uid: UUID, excluded_session_id: UUID | None = None
+) -> None:
+    for auth_session in await context.session.scalars(
+        select(AuthSession).filter_by(uid=uid, revoked_at=None)
+    ):
+        if auth_session.id != excluded_session_id:
+            revoke_session(context, auth_session)
+
+
+def _record_refresh_audit_entry(context: BaseContext, auth_session: AuthSession) -> None:
+    """The entry has no organisation: each device refreshes four times an hour, which would flood its log."""
+    context.session.add(
+        AuditEntry(
+            id=uuid4(),
+            uid=auth_session.uid,
+            action=AuditAction.SESSION_REFRESHED,
+            entity=AuthSession.__name__,
+            entity_id=auth_session.id,
+            at=context.now,
+            device=context.device,
         )
     )
 

@@ -1,32 +1,22 @@
-"""Sends the outbox over SMTP."""
+"""Sends the outbox. Delivery is at least once: a crash between SMTP and COMMIT repeats one message."""
 
-from datetime import timedelta
+from datetime import datetime, timedelta
 
-from fastapi_mail import ConnectionConfig, FastMail, MessageSchema, MessageType
-from pydantic import NameEmail
-from sqlalchemy import select
+import structlog
+from sqlalchemy import func, select
 
 from porchnote.core.jobs import PeriodicJob
 from porchnote.core.outbox import OutboxMessage
 from porchnote.core.runtime import Runtime
-from porchnote.core.settings import Settings
+from porchnote.mail.smtp import MessageRefusedError, SmtpUnavailableError, send_message
 
+RETRY_DELAYS = tuple(timedelta(seconds=seconds) for seconds in (5, 15, 30, 60, 120, 300))
+MAX_REFUSED_ATTEMPTS = 10
 
-def create_mail_client(settings: Settings) -> FastMail:
-    return FastMail(
-        ConnectionConfig(
-            MAIL_SERVER=settings.smtp_host,
-            MAIL_PORT=settings.smtp_port,
-            MAIL_USERNAME=settings.smtp_username,
-            MAIL_PASSWORD=settings.smtp_password,
-            MAIL_FROM=settings.mail_from,
-            MAIL_FROM_NAME="Porchnote",
-            MAIL_STARTTLS=settings.smtp_security == "starttls",
-            MAIL_SSL_TLS=settings.smtp_security == "tls",
-            USE_CREDENTIALS=bool(settings.smtp_username),
-            TIMEOUT=15,
-        )
-    )
+logger = structlog.get_logger()
+
+# One sender at a time, so that an SMTP server that times out cannot occupy every worker process.
+_TRY_SENDER_LOCK = select(func.pg_try_advisory_xact_lock(func.hashtext(OutboxMessage.__tablename__)))
 
 
 async def send_outbox_mail(runtime: Runtime) -> None:
@@ -35,30 +25,45 @@ async def send_outbox_mail(runtime: Runtime) -> None:
 
 
 async def _send_next_message(runtime: Runtime) -> bool:
-    """Return False when no message is due."""
-    now = runtime.get_time()
+    """Return False when no message is due, another run is sending or the server is unavailable."""
     async with runtime.create_session.begin() as session:
+        if not await session.scalar(_TRY_SENDER_LOCK):
+            return False
         message = await session.scalar(
             select(OutboxMessage)
-            .where(OutboxMessage.next_attempt_at <= now)
+            .where(OutboxMessage.next_attempt_at <= runtime.get_time())
             .order_by(OutboxMessage.next_attempt_at)
             .limit(1)
-            .with_for_update(skip_locked=True)
         )
         if message is None:
             return False
-        await create_mail_client(runtime.settings).send_message(
-            MessageSchema(
-                recipients=[NameEmail("", message.recipient)],
-                subject=message.subject,
-                body=message.body,
-                subtype=MessageType.plain,
-            )
-        )
-        message.sent_at = now
-        message.next_attempt_at = None
-        message.body = ""  # It can contain a verification code.
+        message.attempt_count += 1
+        try:
+            await send_message(runtime.settings, message)
+        except SmtpUnavailableError as error:
+            _schedule_retry(message, runtime.get_time(), error)
+            return False
+        except MessageRefusedError as error:
+            if error.is_permanent and message.attempt_count >= MAX_REFUSED_ATTEMPTS:
+                logger.error("mail_abandoned", message_id=str(message.id))
+                _close_message(message)
+            else:
+                _schedule_retry(message, runtime.get_time(), error)
+        else:
+            message.sent_at = runtime.get_time()
+            _close_message(message)
         return True
+
+
+def _schedule_retry(message: OutboxMessage, now: datetime, error: Exception) -> None:
+    message.next_attempt_at = now + RETRY_DELAYS[min(message.attempt_count, len(RETRY_DELAYS)) - 1]
+    # Only the type is logged, because an SMTP reply can quote the recipient.
+    logger.warning("mail_deferred", message_id=str(message.id), error=type(error.__cause__).__name__)
+
+
+def _close_message(message: OutboxMessage) -> None:
+    message.next_attempt_at = None
+    message.body = ""  # It can contain a verification code.
 
 
 JOBS = (PeriodicJob("send_outbox_mail", timedelta(seconds=2), send_outbox_mail),)

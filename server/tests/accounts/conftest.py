@@ -1,0 +1,29 @@
+from uuid import uuid4
+
+import pytest
+
+from tests.support.accounts import AccountClient
+from tests.support.smtp import reserve_closed_port, run_smtp_server
+
+
+@pytest.fixture
+def account(app, clock, agency):
+    """The caregiver of `agency`, on a second device."""
+    return AccountClient(app, clock, agency.caregiver.email)
+
+
+@pytest.fixture
+def unregistered_account(app, clock):
+    return AccountClient(app, clock, f"{uuid4().hex}@example.com")
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server
+
+
+@pytest.fixture
+def closed_port():
+    with reserve_closed_port() as port:
+        yield port
