@@ -1,13 +1,12 @@
 import { useEffect, useState } from 'react';
-import { I18nextProvider } from 'react-i18next';
 import { StatusBar } from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
+import { LanguageProvider } from './src/components/account/LanguageProvider';
 import { Toast } from './src/components/Toast';
-import { createI18n } from './src/i18n/createI18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LockGate } from './src/screens/auth/lock/LockGate';
 import { StartupGate } from './src/screens/common/startup/StartupGate';
@@ -21,7 +20,6 @@ import { startSyncTriggers } from './src/sync/syncTriggers';
 export function App({ services }: { services: AppServices }) {
   const [engine] = useState(() => createSyncEngine(services));
   const [store] = useState(() => createStore({ services, engine }));
-  const [i18n] = useState(() => createI18n(services.config.languageTag));
 
   useEffect(() => startSyncTriggers(engine, services), [engine, services]);
   useEffect(() => store.dispatch(startIdleMonitor()), [store]);
@@ -29,7 +27,7 @@ export function App({ services }: { services: AppServices }) {
   return (
     <ServicesContext value={services}>
       <Provider store={store}>
-        <I18nextProvider i18n={i18n}>
+        <LanguageProvider>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar barStyle="dark-content" />
             <StartupGate>
@@ -39,7 +37,7 @@ export function App({ services }: { services: AppServices }) {
               </LockGate>
             </StartupGate>
           </SafeAreaProvider>
-        </I18nextProvider>
+        </LanguageProvider>
       </Provider>
     </ServicesContext>
   );

@@ -1,6 +1,7 @@
 """The `porchnote` command."""
 
 import asyncio
+from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
@@ -8,10 +9,12 @@ import uvicorn
 from pydantic import ValidationError
 
 from porchnote.accounts.admin_recovery import grant_admin_role
-from porchnote.config_checks import CHECKS, check_database, describe_failure
+from porchnote.config_checks import CHECKS, check_database, check_migrations, describe_failure
 from porchnote.core.errors import RuleError
 from porchnote.core.runtime import open_runtime
 from porchnote.core.settings import DatabaseSettings, Settings
+from porchnote.diagnosis_codes.code_file import CodeFileError, read_code_file
+from porchnote.diagnosis_codes.importer import replace_diagnosis_codes
 from porchnote.migrations.runner import upgrade_database
 from porchnote.organisations.tenancy import create_job_context
 from porchnote.worker import create_celery_app
@@ -40,6 +43,12 @@ def require_database(settings: DatabaseSettings) -> None:
     """Exit with one line if the database is unreachable."""
     if failure := asyncio.run(describe_failure(check_database(settings))):
         exit_with_error(f"Cannot connect to the database of DATABASE_URL: {failure}")
+
+
+def require_migrated_database(settings: DatabaseSettings) -> None:
+    require_database(settings)
+    if failure := asyncio.run(describe_failure(check_migrations(settings))):
+        exit_with_error(f"The database is not ready: {failure}")
 
 
 @app.command("migrate")
@@ -90,6 +99,23 @@ def check_config() -> None:
         exit_with_error(f"{failure_count} of {len(CHECKS)} checks failed.")
 
 
+@app.command("import-icd10")
+def import_icd10_codes(
+    path: Annotated[
+        Path, typer.Argument(metavar="FILE", help="icd10cm-codes-<year>.txt from the CDC, plain or .gz.")
+    ],
+) -> None:
+    """Replace the diagnosis code list with the yearly ICD-10-CM file."""
+    settings = load_settings(DatabaseSettings)
+    try:
+        descriptions = read_code_file(path)
+    except CodeFileError as error:
+        exit_with_error(f"{path}: {error}. No codes were changed.")
+    require_migrated_database(settings)
+    previous_count = asyncio.run(replace_diagnosis_codes(settings.database_url, descriptions))
+    typer.echo(f"Imported {len(descriptions):,} codes, replacing {previous_count:,}.")
+
+
 @app.command("grant-admin")
 def grant_admin(
     email: Annotated[str, typer.Argument(help="The address of an existing account.")],
@@ -97,7 +123,7 @@ def grant_admin(
 ) -> None:
     """Make a user an active admin of an organisation, and record that in its audit log."""
     settings = load_settings(Settings)
-    require_database(settings)
+    require_migrated_database(settings)
     try:
         asyncio.run(_commit_admin_grant(settings, email, organisation))
     except RuleError as error:

@@ -17,6 +17,10 @@ interface AuthLayoutProps {
   children: ReactNode;
   /** Text links under the card. */
   footer?: ReactNode;
+  /** Replaces the logo. */
+  badge?: ReactNode;
+  /** A small control in the top right corner. */
+  accessory?: ReactNode;
 }
 
 /** The logo, a title and one card. It needs no navigator. */
@@ -25,6 +29,8 @@ export function AuthLayout({
   subtitle,
   children,
   footer,
+  badge = <Logo size={72} />,
+  accessory,
 }: AuthLayoutProps) {
   const insets = useSafeAreaInsets();
   return (
@@ -40,7 +46,7 @@ export function AuthLayout({
         ]}
       >
         <View style={styles.heading}>
-          <Logo size={72} />
+          {badge}
           <Typography role="heading" variant="figure" align="center">
             {title}
           </Typography>
@@ -50,6 +56,7 @@ export function AuthLayout({
         </View>
         <Card style={styles.card}>{children}</Card>
         <View>{footer}</View>
+        <View style={styles.accessory}>{accessory}</View>
       </ScrollView>
     </KeyboardAvoidingView>
   );
@@ -64,5 +71,6 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
   },
   heading: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  accessory: { position: 'absolute', top: spacing.xs, right: spacing.card },
   card: { gap: spacing.card, padding: spacing.gutter },
 });

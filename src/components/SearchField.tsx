@@ -3,6 +3,8 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { MAX_NAME_LENGTH } from '../domain/limits';
+import { useAppDispatch } from '../store/hooks';
+import { recordActivity } from '../store/lock/idleThunks';
 import { colours, spacing } from '../theme/tokens';
 import { inputStyles } from './form/inputStyles';
 import { Icon } from './Icon';
@@ -17,6 +19,7 @@ interface SearchFieldProps {
 
 export function SearchField({ label, value, onChange }: SearchFieldProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   return (
     <View style={[inputStyles.box, styles.box]}>
       <Icon source={Search} />
@@ -27,6 +30,7 @@ export function SearchField({ label, value, onChange }: SearchFieldProps) {
         placeholderTextColor={colours.secondaryText}
         value={value}
         onChangeText={onChange}
+        onChange={() => dispatch(recordActivity())}
         maxLength={MAX_NAME_LENGTH}
         autoCapitalize="none"
         autoComplete="off"

@@ -1,21 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../services/ServicesContext';
-import { useAppDispatch, useAppSelector } from '../store/hooks';
+import { useAppDispatch } from '../store/hooks';
 import { signOut } from '../store/session/sessionThunks';
-import {
-  selectFailedCount,
-  selectPendingCount,
-} from '../store/sync/queueSelectors';
 import { useAsyncAction } from './useAsyncAction';
+import { useUnsentCount } from './useUnsentCount';
 
 /** Returns a function that asks for confirmation, with the number of unsent items, and then signs out. */
 export function useSignOut(): () => Promise<void> {
   const { t } = useTranslation(['account', 'common']);
   const { dialogs } = useServices();
   const dispatch = useAppDispatch();
-  const unsentCount = useAppSelector(
-    state => selectPendingCount(state) + selectFailedCount(state),
-  );
+  const unsentCount = useUnsentCount();
 
   const [confirmSignOut] = useAsyncAction(async () => {
     const isConfirmed = await dialogs.requestConfirmation({

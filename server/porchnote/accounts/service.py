@@ -23,7 +23,7 @@ async def get_profile(context: UserContext) -> UserResponse:
 
 async def update_profile(context: UserContext, body: UpdateProfileRequest) -> None:
     user = await context.session.get_one(User, context.uid)
-    changed_fields = apply_changes(user, body.model_dump(exclude_unset=True))
+    changed_fields = apply_changes(user, body.model_dump(exclude_unset=True, by_alias=False))
     await record_account_audit_entry(context, AuditAction.PROFILE_UPDATED, user.uid, changed_fields)
 
 

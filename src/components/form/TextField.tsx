@@ -3,13 +3,15 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { useAppDispatch } from '../../store/hooks';
+import { recordActivity } from '../../store/lock/idleThunks';
 import { colours } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { FieldFrame, type FieldProps } from './FieldFrame';
 import { inputStyles } from './inputStyles';
 
 export interface TextFieldProps
-  extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus'> {
+  extends FieldProps, Omit<TextInputProps, 'style' | 'onFocus' | 'onChange'> {
   ref?: Ref<TextInput>;
 }
 
@@ -24,6 +26,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const { t } = useTranslation();
+  const dispatch = useAppDispatch();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
   return (
@@ -50,6 +53,7 @@ export function TextField({
             autoCorrect: false,
           })}
           {...inputProps}
+          onChange={() => dispatch(recordActivity())}
           onFocus={() => setIsFocused(true)}
           onBlur={event => {
             setIsFocused(false);

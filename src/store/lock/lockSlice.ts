@@ -33,6 +33,8 @@ export const lockSlice = createSlice({
     selectWasEverUnlocked: state => state.lastActivity !== null,
     selectIsAppActive: state => state.isAppActive,
     selectPinStatus: state => state.pinStatus,
+    selectHasPin: ({ pinStatus }) =>
+      pinStatus === 'enabled' || pinStatus === 'blocked',
   },
 });
 
@@ -43,6 +45,7 @@ export const {
   selectWasEverUnlocked,
   selectIsAppActive,
   selectPinStatus,
+  selectHasPin,
 } = lockSlice.selectors;
 
 /** True while the unlock screen or the privacy screen covers the app. */

@@ -35,7 +35,7 @@ export function saveUnlockRecord(record: UnlockRecord | null): AppThunk {
   };
 }
 
-export function updateUnlockRecord(changes: Partial<UnlockRecord>): AppThunk {
+function updateUnlockRecord(changes: Partial<UnlockRecord>): AppThunk {
   return async (dispatch, getState) => {
     const uid = selectUser(getState())?.uid;
     const record = uid && (await dispatch(loadUnlockRecord(uid)));

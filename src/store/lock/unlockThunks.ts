@@ -15,7 +15,11 @@ import {
   NO_FAILED_ATTEMPTS,
   writeUnlockRecord,
 } from './unlockRecord';
-import { loadUnlockRecord, saveUnlockRecord } from './unlockRecordThunks';
+import {
+  loadUnlockRecord,
+  saveUnlockPin,
+  saveUnlockRecord,
+} from './unlockRecordThunks';
 
 /** Returns an error that a form shows under `field`. */
 function createUnlockError(
@@ -63,7 +67,7 @@ function verifyPasswordOffline(
  * Rejects unless `password` is the signed-in user's. If the stored hash does not accept it, the server decides:
  * the password can have been changed on another device.
  */
-export function verifyPassword(password: string): AppThunk {
+function verifyPassword(password: string): AppThunk {
   return async (dispatch, getState, { engine }) => {
     const { email } = requireUser(getState());
     const { isCorrect, remainingAttemptCount } = await dispatch(
@@ -128,6 +132,14 @@ export function unlockWithPin(pin: string): AppThunk {
     }
     await dispatch(saveUnlockRecord({ ...record, ...NO_FAILED_ATTEMPTS }));
     dispatch(unlockApp());
+  };
+}
+
+/** Needs the password, so that someone holding an unlocked phone cannot give themselves lasting access. */
+export function changePin(values: { password: string; pin: string }): AppThunk {
+  return async dispatch => {
+    await dispatch(verifyPassword(values.password));
+    await dispatch(saveUnlockPin(values.pin));
   };
 }
 

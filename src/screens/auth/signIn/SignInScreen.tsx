@@ -1,51 +1,81 @@
+import Languages from 'lucide-react-native/icons/languages';
+import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import {
+  EMAIL_INPUT_PROPS,
+  PASSWORD_INPUT_PROPS,
+} from '../../../components/account/inputProps';
+import { LanguageSheet } from '../../../components/account/LanguageSheet';
+import { SubmitButton } from '../../../components/account/SubmitButton';
 import { AuthLayout } from '../../../components/AuthLayout';
 import { Button } from '../../../components/Button';
 import { FormTextField } from '../../../components/form/FormTextField';
-import { Notice } from '../../../components/Notice';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useLanguage } from '../../../hooks/useLanguage';
 import { useAppDispatch } from '../../../store/hooks';
 import { signIn } from '../../../store/session/sessionThunks';
+import type { ScreenProps } from '../../../types/routes';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation(['account', 'common']);
+  const { language } = useLanguage();
   const dispatch = useAppDispatch();
+  const [isLanguageSheetOpen, setIsLanguageSheetOpen] = useState(false);
   const form = useForm({ defaultValues: { email: '', password: '' } });
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
-    form,
-    values => dispatch(signIn(values)),
-  );
+  const submission = useFormSubmit(form, values => dispatch(signIn(values)));
+
+  function openScreen(name: 'Registration' | 'PasswordReset'): void {
+    navigation.navigate(name, { email: form.getValues('email') });
+  }
 
   return (
-    <AuthLayout title={t('common:appName')} subtitle={t('common:tagline')}>
+    <AuthLayout
+      title={t('common:appName')}
+      subtitle={t('common:tagline')}
+      accessory={
+        <Button
+          variant="link"
+          icon={Languages}
+          label={language.toUpperCase()}
+          accessibilityLabel={t('language.title')}
+          onPress={() => setIsLanguageSheetOpen(true)}
+        />
+      }
+      footer={
+        <>
+          <Button
+            variant="link"
+            label={t('signIn.forgotPassword')}
+            onPress={() => openScreen('PasswordReset')}
+          />
+          <Button
+            variant="link"
+            label={t('signIn.register')}
+            onPress={() => openScreen('Registration')}
+          />
+          {isLanguageSheetOpen && (
+            <LanguageSheet onClose={() => setIsLanguageSheetOpen(false)} />
+          )}
+        </>
+      }
+    >
       <FormTextField
+        {...EMAIL_INPUT_PROPS}
         form={form}
         name="email"
         nextField="password"
         label={t('fields.email')}
-        maxLength={254}
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
       />
       <FormTextField
+        {...PASSWORD_INPUT_PROPS}
         form={form}
         name="password"
         label={t('fields.password')}
-        maxLength={128}
-        secureTextEntry
-        autoComplete="current-password"
         enterKeyHint="go"
-        onSubmitEditing={submitForm}
+        onSubmitEditing={submission.submitForm}
       />
-      {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
-      <Button
-        label={t('signIn.submit')}
-        onPress={submitForm}
-        isLoading={isSubmitting}
-      />
+      <SubmitButton label={t('signIn.submit')} submission={submission} />
     </AuthLayout>
   );
 }

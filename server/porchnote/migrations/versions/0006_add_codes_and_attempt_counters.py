@@ -5,8 +5,8 @@ from alembic import op
 
 from porchnote.migrations.privileges import grant_table_access
 
-revision = "b4dbc761b2e7"
-down_revision = "0002"
+revision = "0006"
+down_revision = "0005"
 
 
 def upgrade() -> None:
