@@ -30,6 +30,8 @@ const services: AppServices = {
   MapView: null,
 };
 
+services.connectivity.subscribe(isConnected => push.setConnected(isConnected));
+
 window.porchnotePreview = { device, push };
 createRoot(document.getElementById('root')!).render(
   <App services={services} />,

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { createRoot } from 'react-dom/client';
 import { DeviceControls } from './DeviceControls';
 import type { PreviewHandle } from './previewHandle';
+import { PushControls } from './PushControls';
 
 function PreviewFrame() {
   const [handle, setHandle] = useState<PreviewHandle>();
@@ -15,7 +16,7 @@ function PreviewFrame() {
           setHandle(event.currentTarget.contentWindow?.porchnotePreview)
         }
       />
-      <aside>{handle && <DeviceControls device={handle.device} />}</aside>
+      <aside>{handle && <DeviceControls device={handle.device} />}{handle && <PushControls push={handle.push} />}</aside>
     </>
   );
 }

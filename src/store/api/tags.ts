@@ -14,3 +14,8 @@ export interface Tag {
 export function buildListTags(...types: TagType[]): Tag[] {
   return types.map(type => ({ type, id: 'LIST' }));
 }
+
+/** Returns the dashboard's tags, which live events invalidate more often than those of a list. */
+export function buildDashboardTags(...types: TagType[]): Tag[] {
+  return types.map(type => ({ type, id: 'DASHBOARD' }));
+}

@@ -1,4 +1,8 @@
+export type TaskFilter = 'open' | 'overdue' | 'done';
+
 export type TaskRouteParams = {
-  TaskList: { filter: 'open' | 'overdue' | 'done' } | undefined;
+  TaskList: { filter: TaskFilter } | undefined;
+  TaskDetail: { taskId: string };
   TaskForm: { visitId: string } | undefined;
+  EditTask: { taskId: string };
 };

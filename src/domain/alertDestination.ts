@@ -1,0 +1,50 @@
+import type { PushNotification } from '../services/push';
+import type { RootRouteParams, TabRouteParams } from '../types/routes';
+
+export type AlertDestination = {
+  [Name in keyof RootRouteParams]: { name: Name; params: RootRouteParams[Name] };
+}[keyof RootRouteParams];
+
+interface Recipient {
+  isManager: boolean;
+  /** The subject is a visit that is still assigned to the recipient. */
+  isOwnVisit: boolean;
+}
+
+function buildTabDestination(screen: keyof TabRouteParams): AlertDestination {
+  return { name: 'Tabs', params: { screen } };
+}
+
+/** Returns the screen that an alert opens, or null if its visit is no longer the caregiver's to read. */
+export function getAlertDestination(
+  { type, subjectId }: Omit<PushNotification, 'id'>,
+  { isManager, isOwnVisit }: Recipient,
+): AlertDestination | null {
+  const params = { visitId: subjectId };
+  switch (type) {
+    case 'visit_assigned':
+    case 'visit_changed':
+    case 'visit_unassigned':
+    case 'visit_cancelled':
+    case 'chart_returned':
+      if (isOwnVisit) {
+        return { name: 'VisitDetail', params };
+      }
+      return isManager ? { name: 'VisitOverview', params } : null;
+    case 'schedule_changed':
+      return buildTabDestination(isManager ? 'Schedule' : 'MySchedule');
+    case 'time_adjusted':
+      return isManager ? { name: 'MyHours', params: undefined } : buildTabDestination('Hours');
+    case 'task_assigned':
+      return isManager
+        ? { name: 'TaskDetail', params: { taskId: subjectId } }
+        : buildTabDestination('MyTasks');
+    case 'referral_received':
+      return { name: 'ReferralDetail', params: { referralId: subjectId } };
+    case 'visit_late':
+    case 'event_reported':
+      return { name: 'VisitOverview', params };
+    case 'sync_conflict':
+      return { name: 'VisitVerification', params };
+  }
+}
