@@ -21,9 +21,10 @@ const services: AppServices = {
   ...device.createServices(config, (url, init) => fetch(url, init)),
   push,
   camera: canvasCamera,
-  // eslint-disable-next-line no-alert
+
   dialogs: {
     requestConfirmation: async ({ title, message }) =>
+      // eslint-disable-next-line no-alert
       window.confirm(`${title}\n\n${message}`),
   },
   DatePicker: FakeDatePicker,

@@ -13,7 +13,11 @@ export function PushControls({ push }: { push: FakePush }) {
     <fieldset>
       <legend>Test push messages</legend>
       {Object.entries(TEST_MESSAGES).map(([label, type]) => (
-        <button key={type} type="button" onClick={() => push.emitTestNotification(type)}>
+        <button
+          key={type}
+          type="button"
+          onClick={() => push.emitTestNotification(type)}
+        >
           {label}
         </button>
       ))}

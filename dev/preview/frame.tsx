@@ -16,7 +16,10 @@ function PreviewFrame() {
           setHandle(event.currentTarget.contentWindow?.porchnotePreview)
         }
       />
-      <aside>{handle && <DeviceControls device={handle.device} />}{handle && <PushControls push={handle.push} />}</aside>
+      <aside>
+        {handle && <DeviceControls device={handle.device} />}
+        {handle && <PushControls push={handle.push} />}
+      </aside>
     </>
   );
 }

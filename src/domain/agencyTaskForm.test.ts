@@ -11,9 +11,13 @@ const VALUES = {
 };
 
 test("reads the due time in the organisation's time zone", () => {
-  expect(buildTaskRequest(VALUES, TIME_ZONE).dueAt).toBe('2027-03-14T21:00:00.000Z');
+  expect(buildTaskRequest(VALUES, TIME_ZONE).dueAt).toBe(
+    '2027-03-14T21:00:00.000Z',
+  );
 });
 
 test('an edit sends only the fields that changed', () => {
-  expect(buildTaskChanges(VALUES, { ...VALUES, visitId: '' }, TIME_ZONE)).toEqual({ visitId: null });
+  expect(
+    buildTaskChanges(VALUES, { ...VALUES, visitId: '' }, TIME_ZONE),
+  ).toEqual({ visitId: null });
 });

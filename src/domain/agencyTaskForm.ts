@@ -11,7 +11,10 @@ export interface TaskFormValues {
   visitId: string;
 }
 
-export function buildTaskFormValues(task: AgencyTask, timeZone: string): TaskFormValues {
+export function buildTaskFormValues(
+  task: AgencyTask,
+  timeZone: string,
+): TaskFormValues {
   return {
     title: task.title,
     assigneeUid: task.assigneeUid,
@@ -40,7 +43,10 @@ export function buildTaskChanges(
   values: TaskFormValues,
   timeZone: string,
 ): Schemas['UpdateAgencyTaskRequest'] {
-  const initialRequest: Record<string, unknown> = buildTaskRequest(initialValues, timeZone);
+  const initialRequest: Record<string, unknown> = buildTaskRequest(
+    initialValues,
+    timeZone,
+  );
   return Object.fromEntries(
     Object.entries(buildTaskRequest(values, timeZone)).filter(
       ([field, value]) => value !== initialRequest[field],

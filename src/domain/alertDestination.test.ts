@@ -6,12 +6,15 @@ test.each([
   { isManager: false, isOwnVisit: true, expectedName: 'VisitDetail' },
   { isManager: true, isOwnVisit: true, expectedName: 'VisitDetail' },
   { isManager: true, isOwnVisit: false, expectedName: 'VisitOverview' },
-])('isManager=$isManager and isOwnVisit=$isOwnVisit open $expectedName', ({ expectedName, ...recipient }) => {
-  expect(getAlertDestination(RETURNED_CHART, recipient)).toEqual({
-    name: expectedName,
-    params: { visitId: 'id-1' },
-  });
-});
+])(
+  'isManager=$isManager and isOwnVisit=$isOwnVisit open $expectedName',
+  ({ expectedName, ...recipient }) => {
+    expect(getAlertDestination(RETURNED_CHART, recipient)).toEqual({
+      name: expectedName,
+      params: { visitId: 'id-1' },
+    });
+  },
+);
 
 test('a visit that a caregiver no longer has opens nothing', () => {
   const recipient = { isManager: false, isOwnVisit: false };

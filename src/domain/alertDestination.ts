@@ -2,7 +2,10 @@ import type { PushNotification } from '../services/push';
 import type { RootRouteParams, TabRouteParams } from '../types/routes';
 
 export type AlertDestination = {
-  [Name in keyof RootRouteParams]: { name: Name; params: RootRouteParams[Name] };
+  [Name in keyof RootRouteParams]: {
+    name: Name;
+    params: RootRouteParams[Name];
+  };
 }[keyof RootRouteParams];
 
 interface Recipient {
@@ -34,7 +37,9 @@ export function getAlertDestination(
     case 'schedule_changed':
       return buildTabDestination(isManager ? 'Schedule' : 'MySchedule');
     case 'time_adjusted':
-      return isManager ? { name: 'MyHours', params: undefined } : buildTabDestination('Hours');
+      return isManager
+        ? { name: 'MyHours', params: undefined }
+        : buildTabDestination('Hours');
     case 'task_assigned':
       return isManager
         ? { name: 'TaskDetail', params: { taskId: subjectId } }

@@ -22,7 +22,10 @@ export function createKeyedThrottle<Key>(
     if (timers.has(key)) {
       pendingKeys.add(key);
     } else {
-      timers.set(key, setTimeout(() => endInterval(key), intervalMs));
+      timers.set(
+        key,
+        setTimeout(() => endInterval(key), intervalMs),
+      );
       callback(key);
     }
   }

@@ -32,7 +32,11 @@ export function createWebSocketPushGateway(
   const messages = createEmitter<PushMessage>();
   let closeCurrentSocket: (() => void) | undefined;
 
-  function emitMessages({ changes, notifications, requiresResync }: LiveMessage): void {
+  function emitMessages({
+    changes,
+    notifications,
+    requiresResync,
+  }: LiveMessage): void {
     if (requiresResync) {
       messages.emit({ kind: 'resync' });
     }
@@ -49,7 +53,10 @@ export function createWebSocketPushGateway(
     return new Promise((resolve, reject) => {
       const socket = openSocket(`${apiBaseUrl.replace(/^http/, 'ws')}/events`);
       let isRegistered = false;
-      let timeoutTimer = setTimeout(() => handleFailure(), REGISTRATION_TIMEOUT_MS);
+      let timeoutTimer = setTimeout(
+        () => handleFailure(),
+        REGISTRATION_TIMEOUT_MS,
+      );
 
       function closeSocket(reason: PushFailureReason = 'unreachable'): void {
         clearTimeout(timeoutTimer);

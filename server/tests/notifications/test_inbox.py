@@ -93,3 +93,22 @@ async def test_visit_past_the_access_period_is_not_own_visit(agency, clock):
     [notification] = await list_notifications(agency.caregiver)
 
     assert notification["visit"]["isOwnVisit"] is False
+
+
+async def test_marking_read_reports_that_the_visit_was_reassigned(agency):
+    visit = await agency.create_visit()
+    [notification] = await list_notifications(agency.caregiver)
+    body = {"version": visit["version"], "caregiverUid": agency.admin.uid}
+    parse_success(await agency.manager.patch(f"/visits/{visit['id']}", json=body))
+
+    response = await agency.caregiver.post(f"/notifications/{notification['id']}/read")
+
+    assert response.json()["visit"]["isOwnVisit"] is False
+
+
+async def test_demoted_manager_no_longer_sees_manager_notifications(agency, open_chart):
+    await open_chart.create_note(type="fall")
+
+    await agency.admin.patch(f"/staff/{agency.manager.membership_id}", json={"role": "caregiver"})
+
+    assert await list_notifications(agency.manager) == []

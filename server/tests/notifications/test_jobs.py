@@ -59,6 +59,18 @@ async def test_concurrent_runs_send_one_late_alert(agency, scheduled_chart, cloc
     assert len(await list_late_alerts(agency, agency.manager)) == 1
 
 
+async def test_rescheduled_visit_gets_another_late_alert(agency, scheduled_chart, clock):
+    clock.advance_time(minutes=30)
+    await agency.run_job(notify_late_visits)
+    body = {"version": 1, "scheduledStart": clock.format_time()}
+    parse_success(await agency.manager.patch(f"/visits/{scheduled_chart.visit_id}", json=body))
+    clock.advance_time(minutes=15)
+
+    await agency.run_job(notify_late_visits)
+
+    assert len(await list_late_alerts(agency, agency.manager)) == 2
+
+
 async def test_unread_notifications_go_out_as_one_mail(agency):
     await agency.create_visit()
     await agency.create_visit()
@@ -100,5 +112,12 @@ async def test_notification_is_never_mailed_if_alert_mail_was_off(agency, schedu
     await run_mail_job(agency, after_minutes=5)
 
     await update_user(runtime, agency.caregiver, is_alert_email_enabled=True)
+
+    assert await run_mail_job(agency, after_minutes=5) == []
+
+
+async def test_deactivated_member_gets_no_mail(agency, scheduled_chart):
+    path = f"/staff/{agency.caregiver.membership_id}"
+    parse_success(await agency.admin.patch(path, json={"status": "deactivated"}))
 
     assert await run_mail_job(agency, after_minutes=5) == []

@@ -163,3 +163,12 @@ async def test_sign_out_keeps_the_socket_of_another_device(agency, second_sessio
     visit = await agency.create_visit()
 
     assert await socket.receive_changes_until(visit["id"])
+
+
+@pytest.mark.parametrize("changes", [{"status": "deactivated"}, {"role": "caregiver"}])
+async def test_membership_change_closes_the_socket(agency, open_socket, changes):
+    socket = await open_socket(agency.manager)
+
+    parse_success(await agency.admin.patch(f"/staff/{agency.manager.membership_id}", json=changes))
+
+    assert await socket.wait_for_close_code() == CloseCode.MEMBERSHIP_CHANGED

@@ -13,9 +13,12 @@ const MAX_DISPLAYED_COUNT = 99;
 export function AlertBell() {
   const { t } = useTranslation('alerts');
   const navigation = useNavigation();
-  const unreadCount = useCountUnreadNotificationsQuery().currentData?.unreadCount ?? 0;
+  const unreadCount =
+    useCountUnreadNotificationsQuery().currentData?.unreadCount ?? 0;
   const countText =
-    unreadCount > MAX_DISPLAYED_COUNT ? `${MAX_DISPLAYED_COUNT}+` : String(unreadCount);
+    unreadCount > MAX_DISPLAYED_COUNT
+      ? `${MAX_DISPLAYED_COUNT}+`
+      : String(unreadCount);
 
   return (
     <Touchable
@@ -26,7 +29,11 @@ export function AlertBell() {
       <IconBadge source={Bell} size={44} />
       {unreadCount > 0 && (
         <View style={styles.badge}>
-          <Typography variant="chip" colour="onPrimary" maxFontSizeMultiplier={1.2}>
+          <Typography
+            variant="chip"
+            colour="onPrimary"
+            maxFontSizeMultiplier={1.2}
+          >
             {countText}
           </Typography>
         </View>

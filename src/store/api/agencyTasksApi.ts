@@ -23,14 +23,19 @@ export const {
     listAgencyTasks: build.infiniteQuery<Page<AgencyTask>, TaskFilter, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: sendRequest((client, { queryArg: filter, pageParam }) => {
-        const conditions = filter === 'overdue' ? { isOverdue: true } : { status: filter };
-        return client.GET('/tasks', { params: { query: { ...conditions, cursor: pageParam } } });
+        const conditions =
+          filter === 'overdue' ? { isOverdue: true } : { status: filter };
+        return client.GET('/tasks', {
+          params: { query: { ...conditions, cursor: pageParam } },
+        });
       }),
       providesTags: ['AgencyTask'],
     }),
     getAgencyTask: build.query<AgencyTask, string>({
       queryFn: sendRequest((client, taskId) =>
-        client.GET('/tasks/{task_id}', { params: { path: { task_id: taskId } } }),
+        client.GET('/tasks/{task_id}', {
+          params: { path: { task_id: taskId } },
+        }),
       ),
       providesTags: ['AgencyTask'],
     }),
@@ -38,7 +43,9 @@ export const {
       WriteResult<AgencyTask>,
       QueueableWrite & { body: Schemas['CreateAgencyTaskRequest'] }
     >({
-      queryFn: sendOrQueueWrite((client, { body }) => client.POST('/tasks', { body })),
+      queryFn: sendOrQueueWrite((client, { body }) =>
+        client.POST('/tasks', { body }),
+      ),
       invalidatesTags: ['AgencyTask'],
     }),
     updateAgencyTask: build.mutation<
@@ -46,13 +53,18 @@ export const {
       TaskWrite & { body: Schemas['UpdateAgencyTaskRequest'] }
     >({
       queryFn: sendOrQueueWrite((client, { taskId, body }) =>
-        client.PATCH('/tasks/{task_id}', { params: { path: { task_id: taskId } }, body }),
+        client.PATCH('/tasks/{task_id}', {
+          params: { path: { task_id: taskId } },
+          body,
+        }),
       ),
       invalidatesTags: ['AgencyTask'],
     }),
     reopenAgencyTask: build.mutation<WriteResult<AgencyTask>, TaskWrite>({
       queryFn: sendOrQueueWrite((client, { taskId }) =>
-        client.POST('/tasks/{task_id}/reopen', { params: { path: { task_id: taskId } } }),
+        client.POST('/tasks/{task_id}/reopen', {
+          params: { path: { task_id: taskId } },
+        }),
       ),
       invalidatesTags: ['AgencyTask'],
     }),

@@ -15,17 +15,23 @@ export const {
     listNotifications: build.infiniteQuery<Page<Notification>, void, Cursor>({
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: sendRequest((client, { pageParam }) =>
-        client.GET('/notifications', { params: { query: { cursor: pageParam } } }),
+        client.GET('/notifications', {
+          params: { query: { cursor: pageParam } },
+        }),
       ),
       providesTags: ['Notification'],
     }),
     listNewestNotifications: build.query<Page<Notification>, void>({
       queryFn: sendRequest(client => client.GET('/notifications')),
     }),
-    countUnreadNotifications: build.query<Schemas['UnreadCountResponse'], void>({
-      queryFn: sendRequest(client => client.GET('/notifications/unread-count')),
-      providesTags: ['Notification'],
-    }),
+    countUnreadNotifications: build.query<Schemas['UnreadCountResponse'], void>(
+      {
+        queryFn: sendRequest(client =>
+          client.GET('/notifications/unread-count'),
+        ),
+        providesTags: ['Notification'],
+      },
+    ),
     markNotificationRead: build.mutation<Notification, string>({
       queryFn: sendRequest((client, notificationId) =>
         client.POST('/notifications/{notification_id}/read', {
@@ -38,7 +44,9 @@ export const {
       Schemas['UnreadCountResponse'],
       Schemas['MarkNotificationsReadRequest']
     >({
-      queryFn: sendRequest((client, body) => client.POST('/notifications/read', { body })),
+      queryFn: sendRequest((client, body) =>
+        client.POST('/notifications/read', { body }),
+      ),
       invalidatesTags: ['Notification'],
     }),
   }),

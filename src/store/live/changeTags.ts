@@ -7,7 +7,9 @@ import { buildListTags, type Tag, type TagType } from '../api/tags';
 const AUDITED_TYPES: TagType[] = ['Patient', 'Referral', 'Visit'];
 
 export function listChangedTypes(changes: RecordChange[]): TagType[] {
-  return TAG_TYPES.filter(type => changes.some(({ entity }) => entity === type));
+  return TAG_TYPES.filter(type =>
+    changes.some(({ entity }) => entity === type),
+  );
 }
 
 export function buildCollectionTags(type: TagType): Tag[] {

@@ -1,6 +1,10 @@
 import { FakePush } from '../../../dev/services/FakePush';
 import { createEmitter, createObservable } from '../../services/emitter';
-import { type PushFailureReason, PushRegistrationError, type RecordChange } from '../../services/push';
+import {
+  type PushFailureReason,
+  PushRegistrationError,
+  type RecordChange,
+} from '../../services/push';
 import type { Role } from '../../types/api';
 import type { Tag } from '../api/tags';
 import type { RootState } from '../rootReducer';
@@ -49,7 +53,16 @@ async function startFixture(role: Role, failureReason?: PushFailureReason) {
     dispatch.mock.calls
       .flatMap(([action]): Tag[] => action.payload)
       .map(({ type, id }) => (id ? `${type}/${id}` : type));
-  return { push, register, session, engine, lifecycle, stopUpdates, emitChange, listInvalidatedTags };
+  return {
+    push,
+    register,
+    session,
+    engine,
+    lifecycle,
+    stopUpdates,
+    emitChange,
+    listInvalidatedTags,
+  };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -61,7 +74,11 @@ describe('changes', () => {
 
     await emitChange();
 
-    expect(listInvalidatedTags()).toEqual(['Visit/DASHBOARD', 'Visit/visit-1', 'Visit/LIST']);
+    expect(listInvalidatedTags()).toEqual([
+      'Visit/DASHBOARD',
+      'Visit/visit-1',
+      'Visit/LIST',
+    ]);
   });
 
   test('do not refetch a visit that a caregiver may no longer read', async () => {
@@ -86,13 +103,16 @@ describe('changes', () => {
   test.each([
     [true, 1],
     [false, 0],
-  ])('with isRecipient=%s refresh the agenda %i times', async (isRecipient, expectedCount) => {
-    const { emitChange, engine } = await startFixture('manager');
+  ])(
+    'with isRecipient=%s refresh the agenda %i times',
+    async (isRecipient, expectedCount) => {
+      const { emitChange, engine } = await startFixture('manager');
 
-    await emitChange({ isRecipient });
+      await emitChange({ isRecipient });
 
-    expect(engine.refreshAgenda).toHaveBeenCalledTimes(expectedCount);
-  });
+      expect(engine.refreshAgenda).toHaveBeenCalledTimes(expectedCount);
+    },
+  );
 
   test('refetch nothing once they reveal a demotion', async () => {
     const fixture = await startFixture('manager');
@@ -139,7 +159,10 @@ describe('registration', () => {
 
     await jest.advanceTimersByTimeAsync(MAX_FIRST_RETRY_DELAY_MS);
 
-    expect(register).toHaveBeenLastCalledWith({ accessToken: 'second-token', orgId: 'org-1' });
+    expect(register).toHaveBeenLastCalledWith({
+      accessToken: 'second-token',
+      orgId: 'org-1',
+    });
   });
 
   test('that failed makes an agenda refresh poll the alerts', async () => {

@@ -1,11 +1,15 @@
+import { createKeyedThrottle } from '../../domain/throttle';
 import type { PushMessage, RecordChange } from '../../services/push';
 import type { Unsubscribe } from '../../services/types';
 import { baseApi, TAG_TYPES } from '../api/baseApi';
 import { buildDashboardTags, type Tag, type TagType } from '../api/tags';
-import { createKeyedThrottle } from '../../domain/throttle';
 import type { AppThunk, RootState } from '../rootReducer';
 import { selectIsManager, selectRole } from '../session/sessionSlice';
-import { buildCollectionTags, buildRecordTags, listChangedTypes } from './changeTags';
+import {
+  buildCollectionTags,
+  buildRecordTags,
+  listChangedTypes,
+} from './changeTags';
 import { startPushRegistration } from './pushRegistration';
 
 /** Lists can hold many pages. The dashboard follows every message, which the server limits to two a second. */
@@ -42,7 +46,9 @@ export function startLiveUpdates(): AppThunk<Unsubscribe> {
 
     function invalidateAllTags(): void {
       invalidateTags(
-        TAG_TYPES.flatMap(type => (isManager ? [{ type }] : buildCollectionTags(type))),
+        TAG_TYPES.flatMap(type =>
+          isManager ? [{ type }] : buildCollectionTags(type),
+        ),
       );
     }
 
@@ -56,7 +62,10 @@ export function startLiveUpdates(): AppThunk<Unsubscribe> {
       }
       // A change can end a caregiver's access to a record, so their records come from the agenda only.
       if (isManager) {
-        invalidateTags([...buildDashboardTags(...types), ...buildRecordTags(changes)]);
+        invalidateTags([
+          ...buildDashboardTags(...types),
+          ...buildRecordTags(changes),
+        ]);
       }
       types.forEach(listThrottle.requestCall);
     }
@@ -74,7 +83,8 @@ export function startLiveUpdates(): AppThunk<Unsubscribe> {
     const registration = startPushRegistration(dependencies);
     // Without a registration, each agenda refresh (pull, foreground or timer) polls everything else too.
     const unsubscribeFromRefreshes = engine.cache.metadata.subscribe(
-      ({ fetchedAtMs }) => fetchedAtMs && !registration.isRegistered() && invalidateAllTags(),
+      ({ fetchedAtMs }) =>
+        fetchedAtMs && !registration.isRegistered() && invalidateAllTags(),
     );
 
     return () => {

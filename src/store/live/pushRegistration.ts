@@ -40,7 +40,9 @@ export function startPushRegistration({
   ): Promise<void> {
     if (reason === 'unauthenticated') {
       // A refused refresh ends the session by itself. Any other failure is retried with the next attempt.
-      await engine.api.refreshTokens(user.uid, accessToken).catch(() => undefined);
+      await engine.api
+        .refreshTokens(user.uid, accessToken)
+        .catch(() => undefined);
     } else if (reason === 'forbidden') {
       await engine.refreshAgenda();
     }
@@ -73,7 +75,9 @@ export function startPushRegistration({
 
   const subscriptions = [
     push.onMessage(({ kind }) => kind === 'disconnection' && scheduleRetry()),
-    engine.isReachable.subscribe(isReachable => isReachable && restartAttempt()),
+    engine.isReachable.subscribe(
+      isReachable => isReachable && restartAttempt(),
+    ),
     lifecycle.subscribe(isActive => {
       isAppActive = isActive;
       restartAttempt();

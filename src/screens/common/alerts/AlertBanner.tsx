@@ -18,7 +18,11 @@ interface AlertBannerProps {
   onDismiss(): void;
 }
 
-export function AlertBanner({ notification, onOpen, onDismiss }: AlertBannerProps) {
+export function AlertBanner({
+  notification,
+  onOpen,
+  onDismiss,
+}: AlertBannerProps) {
   const { t } = useTranslation('alerts');
   const insets = useSafeAreaInsets();
   const title = t(`types.${notification.type}.title`);
@@ -35,10 +39,17 @@ export function AlertBanner({ notification, onOpen, onDismiss }: AlertBannerProp
         <AlertIcon type={notification.type} />
         <View style={styles.text}>
           <Typography variant="heading">{title}</Typography>
-          <Typography variant="caption">{t(`types.${notification.type}.message`)}</Typography>
+          <Typography variant="caption">
+            {t(`types.${notification.type}.message`)}
+          </Typography>
         </View>
       </Touchable>
-      <IconButton icon={X} colour="secondaryText" label={t('dismiss')} onPress={onDismiss} />
+      <IconButton
+        icon={X}
+        colour="secondaryText"
+        label={t('dismiss')}
+        onPress={onDismiss}
+      />
     </View>
   );
 }

@@ -34,14 +34,18 @@ export function AlertCard({ notification, nowMs, onPress }: AlertCardProps) {
     <Card onPress={onPress} style={styles.card}>
       <AlertIcon type={type} />
       <View style={styles.text}>
-        <Typography variant={readAt ? 'body' : 'heading'}>{t(`types.${type}.title`)}</Typography>
+        <Typography variant={readAt ? 'body' : 'heading'}>
+          {t(`types.${type}.title`)}
+        </Typography>
         <Typography variant="caption" colour="text">
-          {visit
+          {visit && type !== 'schedule_changed'
             ? t('visitTime', { time: formatDateTime(visit.scheduledStart) })
             : t(`types.${type}.message`)}
         </Typography>
         {visit?.caregiverName && !visit.isOwnVisit ? (
-          <Typography variant="caption" colour="text">{visit.caregiverName}</Typography>
+          <Typography variant="caption" colour="text">
+            {visit.caregiverName}
+          </Typography>
         ) : null}
         <View style={styles.footer}>
           <Typography variant="caption">{formatAge()}</Typography>

@@ -20,7 +20,8 @@ export function AlertsScreen() {
   const { t } = useTranslation('alerts');
   const nowMs = useCurrentTime();
   const query = useListNotificationsInfiniteQuery();
-  const unreadCount = useCountUnreadNotificationsQuery().currentData?.unreadCount;
+  const unreadCount =
+    useCountUnreadNotificationsQuery().currentData?.unreadCount;
   const newestNotification = query.currentData?.pages[0]?.items[0];
   const [markNotificationsRead] = useMarkNotificationsReadMutation();
   const [openAlert] = useAsyncAction(useOpenAlert());
@@ -46,9 +47,17 @@ export function AlertsScreen() {
     >
       <PagedList
         query={query}
-        emptyState={{ icon: Bell, title: t('empty.title'), message: t('empty.message') }}
+        emptyState={{
+          icon: Bell,
+          title: t('empty.title'),
+          message: t('empty.message'),
+        }}
         renderItem={notification => (
-          <AlertCard notification={notification} nowMs={nowMs} onPress={() => openAlert(notification)} />
+          <AlertCard
+            notification={notification}
+            nowMs={nowMs}
+            onPress={() => openAlert(notification)}
+          />
         )}
       />
     </ListScreen>

@@ -36,7 +36,9 @@ export function LiveUpdates() {
     const { data } = await listNewestNotifications();
     dismissBanner();
     // Only the stored notification says whether its subject can be opened.
-    const storedNotification = data?.items.find(({ id }) => id === notificationId);
+    const storedNotification = data?.items.find(
+      ({ id }) => id === notificationId,
+    );
     if (storedNotification) {
       await openAlert(storedNotification);
     } else {

@@ -1,7 +1,10 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { getAlertDestination } from '../../../domain/alertDestination';
-import { type Notification, useMarkNotificationReadMutation } from '../../../store/api/notificationsApi';
+import {
+  type Notification,
+  useMarkNotificationReadMutation,
+} from '../../../store/api/notificationsApi';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectIsManager } from '../../../store/session/sessionSlice';
 import { selectAgendaVisits } from '../../../store/sync/agendaSelectors';
@@ -23,14 +26,17 @@ export function useOpenAlert(): (notification: Notification) => Promise<void> {
       !isManager &&
       notification.visit?.isOwnVisit &&
       !agendaVisits.some(({ id }) => id === notification.subjectId);
-    const { visit } = requiresAccessCheck ? await markReadRequest.unwrap() : notification;
+    const { visit } = requiresAccessCheck
+      ? await markReadRequest.unwrap()
+      : notification;
 
     const destination = getAlertDestination(notification, {
       isManager,
       isOwnVisit: visit?.isOwnVisit ?? false,
     });
     if (destination) {
-      const createAction = destination.name === 'Tabs' ? StackActions.popTo : StackActions.push;
+      const createAction =
+        destination.name === 'Tabs' ? StackActions.popTo : StackActions.push;
       navigation.dispatch(createAction(destination.name, destination.params));
     } else {
       dispatch(showToast({ text: t('visitUnavailable') }));

@@ -1,9 +1,15 @@
 import { useTranslation } from 'react-i18next';
 import { QueryStatus } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { buildTaskChanges, buildTaskFormValues } from '../../../domain/agencyTaskForm';
+import {
+  buildTaskChanges,
+  buildTaskFormValues,
+} from '../../../domain/agencyTaskForm';
 import { useDateFormat } from '../../../hooks/useDateFormat';
-import { useGetAgencyTaskQuery, useUpdateAgencyTaskMutation } from '../../../store/api/agencyTasksApi';
+import {
+  useGetAgencyTaskQuery,
+  useUpdateAgencyTaskMutation,
+} from '../../../store/api/agencyTasksApi';
 import type { ScreenProps } from '../../../types/routes';
 import { TaskForm } from './TaskForm';
 

@@ -4,8 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { ListScreen } from '../../../components/ListScreen';
 import { PagedList } from '../../../components/PagedList';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
-import { selectAgendaTasks, selectAgendaVisit } from '../../../store/sync/agendaSelectors';
-import { selectAgendaFetchedAtMs, selectSyncStatus } from '../../../store/sync/syncSlice';
+import {
+  selectAgendaTasks,
+  selectAgendaVisit,
+} from '../../../store/sync/agendaSelectors';
+import {
+  selectAgendaFetchedAtMs,
+  selectSyncStatus,
+} from '../../../store/sync/syncSlice';
 import { synchroniseNow } from '../../../store/sync/syncThunks';
 import type { AgencyTask } from '../../../types/api';
 import { TaskCard } from './TaskCard';
@@ -21,7 +27,10 @@ function OwnTaskCard({ task }: { task: AgencyTask }) {
     <TaskCard
       task={task}
       detail={visit && t('visitWith', { name: visit.patientName })}
-      onPress={visit && (() => navigation.navigate('VisitDetail', { visitId: visit.id }))}
+      onPress={
+        visit &&
+        (() => navigation.navigate('VisitDetail', { visitId: visit.id }))
+      }
     />
   );
 }
@@ -37,7 +46,9 @@ export function MyTasksScreen() {
     <ListScreen title={t('title')}>
       <PagedList
         query={{
-          currentData: fetchedAtMs ? { pages: [{ items: tasks, nextCursor: null }] } : undefined,
+          currentData: fetchedAtMs
+            ? { pages: [{ items: tasks, nextCursor: null }] }
+            : undefined,
           error: agendaFailure,
           fulfilledTimeStamp: fetchedAtMs ?? undefined,
           refetch: () => dispatch(synchroniseNow()),
@@ -46,7 +57,12 @@ export function MyTasksScreen() {
           isFetchingNextPage: false,
           fetchNextPage: () => undefined,
         }}
-        emptyState={{ icon: ListChecks, tone: 'success', title: t('empty.own.title'), message: t('empty.own.message') }}
+        emptyState={{
+          icon: ListChecks,
+          tone: 'success',
+          title: t('empty.own.title'),
+          message: t('empty.own.message'),
+        }}
         renderItem={task => <OwnTaskCard task={task} />}
       />
     </ListScreen>

@@ -26,11 +26,16 @@ export function TaskCard({ task, detail, onPress }: TaskCardProps) {
 
   const summary = (
     <View style={styles.text}>
-      <Typography variant="bodyStrong" colour={isDone ? 'secondaryText' : 'text'}>
+      <Typography
+        variant="bodyStrong"
+        colour={isDone ? 'secondaryText' : 'text'}
+      >
         {task.title}
       </Typography>
       {detail ? <Typography variant="caption">{detail}</Typography> : null}
-      <Typography variant="caption">{t('due', { time: formatDateTime(task.dueAt) })}</Typography>
+      <Typography variant="caption">
+        {t('due', { time: formatDateTime(task.dueAt) })}
+      </Typography>
       <TaskStatusChip task={task} isPending={isPending} />
     </View>
   );
@@ -45,7 +50,11 @@ export function TaskCard({ task, detail, onPress }: TaskCardProps) {
         onPress={completeTask}
         style={styles.checkbox}
       >
-        <Icon source={isDone ? CircleCheck : Circle} colour={isDone ? 'success' : 'primary'} size={26} />
+        <Icon
+          source={isDone ? CircleCheck : Circle}
+          colour={isDone ? 'success' : 'primary'}
+          size={26}
+        />
       </Touchable>
       {onPress ? (
         <Touchable onPress={onPress} style={styles.link}>
@@ -60,13 +69,23 @@ export function TaskCard({ task, detail, onPress }: TaskCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', gap: 0, padding: spacing.xs, paddingRight: spacing.md },
+  card: {
+    flexDirection: 'row',
+    gap: 0,
+    padding: spacing.xs,
+    paddingRight: spacing.md,
+  },
   checkbox: {
     width: sizes.button,
     height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
   },
-  link: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  link: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   text: { flex: 1, gap: spacing.xs, paddingVertical: spacing.md },
 });

@@ -16,7 +16,10 @@ import { VisitCard } from '../../../components/VisitCard';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
-import { useGetAgencyTaskQuery, useReopenAgencyTaskMutation } from '../../../store/api/agencyTasksApi';
+import {
+  useGetAgencyTaskQuery,
+  useReopenAgencyTaskMutation,
+} from '../../../store/api/agencyTasksApi';
 import { useGetVisitQuery } from '../../../store/api/visitsApi';
 import type { AgencyTask } from '../../../types/api';
 import type { ScreenProps } from '../../../types/routes';
@@ -30,7 +33,11 @@ function LinkedVisit({ visitId }: { visitId: string }) {
     <Section title={t('fields.visit')}>
       <QueryView query={useGetVisitQuery(visitId)}>
         {visit => (
-          <VisitCard visit={visit} showsDate onPress={() => navigation.navigate('VisitOverview', { visitId })} />
+          <VisitCard
+            visit={visit}
+            showsDate
+            onPress={() => navigation.navigate('VisitOverview', { visitId })}
+          />
         )}
       </QueryView>
     </Section>
@@ -44,13 +51,27 @@ function TaskDetails({ task }: { task: AgencyTask }) {
   return (
     <>
       <Card>
-        <Typography variant="heading" selectable>{task.title}</Typography>
+        <Typography variant="heading" selectable>
+          {task.title}
+        </Typography>
         <TaskStatusChip task={task} isPending={isPending} />
         <Divider />
-        <InfoRow icon={User} label={t('fields.assignee')} value={task.assigneeName} />
-        <InfoRow icon={Calendar} label={t('fields.dueDate')} value={formatDateTime(task.dueAt)} />
+        <InfoRow
+          icon={User}
+          label={t('fields.assignee')}
+          value={task.assigneeName}
+        />
+        <InfoRow
+          icon={Calendar}
+          label={t('fields.dueDate')}
+          value={formatDateTime(task.dueAt)}
+        />
         {task.completedAt ? (
-          <InfoRow icon={Check} label={t('fields.completedAt')} value={formatDateTime(task.completedAt)} />
+          <InfoRow
+            icon={Check}
+            label={t('fields.completedAt')}
+            value={formatDateTime(task.completedAt)}
+          />
         ) : null}
       </Card>
       {task.visitId ? <LinkedVisit visitId={task.visitId} /> : null}
@@ -65,18 +86,34 @@ function TaskStatusButton({ task }: { task: AgencyTask }) {
   const [reopenAgencyTask] = useReopenAgencyTaskMutation();
   const [reopenTask, isReopening] = useAsyncAction(async () => {
     const description = t('reopen.description', { title: task.title });
-    const result = await reopenAgencyTask({ taskId: task.id, description }).unwrap();
+    const result = await reopenAgencyTask({
+      taskId: task.id,
+      description,
+    }).unwrap();
     showWriteResult(result, t('reopen.result'));
   });
 
   return task.status === 'done' ? (
-    <Button variant="secondary" label={t('reopen.action')} isLoading={isReopening} onPress={reopenTask} />
+    <Button
+      variant="secondary"
+      label={t('reopen.action')}
+      isLoading={isReopening}
+      onPress={reopenTask}
+    />
   ) : (
-    <Button icon={Check} label={t('complete.action')} isDisabled={isPending} onPress={completeTask} />
+    <Button
+      icon={Check}
+      label={t('complete.action')}
+      isDisabled={isPending}
+      onPress={completeTask}
+    />
   );
 }
 
-export function TaskDetailScreen({ navigation, route }: ScreenProps<'TaskDetail'>) {
+export function TaskDetailScreen({
+  navigation,
+  route,
+}: ScreenProps<'TaskDetail'>) {
   const { t } = useTranslation('tasks');
   const query = useGetAgencyTaskQuery(route.params.taskId);
   const loadedTask = query.currentData;

@@ -49,7 +49,10 @@ interface TaskFormProps {
   title: string;
   /** Read once, when the form opens. */
   defaultValues: TaskFormValues;
-  onSave(values: TaskFormValues, initialValues: TaskFormValues): Promise<{ isQueued: boolean }>;
+  onSave(
+    values: TaskFormValues,
+    initialValues: TaskFormValues,
+  ): Promise<{ isQueued: boolean }>;
 }
 
 export function TaskForm({ title, defaultValues, onSave }: TaskFormProps) {
@@ -59,17 +62,26 @@ export function TaskForm({ title, defaultValues, onSave }: TaskFormProps) {
   const [initialValues] = useState(defaultValues);
   const form = useForm({ defaultValues: initialValues });
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async values => {
-    showWriteResult(await onSave(values, initialValues), t('form.saved'));
-    disableGuard();
-    navigation.goBack();
-  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async values => {
+      showWriteResult(await onSave(values, initialValues), t('form.saved'));
+      disableGuard();
+      navigation.goBack();
+    },
+  );
 
   return (
     <Screen
       title={title}
       errorMessage={errorMessage}
-      actionBar={<Button label={t('form.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+      actionBar={
+        <Button
+          label={t('form.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <FormSection title={t('detailTitle')}>
         <FormTextField
@@ -81,8 +93,18 @@ export function TaskForm({ title, defaultValues, onSave }: TaskFormProps) {
           multiline
         />
         <AssigneeField form={form} />
-        <FormDateTimeField form={form} name="dueDate" mode="date" label={t('fields.dueDate')} />
-        <FormDateTimeField form={form} name="dueTime" mode="time" label={t('fields.dueTime')} />
+        <FormDateTimeField
+          form={form}
+          name="dueDate"
+          mode="date"
+          label={t('fields.dueDate')}
+        />
+        <FormDateTimeField
+          form={form}
+          name="dueTime"
+          mode="time"
+          label={t('fields.dueTime')}
+        />
         <TaskVisitField form={form} />
       </FormSection>
     </Screen>

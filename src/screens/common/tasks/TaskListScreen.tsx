@@ -18,13 +18,19 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>) {
   return (
     <ListScreen
       title={t('title')}
-      addAction={{ label: t('form.createTitle'), onPress: () => navigation.navigate('TaskForm') }}
+      addAction={{
+        label: t('form.createTitle'),
+        onPress: () => navigation.navigate('TaskForm'),
+      }}
     >
       <PagedList
         query={query}
         header={
           <FilterChips
-            options={FILTERS.map(value => ({ value, label: t(`filters.${value}`) }))}
+            options={FILTERS.map(value => ({
+              value,
+              label: t(`filters.${value}`),
+            }))}
             value={filter}
             onChange={value => navigation.setParams({ filter: value })}
           />
@@ -38,7 +44,9 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>) {
           <TaskCard
             task={task}
             detail={task.assigneeName}
-            onPress={() => navigation.navigate('TaskDetail', { taskId: task.id })}
+            onPress={() =>
+              navigation.navigate('TaskDetail', { taskId: task.id })
+            }
           />
         )}
       />

@@ -4,17 +4,24 @@ import { useState } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
+import { Button } from '../../../components/Button';
+import { FilterChips } from '../../../components/FilterChips';
+import { DateTimeField } from '../../../components/form/DateTimeField';
 import { PickerField } from '../../../components/form/PickerField';
 import { OptionRow } from '../../../components/OptionRow';
 import { PagedList } from '../../../components/PagedList';
-import { DateTimeField } from '../../../components/form/DateTimeField';
-import { FilterChips } from '../../../components/FilterChips';
-import { Button } from '../../../components/Button';
 import type { TaskFormValues } from '../../../domain/agencyTaskForm';
-import { addDays, combineDateAndTime, getLocalDate } from '../../../domain/time';
+import {
+  addDays,
+  combineDateAndTime,
+  getLocalDate,
+} from '../../../domain/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDateFormat } from '../../../hooks/useDateFormat';
-import { useGetVisitQuery, useListVisitsInfiniteQuery } from '../../../store/api/visitsApi';
+import {
+  useGetVisitQuery,
+  useListVisitsInfiniteQuery,
+} from '../../../store/api/visitsApi';
 
 interface VisitPickerSheetProps {
   values: TaskFormValues;
@@ -23,7 +30,12 @@ interface VisitPickerSheetProps {
   onClose(): void;
 }
 
-function VisitPickerSheet({ values, initialDate, onSelect, onClose }: VisitPickerSheetProps) {
+function VisitPickerSheet({
+  values,
+  initialDate,
+  onSelect,
+  onClose,
+}: VisitPickerSheetProps) {
   const { t } = useTranslation('tasks');
   const { formatTimeRange, timeZone } = useDateFormat();
   const [date, setDate] = useState(initialDate);
@@ -41,7 +53,11 @@ function VisitPickerSheet({ values, initialDate, onSelect, onClose }: VisitPicke
       hasList
       actionBar={
         values.visitId ? (
-          <Button variant="secondary" label={t('visitPicker.unlink')} onPress={() => onSelect('')} />
+          <Button
+            variant="secondary"
+            label={t('visitPicker.unlink')}
+            onPress={() => onSelect('')}
+          />
         ) : null
       }
     >
@@ -49,7 +65,12 @@ function VisitPickerSheet({ values, initialDate, onSelect, onClose }: VisitPicke
         query={query}
         header={
           <>
-            <DateTimeField mode="date" label={t('visitPicker.date')} value={date} onChange={setDate} />
+            <DateTimeField
+              mode="date"
+              label={t('visitPicker.date')}
+              value={date}
+              onChange={setDate}
+            />
             {values.assigneeUid ? (
               <FilterChips
                 options={[
@@ -80,7 +101,11 @@ function VisitPickerSheet({ values, initialDate, onSelect, onClose }: VisitPicke
   );
 }
 
-export function TaskVisitField({ form }: { form: UseFormReturn<TaskFormValues> }) {
+export function TaskVisitField({
+  form,
+}: {
+  form: UseFormReturn<TaskFormValues>;
+}) {
   const { t } = useTranslation('tasks');
   const { formatDateTime, timeZone } = useDateFormat();
   const nowMs = useCurrentTime();
@@ -94,7 +119,10 @@ export function TaskVisitField({ form }: { form: UseFormReturn<TaskFormValues> }
         label={t('fields.visit')}
         isOptional
         placeholder={t(field.value ? 'form.visitLinked' : 'form.noVisit')}
-        valueText={visit && `${visit.patientName} · ${formatDateTime(visit.scheduledStart)}`}
+        valueText={
+          visit &&
+          `${visit.patientName} · ${formatDateTime(visit.scheduledStart)}`
+        }
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (

@@ -12,7 +12,9 @@ import type { AgencyTask } from '../../../types/api';
 function selectIsCompletionPending(state: RootState, taskId: string): boolean {
   return listQueueEntries(selectQueueGroups(state)).some(
     ({ operation, failure }) =>
-      !failure && operation.kind === 'task_completion' && operation.taskId === taskId,
+      !failure &&
+      operation.kind === 'task_completion' &&
+      operation.taskId === taskId,
   );
 }
 
@@ -21,7 +23,9 @@ export function useTaskCompletion(task: AgencyTask) {
   const { t } = useTranslation(['tasks', 'common']);
   const dispatch = useAppDispatch();
   const { dialogs } = useServices();
-  const isPending = useAppSelector(state => selectIsCompletionPending(state, task.id));
+  const isPending = useAppSelector(state =>
+    selectIsCompletionPending(state, task.id),
+  );
 
   const [completeTask] = useAsyncAction(async () => {
     const isConfirmed = await dialogs.requestConfirmation({
@@ -36,5 +40,9 @@ export function useTaskCompletion(task: AgencyTask) {
     }
   });
 
-  return { completeTask, isPending, isDone: isPending || task.status === 'done' };
+  return {
+    completeTask,
+    isPending,
+    isDone: isPending || task.status === 'done',
+  };
 }
