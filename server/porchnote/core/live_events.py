@@ -8,6 +8,8 @@ import structlog
 from pydantic import TypeAdapter, ValidationError
 from redis.asyncio import Redis
 from redis.asyncio.client import PubSub
+from redis.asyncio.retry import Retry
+from redis.backoff import NoBackoff
 from redis.exceptions import RedisError
 
 from porchnote.core.schemas import ApiModel
@@ -46,7 +48,11 @@ LIVE_EVENT_BATCH = TypeAdapter(list[LiveEvent])
 
 def _create_redis_client(redis_url: str) -> Redis:
     return Redis.from_url(
-        redis_url, socket_timeout=REDIS_TIMEOUT_SECONDS, socket_connect_timeout=REDIS_TIMEOUT_SECONDS
+        redis_url,
+        socket_timeout=REDIS_TIMEOUT_SECONDS,
+        socket_connect_timeout=REDIS_TIMEOUT_SECONDS,
+        # After Redis restarts, the first command fails on the pooled connection.
+        retry=Retry(NoBackoff(), retries=1),
     )
 
 

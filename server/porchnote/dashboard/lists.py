@@ -3,7 +3,7 @@
 from dataclasses import dataclass
 from typing import Any, Generic, TypeVar
 
-from sqlalchemy import ColumnElement, DateTime, bindparam, select
+from sqlalchemy import ColumnElement, DateTime, bindparam, literal_column, select
 
 from porchnote.auth.models import User, select_display_name
 from porchnote.charting.models import Note
@@ -23,7 +23,6 @@ from porchnote.evv.models import EvvEvent, EvvEventType
 from porchnote.patients.models import Patient
 from porchnote.visits.documents import VISIT_SUMMARY_EXPRESSIONS
 from porchnote.visits.models import Visit, VisitStatus
-from sqlalchemy import literal_column
 
 SchemaT = TypeVar("SchemaT", bound=ApiModel)
 
@@ -45,7 +44,9 @@ class DashboardList(Generic[SchemaT]):
         return build_json_array(
             select(build_json_object(self.schema, self.model, **self.expressions))
             .where(self.condition)
-            .order_by(*(column.desc() if self.is_descending else column.asc() for column in self.sort_columns))
+            .order_by(
+                *(column.desc() if self.is_descending else column.asc() for column in self.sort_columns)
+            )
             .limit(literal_column(str(self.preview_length)))
         )
 

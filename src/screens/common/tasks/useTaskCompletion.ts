@@ -6,7 +6,7 @@ import type { RootState } from '../../../store/rootReducer';
 import { selectQueueGroups } from '../../../store/sync/syncSlice';
 import { enqueueTaskCompletion } from '../../../store/sync/syncThunks';
 import { showToast } from '../../../store/toastSlice';
-import { listQueueEntries } from '../../../sync/operationQueue';
+import { listQueueEntries } from '../../../sync/persistentQueue';
 import type { AgencyTask } from '../../../types/api';
 
 function selectIsCompletionPending(state: RootState, taskId: string): boolean {

@@ -16,15 +16,24 @@ interface PreviewSectionProps {
   children: ReactElement[];
 }
 
-function PreviewSection({ listName, totalCount, onSeeAll, children }: PreviewSectionProps) {
+function PreviewSection({
+  listName,
+  totalCount,
+  onSeeAll,
+  children,
+}: PreviewSectionProps) {
   const { t } = useTranslation(['dashboard', 'common']);
   const title = t(`lists.${listName}.title`);
   if (totalCount === 0) {
     return (
       <Section title={title}>
         <Card>
-          <Typography variant="bodyStrong">{t(`lists.${listName}.emptyTitle`)}</Typography>
-          <Typography variant="caption">{t(`lists.${listName}.emptyMessage`)}</Typography>
+          <Typography variant="bodyStrong">
+            {t(`lists.${listName}.emptyTitle`)}
+          </Typography>
+          <Typography variant="caption">
+            {t(`lists.${listName}.emptyMessage`)}
+          </Typography>
         </Card>
       </Section>
     );
@@ -48,9 +57,13 @@ export function DashboardLists({ dashboard }: { dashboard: Dashboard }) {
         <PreviewSection
           listName="late"
           totalCount={dashboard.lateVisitCount}
-          onSeeAll={() => navigation.navigate('DashboardVisitList', { visitState: 'late' })}
+          onSeeAll={() =>
+            navigation.navigate('DashboardVisitList', { visitState: 'late' })
+          }
         >
-          {dashboard.lateVisits.map(visit => <LateVisitCard key={visit.id} visit={visit} />)}
+          {dashboard.lateVisits.map(visit => (
+            <LateVisitCard key={visit.id} visit={visit} />
+          ))}
         </PreviewSection>
       )}
       {dashboard.incidentCount > 0 && (
@@ -59,15 +72,23 @@ export function DashboardLists({ dashboard }: { dashboard: Dashboard }) {
           totalCount={dashboard.incidentCount}
           onSeeAll={() => navigation.navigate('IncidentList')}
         >
-          {dashboard.incidents.map(incident => <IncidentCard key={incident.id} incident={incident} />)}
+          {dashboard.incidents.map(incident => (
+            <IncidentCard key={incident.id} incident={incident} />
+          ))}
         </PreviewSection>
       )}
       <PreviewSection
         listName="in_progress"
         totalCount={dashboard.inProgressVisitCount}
-        onSeeAll={() => navigation.navigate('DashboardVisitList', { visitState: 'in_progress' })}
+        onSeeAll={() =>
+          navigation.navigate('DashboardVisitList', {
+            visitState: 'in_progress',
+          })
+        }
       >
-        {dashboard.inProgressVisits.map(visit => <InProgressVisitCard key={visit.id} visit={visit} />)}
+        {dashboard.inProgressVisits.map(visit => (
+          <InProgressVisitCard key={visit.id} visit={visit} />
+        ))}
       </PreviewSection>
     </>
   );

@@ -2,7 +2,10 @@ import { HomeHeader } from '../../../components/HomeHeader';
 import { QueryView } from '../../../components/QueryView';
 import { ScreenFrame } from '../../../components/ScreenFrame';
 import { ScrollContent } from '../../../components/ScrollContent';
-import { useGetDashboardQuery, useGetVerificationRateQuery } from '../../../store/api/dashboardApi';
+import {
+  useGetDashboardQuery,
+  useGetVerificationRateQuery,
+} from '../../../store/api/dashboardApi';
 import { useAppDispatch } from '../../../store/hooks';
 import { synchroniseNow } from '../../../store/sync/syncThunks';
 import { DashboardCounts } from './DashboardCounts';
@@ -18,7 +21,11 @@ export function DashboardScreen() {
   const rateQuery = useGetVerificationRateQuery();
 
   function refreshDashboard() {
-    return Promise.all([dashboardQuery.refetch(), rateQuery.refetch(), dispatch(synchroniseNow())]);
+    return Promise.all([
+      dashboardQuery.refetch(),
+      rateQuery.refetch(),
+      dispatch(synchroniseNow()),
+    ]);
   }
 
   return (
@@ -31,7 +38,9 @@ export function DashboardScreen() {
               <SetupCard dashboard={dashboard} />
               <DashboardCounts dashboard={dashboard} />
               <DashboardLists dashboard={dashboard} />
-              {rateQuery.currentData && <VerificationRateCard {...rateQuery.currentData} />}
+              {rateQuery.currentData && (
+                <VerificationRateCard {...rateQuery.currentData} />
+              )}
             </>
           )}
         </QueryView>

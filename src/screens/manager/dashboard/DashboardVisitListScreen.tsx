@@ -8,10 +8,15 @@ import { InProgressVisitCard } from './InProgressVisitCard';
 import { LateVisitCard } from './LateVisitCard';
 import { usePollingOptions } from './usePollingOptions';
 
-export function DashboardVisitListScreen({ route }: ScreenProps<'DashboardVisitList'>) {
+export function DashboardVisitListScreen({
+  route,
+}: ScreenProps<'DashboardVisitList'>) {
   const { visitState } = route.params;
   const { t } = useTranslation('dashboard');
-  const query = useListDashboardVisitsInfiniteQuery(visitState, usePollingOptions());
+  const query = useListDashboardVisitsInfiniteQuery(
+    visitState,
+    usePollingOptions(),
+  );
   const ItemCard = visitState === 'late' ? LateVisitCard : InProgressVisitCard;
   return (
     <ListScreen title={t(`lists.${visitState}.title`)}>

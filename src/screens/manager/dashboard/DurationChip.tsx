@@ -21,5 +21,10 @@ export function DurationChip({ variant, startTime }: DurationChipProps) {
   const { t } = useTranslation('dashboard');
   const { formatDuration } = useDateFormat();
   const minuteCount = (useCurrentTime() - Date.parse(startTime)) / MINUTE_MS;
-  return <StatusChip {...VARIANTS[variant]} label={t(variant, { duration: formatDuration(minuteCount) })} />;
+  return (
+    <StatusChip
+      {...VARIANTS[variant]}
+      label={t(variant, { duration: formatDuration(minuteCount) })}
+    />
+  );
 }

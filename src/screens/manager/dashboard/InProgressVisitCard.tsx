@@ -11,17 +11,27 @@ export function InProgressVisitCard({ visit }: { visit: DashboardVisit }) {
   const { t } = useTranslation('dashboard');
   const formatDistance = useDistanceFormat();
   const { actualStart, clockInDistanceM, evvExceptions } = visit;
-  const isOutsideGeofence = evvExceptions.some(({ code }) => code === 'outside_geofence');
+  const isOutsideGeofence = evvExceptions.some(
+    ({ code }) => code === 'outside_geofence',
+  );
   return (
     <DashboardVisitCard
       visit={visit}
       flags={[
-        actualStart && <DurationChip key="elapsed" variant="elapsed" startTime={actualStart} />,
+        actualStart && (
+          <DurationChip
+            key="elapsed"
+            variant="elapsed"
+            startTime={actualStart}
+          />
+        ),
         isOutsideGeofence && clockInDistanceM !== null && (
           <StatusChip
             key="distance"
             icon={MapPin}
-            label={t('clockInDistance', { distance: formatDistance(clockInDistanceM) })}
+            label={t('clockInDistance', {
+              distance: formatDistance(clockInDistanceM),
+            })}
           />
         ),
         <ExceptionChips key="exceptions" exceptions={evvExceptions} />,

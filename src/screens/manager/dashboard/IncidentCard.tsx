@@ -14,10 +14,18 @@ export function IncidentCard({ incident }: { incident: Incident }) {
     <PersonCard
       name={incident.patientName}
       detail={t('reportedBy', { name: incident.authorName })}
-      chip={<StatusChip tone="error" icon={TriangleAlert} label={t(`common:noteTypes.${incident.type}`)} />}
+      chip={
+        <StatusChip
+          tone="error"
+          icon={TriangleAlert}
+          label={t(`common:noteTypes.${incident.type}`)}
+        />
+      }
       time={formatDateTime(incident.createdAt)}
       actionLabel={t('readReport')}
-      onPress={() => navigation.navigate('VisitOverview', { visitId: incident.visitId })}
+      onPress={() =>
+        navigation.navigate('VisitOverview', { visitId: incident.visitId })
+      }
     />
   );
 }

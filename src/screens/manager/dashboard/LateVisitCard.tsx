@@ -17,9 +17,17 @@ export function LateVisitCard({ visit }: { visit: DashboardVisit }) {
   return (
     <DashboardVisitCard
       visit={visit}
-      flags={[<DurationChip key="late" variant="lateBy" startTime={visit.scheduledStart} />]}
+      flags={[
+        <DurationChip
+          key="late"
+          variant="lateBy"
+          startTime={visit.scheduledStart}
+        />,
+      ]}
     >
-      {!caregiverPhone && <Typography variant="caption">{t('noPhone')}</Typography>}
+      {!caregiverPhone && (
+        <Typography variant="caption">{t('noPhone')}</Typography>
+      )}
       <ButtonRow>
         {caregiverPhone && (
           <Button
@@ -33,7 +41,9 @@ export function LateVisitCard({ visit }: { visit: DashboardVisit }) {
           variant="secondary"
           label={t('reassign')}
           accessibilityLabel={t('reassignLabel', { name: visit.patientName })}
-          onPress={() => navigation.navigate('ReassignVisit', { visitId: visit.id })}
+          onPress={() =>
+            navigation.navigate('ReassignVisit', { visitId: visit.id })
+          }
         />
       </ButtonRow>
     </DashboardVisitCard>

@@ -14,7 +14,12 @@ import { selectRole } from '../../../store/session/sessionSlice';
 
 const SETUP_STEPS = [
   { name: 'staff', field: 'hasStaff', route: 'InviteStaff', icon: Users },
-  { name: 'patient', field: 'hasPatients', route: 'PatientForm', icon: UserPlus },
+  {
+    name: 'patient',
+    field: 'hasPatients',
+    route: 'PatientForm',
+    icon: UserPlus,
+  },
   { name: 'visit', field: 'hasVisits', route: 'VisitForm', icon: CalendarPlus },
 ] as const;
 
@@ -30,8 +35,12 @@ export function SetupCard({ dashboard }: { dashboard: Dashboard }) {
   return (
     <Card>
       <View>
-        <Typography role="heading" variant="heading">{t('setup.title')}</Typography>
-        <Typography variant="caption">{t('setup.progress', { doneCount, total: SETUP_STEPS.length })}</Typography>
+        <Typography role="heading" variant="heading">
+          {t('setup.title')}
+        </Typography>
+        <Typography variant="caption">
+          {t('setup.progress', { doneCount, total: SETUP_STEPS.length })}
+        </Typography>
       </View>
       {SETUP_STEPS.map(({ name, field, route, icon }) => (
         <ListRow

@@ -6,13 +6,18 @@ import { Typography } from '../../../components/Typography';
 import { colours, radii, spacing } from '../../../theme/tokens';
 import type { Schemas } from '../../../types/api';
 
-export function VerificationRateCard({ dayCount, finishedCount, verifiedCount }: Schemas['VerificationRateResponse']) {
+export function VerificationRateCard({
+  dayCount,
+  finishedCount,
+  verifiedCount,
+}: Schemas['VerificationRateResponse']) {
   const { t } = useTranslation('dashboard');
   if (finishedCount === 0) {
     return null;
   }
   // Rounding down never shows a state's threshold as met when it is not.
-  const percentage = `${Math.floor((100 * verifiedCount) / finishedCount)}%` as const;
+  const percentage =
+    `${Math.floor((100 * verifiedCount) / finishedCount)}%` as const;
   return (
     <Section title={t('verification.title')}>
       <Card>
@@ -23,7 +28,11 @@ export function VerificationRateCard({ dayCount, finishedCount, verifiedCount }:
           </View>
         </View>
         <Typography variant="caption">
-          {t('verification.detail', { count: finishedCount, verifiedCount, dayCount })}
+          {t('verification.detail', {
+            count: finishedCount,
+            verifiedCount,
+            dayCount,
+          })}
         </Typography>
       </Card>
     </Section>
@@ -32,6 +41,14 @@ export function VerificationRateCard({ dayCount, finishedCount, verifiedCount }:
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  track: { flex: 1, backgroundColor: colours.primaryTint, borderRadius: radii.full },
-  bar: { height: spacing.sm, backgroundColor: colours.primary, borderRadius: radii.full },
+  track: {
+    flex: 1,
+    backgroundColor: colours.primaryTint,
+    borderRadius: radii.full,
+  },
+  bar: {
+    height: spacing.sm,
+    backgroundColor: colours.primary,
+    borderRadius: radii.full,
+  },
 });
