@@ -13,8 +13,9 @@ from porchnote.dashboard.schemas import DashboardResponse, VerificationRateRespo
 from porchnote.evv.exceptions import HAS_OPEN_EXCEPTION
 from porchnote.organisations.models import Membership, Organisation
 from porchnote.patients.models import Patient
+from porchnote.qa.reviews import IS_IN_QA_QUEUE
 from porchnote.referrals.models import Referral, ReferralStatus
-from porchnote.visits.models import Visit, VisitStatus
+from porchnote.visits.models import Visit
 
 VERIFICATION_PERIOD = timedelta(days=30)
 
@@ -32,7 +33,7 @@ _DASHBOARD_DOCUMENT = build_json_object(
     DashboardResponse,
     Organisation,
     new_referral_count=_select_count(build_status_filter(Referral.status, ReferralStatus.NEW)),
-    qa_queue_count=_select_count(build_status_filter(Visit.status, VisitStatus.SUBMITTED)),
+    qa_queue_count=_select_count(IS_IN_QA_QUEUE),
     overdue_task_count=_select_count(build_overdue_task_filter(CURRENT_TIME)),
     open_exception_count=_select_count(HAS_OPEN_EXCEPTION),
     late_visit_count=_select_count(LATE_VISITS.condition),
