@@ -1,6 +1,13 @@
 /** Converts between the visit form's values and the scheduling requests. */
 import type { Schemas, TaskCode, Visit } from '../types/api';
-import { computeVisitPeriod, DAYS_PER_WEEK, getScheduledMinutes, getWeekday, type LocalPeriod, type VisitPeriod } from './schedule';
+import {
+  computeVisitPeriod,
+  DAYS_PER_WEEK,
+  getScheduledMinutes,
+  getWeekday,
+  type LocalPeriod,
+  type VisitPeriod,
+} from './schedule';
 import { addDays, getLocalDate, getLocalTime } from './time';
 
 /** A longer visit is more often a confusion of AM and PM than a live-in shift. */
@@ -35,7 +42,11 @@ export const EMPTY_VISIT_FORM: VisitFormValues = {
 };
 
 /** `series` is given for an edit of this and the following visits. */
-export function buildVisitFormValues(visit: Visit, timeZone: string, series?: Schemas['VisitSeriesResponse']): VisitFormValues {
+export function buildVisitFormValues(
+  visit: Visit,
+  timeZone: string,
+  series?: Schemas['VisitSeriesResponse'],
+): VisitFormValues {
   return {
     patientId: visit.patientId,
     patientName: visit.patientName,
@@ -52,25 +63,44 @@ export function buildVisitFormValues(visit: Visit, timeZone: string, series?: Sc
   };
 }
 
-export function getChangedValues(values: VisitFormValues, savedValues: VisitFormValues): Partial<VisitFormValues> {
+export function getChangedValues(
+  values: VisitFormValues,
+  savedValues: VisitFormValues,
+): Partial<VisitFormValues> {
   const names = Object.keys(values) as (keyof VisitFormValues)[];
   return Object.fromEntries(
-    names.filter(name => String(values[name]) !== String(savedValues[name])).map(name => [name, values[name]]),
+    names
+      .filter(name => String(values[name]) !== String(savedValues[name]))
+      .map(name => [name, values[name]]),
   );
 }
 
-export function hasPeriodChange({ startDate, startTime, endTime }: Partial<VisitFormValues>): boolean {
+export function hasPeriodChange({
+  startDate,
+  startTime,
+  endTime,
+}: Partial<VisitFormValues>): boolean {
   return Boolean(startDate || startTime || endTime);
 }
 
-function getAssignment({ patientId, caregiverUid, serviceTypeId, taskCodes }: VisitFormValues) {
+function getAssignment({
+  patientId,
+  caregiverUid,
+  serviceTypeId,
+  taskCodes,
+}: VisitFormValues) {
   return { patientId, caregiverUid, serviceTypeId, taskCodes };
 }
 
 /** Returns the period of the visit, or of the first occurrence of a series. */
-export function getFirstPeriod(values: VisitFormValues, timeZone: string): VisitPeriod {
+export function getFirstPeriod(
+  values: VisitFormValues,
+  timeZone: string,
+): VisitPeriod {
   const startWeekday = getWeekday(values.startDate);
-  const dayOffsets = buildRecurrence(values).weekdays.map(weekday => (weekday - startWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK);
+  const dayOffsets = buildRecurrence(values).weekdays.map(
+    weekday => (weekday - startWeekday + DAYS_PER_WEEK) % DAYS_PER_WEEK,
+  );
   const startDate = addDays(values.startDate, dayOffsets.sort()[0] ?? 0);
   return computeVisitPeriod({ ...values, startDate }, timeZone);
 }
@@ -87,11 +117,16 @@ export function buildRecurrence(values: VisitFormValues) {
   };
 }
 
-export function buildCreateVisitRequest(values: VisitFormValues, timeZone: string): Schemas['CreateVisitRequest'] {
+export function buildCreateVisitRequest(
+  values: VisitFormValues,
+  timeZone: string,
+): Schemas['CreateVisitRequest'] {
   return { ...getAssignment(values), ...computeVisitPeriod(values, timeZone) };
 }
 
-export function buildCreateSeriesRequest(values: VisitFormValues): Schemas['CreateVisitSeriesRequest'] {
+export function buildCreateSeriesRequest(
+  values: VisitFormValues,
+): Schemas['CreateVisitSeriesRequest'] {
   return { ...getAssignment(values), ...buildRecurrence(values) };
 }
 
@@ -128,10 +163,15 @@ export function buildSeriesUpdate(
 
 export type PeriodWarning = 'ended' | 'started' | 'long';
 
-export function listPeriodWarnings(period: VisitPeriod, nowMs: number): PeriodWarning[] {
+export function listPeriodWarnings(
+  period: VisitPeriod,
+  nowMs: number,
+): PeriodWarning[] {
   const warnings: PeriodWarning[] = [];
   if (Date.parse(period.scheduledStart) < nowMs) {
-    warnings.push(Date.parse(period.scheduledEnd) < nowMs ? 'ended' : 'started');
+    warnings.push(
+      Date.parse(period.scheduledEnd) < nowMs ? 'ended' : 'started',
+    );
   }
   if (getScheduledMinutes(period) > LONG_VISIT_MINUTES) {
     warnings.push('long');

@@ -105,7 +105,7 @@ async def update_following_visits(
     has_new_weekdays = "weekdays" in changes
     for series_date, visit in following.list_editable_visits():
         is_weekday_removed = has_new_weekdays and series_date.isoweekday() not in series.weekdays
-        if is_weekday_removed or series_date > (series.end_date or date.max):
+        if is_weekday_removed or series_date > (body.end_date or date.max):
             await schedule_change.drop_occurrence(visit, SERIES_CHANGED_REASON)
         else:
             await schedule_change.edit_visit(visit, _build_visit_changes(context, series, visit, changes))

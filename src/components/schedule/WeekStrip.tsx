@@ -20,7 +20,11 @@ import { Notice } from '../Notice';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
 
-export const FULL_DAY_FORMAT: Intl.DateTimeFormatOptions = { weekday: 'long', month: 'long', day: 'numeric' };
+export const FULL_DAY_FORMAT: Intl.DateTimeFormatOptions = {
+  weekday: 'long',
+  month: 'long',
+  day: 'numeric',
+};
 
 /** Seven columns leave no room for larger text. */
 const MAX_DAY_FONT_SCALE = 1.4;
@@ -32,7 +36,11 @@ interface WeekStripProps {
   countVisits?(localDate: string): number;
 }
 
-export function WeekStrip({ selectedDate, onSelect, countVisits }: WeekStripProps) {
+export function WeekStrip({
+  selectedDate,
+  onSelect,
+  countVisits,
+}: WeekStripProps) {
   const { t } = useTranslation('schedule');
   const today = useCurrentDate();
   const { dates } = useWeekDates(selectedDate);
@@ -41,9 +49,23 @@ export function WeekStrip({ selectedDate, onSelect, countVisits }: WeekStripProp
       <View style={styles.strip}>
         <View style={styles.controls}>
           <MonthButton selectedDate={selectedDate} onSelect={onSelect} />
-          {selectedDate !== today && <Button variant="link" label={t('week.today')} onPress={() => onSelect(today)} />}
-          <IconButton icon={ChevronLeft} label={t('week.previous')} onPress={() => onSelect(addDays(selectedDate, -DAYS_PER_WEEK))} />
-          <IconButton icon={ChevronRight} label={t('week.next')} onPress={() => onSelect(addDays(selectedDate, DAYS_PER_WEEK))} />
+          {selectedDate !== today && (
+            <Button
+              variant="link"
+              label={t('week.today')}
+              onPress={() => onSelect(today)}
+            />
+          )}
+          <IconButton
+            icon={ChevronLeft}
+            label={t('week.previous')}
+            onPress={() => onSelect(addDays(selectedDate, -DAYS_PER_WEEK))}
+          />
+          <IconButton
+            icon={ChevronRight}
+            label={t('week.next')}
+            onPress={() => onSelect(addDays(selectedDate, DAYS_PER_WEEK))}
+          />
         </View>
         <View role="radiogroup" style={styles.days}>
           {dates.map(localDate => (
@@ -59,7 +81,10 @@ export function WeekStrip({ selectedDate, onSelect, countVisits }: WeekStripProp
         </View>
       </View>
       {selectedDate > addDays(today, SERIES_HORIZON_WEEKS * DAYS_PER_WEEK) && (
-        <Notice tone="neutral" message={t('week.beyondHorizon', { weeks: SERIES_HORIZON_WEEKS })} />
+        <Notice
+          tone="neutral"
+          message={t('week.beyondHorizon', { weeks: SERIES_HORIZON_WEEKS })}
+        />
       )}
     </>
   );
@@ -71,10 +96,17 @@ function MonthButton({ selectedDate, onSelect }: WeekStripProps) {
   const { formatCalendarDate } = useDateFormat();
   const isContentHidden = useAppSelector(selectIsContentHidden);
   const [isOpen, setIsOpen] = useState(false);
-  const monthText = formatCalendarDate(selectedDate, { month: 'short', year: 'numeric' });
+  const monthText = formatCalendarDate(selectedDate, {
+    month: 'short',
+    year: 'numeric',
+  });
   return (
     <>
-      <Touchable aria-label={`${t('week.goToDate')}: ${monthText}`} onPress={() => setIsOpen(true)} style={styles.month}>
+      <Touchable
+        aria-label={`${t('week.goToDate')}: ${monthText}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.month}
+      >
         <Typography variant="heading" style={styles.monthText}>
           {monthText}
         </Typography>
@@ -106,7 +138,13 @@ interface DayButtonProps {
   onPress(): void;
 }
 
-function DayButton({ localDate, isSelected, isToday, visitCount, onPress }: DayButtonProps) {
+function DayButton({
+  localDate,
+  isSelected,
+  isToday,
+  visitCount,
+  onPress,
+}: DayButtonProps) {
   const { t } = useTranslation('schedule');
   const { formatCalendarDate } = useDateFormat();
   const labelParts = [
@@ -120,15 +158,29 @@ function DayButton({ localDate, isSelected, isToday, visitCount, onPress }: DayB
       aria-checked={isSelected}
       aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={onPress}
-      style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
+      style={[
+        styles.day,
+        isToday && styles.today,
+        isSelected && styles.selectedDay,
+      ]}
     >
-      <Typography variant="chip" colour={isSelected ? 'onPrimary' : 'primary'} maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
+      <Typography
+        variant="chip"
+        colour={isSelected ? 'onPrimary' : 'primary'}
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+      >
         {formatCalendarDate(localDate, { weekday: 'short' })}
       </Typography>
-      <Typography variant="heading" colour={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}>
+      <Typography
+        variant="heading"
+        colour={isSelected ? 'onPrimary' : 'text'}
+        maxFontSizeMultiplier={MAX_DAY_FONT_SCALE}
+      >
         {formatCalendarDate(localDate, { day: 'numeric' })}
       </Typography>
-      {visitCount > 0 && <View style={[styles.dot, isSelected && styles.selectedDot]} />}
+      {visitCount > 0 && (
+        <View style={[styles.dot, isSelected && styles.selectedDot]} />
+      )}
     </Touchable>
   );
 }
@@ -147,7 +199,12 @@ const styles = StyleSheet.create({
   },
   monthText: { flexShrink: 1 },
   days: { flexDirection: 'row' },
-  day: { flex: 1, alignItems: 'center', paddingVertical: 10, borderRadius: radii.input },
+  day: {
+    flex: 1,
+    alignItems: 'center',
+    paddingVertical: 10,
+    borderRadius: radii.input,
+  },
   today: { backgroundColor: colours.primaryTint },
   selectedDay: { backgroundColor: colours.primary },
   dot: {

@@ -5,5 +5,8 @@ import { useCurrentDate } from '../../hooks/useCurrentDate';
 export function useSelectedDate(): [string, (localDate: string) => void] {
   const today = useCurrentDate();
   const [otherDate, setOtherDate] = useState<string | null>(null);
-  return [otherDate ?? today, localDate => setOtherDate(localDate === today ? null : localDate)];
+  return [
+    otherDate ?? today,
+    localDate => setOtherDate(localDate === today ? null : localDate),
+  ];
 }

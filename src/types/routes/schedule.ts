@@ -2,8 +2,7 @@
 export type SeriesScope = 'single' | 'following';
 
 export type SchedulePerson =
-  | { caregiverUid: string; name: string }
-  | { patientId: string; name: string };
+  { caregiverUid: string; name: string } | { patientId: string; name: string };
 
 export type NewVisitParams = {
   patientId?: string;
@@ -13,7 +12,8 @@ export type NewVisitParams = {
 
 export type ScheduleRouteParams = {
   VisitOverview: { visitId: string };
-  VisitForm: NewVisitParams | { visitId: string; scope?: SeriesScope } | undefined;
+  VisitForm:
+    NewVisitParams | { visitId: string; scope?: SeriesScope } | undefined;
   ReassignVisit: { visitId: string };
   BulkVisitChange: SchedulePerson & { date?: string; isOpenEnded?: boolean };
 };

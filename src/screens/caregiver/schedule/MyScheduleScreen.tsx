@@ -6,11 +6,20 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { QueryStatus } from '../../../components/QueryView';
 import { useSelectedDate } from '../../../components/schedule/useSelectedDate';
-import { FULL_DAY_FORMAT, WeekStrip } from '../../../components/schedule/WeekStrip';
+import {
+  FULL_DAY_FORMAT,
+  WeekStrip,
+} from '../../../components/schedule/WeekStrip';
 import { Screen } from '../../../components/Screen';
 import { VisitCard } from '../../../components/VisitCard';
 import { MAX_PAGE_SIZE } from '../../../domain/limits';
-import { DAYS_PER_WEEK, getDayBounds, isAgendaDate, listDayVisits, type VisitSources } from '../../../domain/schedule';
+import {
+  DAYS_PER_WEEK,
+  getDayBounds,
+  isAgendaDate,
+  listDayVisits,
+  type VisitSources,
+} from '../../../domain/schedule';
 import { getLocalDate } from '../../../domain/time';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useWeekDates } from '../../../hooks/useWeekDates';
@@ -25,10 +34,19 @@ import type { VisitSummary } from '../../../types/api';
 /** Loads every page of the user's visits in the week of `localDate`. */
 function useWeekVisitsQuery(localDate: string, timeZone: string) {
   const user = useAppSelector(selectUser);
-  const weekBounds = getDayBounds(useWeekDates(localDate).firstDate, timeZone, DAYS_PER_WEEK);
-  const query = useListVisitsInfiniteQuery(user ? { ...weekBounds, caregiverUid: user.uid, limit: MAX_PAGE_SIZE } : skipToken);
+  const weekBounds = getDayBounds(
+    useWeekDates(localDate).firstDate,
+    timeZone,
+    DAYS_PER_WEEK,
+  );
+  const query = useListVisitsInfiniteQuery(
+    user
+      ? { ...weekBounds, caregiverUid: user.uid, limit: MAX_PAGE_SIZE }
+      : skipToken,
+  );
   const { fetchNextPage } = query;
-  const shouldFetchNextPage = query.hasNextPage && !query.isFetching && !query.isError;
+  const shouldFetchNextPage =
+    query.hasNextPage && !query.isFetching && !query.isError;
   useEffect(() => {
     if (shouldFetchNextPage) {
       fetchNextPage();
@@ -47,7 +65,8 @@ export function MyScheduleScreen() {
   const fetchedAtMs = useAppSelector(selectAgendaFetchedAtMs);
   const sources: VisitSources<VisitSummary> = {
     cachedVisits: useAppSelector(selectAgendaVisits),
-    agendaFetchDate: fetchedAtMs === null ? null : getLocalDate(fetchedAtMs, timeZone),
+    agendaFetchDate:
+      fetchedAtMs === null ? null : getLocalDate(fetchedAtMs, timeZone),
     serverVisits: query.currentData?.pages.flatMap(page => page.items) ?? [],
   };
   const isCached = isAgendaDate(selectedDate, sources.agendaFetchDate);
@@ -57,12 +76,18 @@ export function MyScheduleScreen() {
     <Screen
       title={t('title')}
       subtitle={formatCalendarDate(selectedDate, FULL_DAY_FORMAT)}
-      onRefresh={() => Promise.all([dispatch(synchroniseNow()), query.refetch()])}
+      onRefresh={() =>
+        Promise.all([dispatch(synchroniseNow()), query.refetch()])
+      }
     >
       <WeekStrip
         selectedDate={selectedDate}
         onSelect={setSelectedDate}
-        countVisits={localDate => listDayVisits(localDate, timeZone, sources).filter(visit => visit.status !== 'cancelled').length}
+        countVisits={localDate =>
+          listDayVisits(localDate, timeZone, sources).filter(
+            visit => visit.status !== 'cancelled',
+          ).length
+        }
       />
       {!isCached && <QueryStatus query={query} />}
       {visits.map(visit => (
@@ -70,12 +95,20 @@ export function MyScheduleScreen() {
           key={visit.id}
           visit={visit}
           detail={visit.serviceTypeName}
-          showsDate={getLocalDate(visit.scheduledStart, timeZone) !== selectedDate}
-          onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+          showsDate={
+            getLocalDate(visit.scheduledStart, timeZone) !== selectedDate
+          }
+          onPress={() =>
+            navigation.navigate('VisitDetail', { visitId: visit.id })
+          }
         />
       ))}
       {visits.length === 0 && (isCached || query.currentData) && (
-        <EmptyState icon={CalendarDays} title={t('empty.title')} message={t('empty.caregiverMessage')} />
+        <EmptyState
+          icon={CalendarDays}
+          title={t('empty.title')}
+          message={t('empty.caregiverMessage')}
+        />
       )}
     </Screen>
   );

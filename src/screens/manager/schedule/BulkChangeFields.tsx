@@ -28,7 +28,10 @@ interface BulkChangeFieldsProps {
 
 export function BulkChangeFields({ form }: BulkChangeFieldsProps) {
   const { t } = useTranslation('schedule');
-  const [range, action] = useWatch({ control: form.control, name: ['range', 'action'] });
+  const [range, action] = useWatch({
+    control: form.control,
+    name: ['range', 'action'],
+  });
   return (
     <>
       <FormSection title={t('form.timeSection')}>
@@ -37,10 +40,25 @@ export function BulkChangeFields({ form }: BulkChangeFieldsProps) {
           name="range"
           presentation="pills"
           label={t('bulk.range')}
-          options={RANGES.map(value => ({ value, label: t(`bulk.ranges.${value}`) }))}
+          options={RANGES.map(value => ({
+            value,
+            label: t(`bulk.ranges.${value}`),
+          }))}
         />
-        <FormDateTimeField form={form} name="startDate" mode="date" label={t(range === 'singleDay' ? 'fields.date' : 'fields.firstDay')} />
-        {range === 'dateRange' && <FormDateTimeField form={form} name="endDate" mode="date" label={t('fields.lastDay')} />}
+        <FormDateTimeField
+          form={form}
+          name="startDate"
+          mode="date"
+          label={t(range === 'singleDay' ? 'fields.date' : 'fields.firstDay')}
+        />
+        {range === 'dateRange' && (
+          <FormDateTimeField
+            form={form}
+            name="endDate"
+            mode="date"
+            label={t('fields.lastDay')}
+          />
+        )}
       </FormSection>
       <FormSection title={t('bulk.changeSection')}>
         <FormSelectField
@@ -48,9 +66,16 @@ export function BulkChangeFields({ form }: BulkChangeFieldsProps) {
           name="action"
           presentation="pills"
           label={t('bulk.action')}
-          options={ACTIONS.map(value => ({ value, label: t(`bulk.${value}.option`) }))}
+          options={ACTIONS.map(value => ({
+            value,
+            label: t(`bulk.${value}.option`),
+          }))}
         />
-        {action === 'cancel' ? <CancelReasonField form={form} /> : <NewCaregiverField form={form} />}
+        {action === 'cancel' ? (
+          <CancelReasonField form={form} />
+        ) : (
+          <NewCaregiverField form={form} />
+        )}
       </FormSection>
     </>
   );
@@ -58,7 +83,10 @@ export function BulkChangeFields({ form }: BulkChangeFieldsProps) {
 
 function NewCaregiverField({ form }: BulkChangeFieldsProps) {
   const { t } = useTranslation('schedule');
-  const { value, onChange, errorMessage } = useRequiredField({ form, name: 'newCaregiverUid' });
+  const { value, onChange, errorMessage } = useRequiredField({
+    form,
+    name: 'newCaregiverUid',
+  });
   const name = useWatch({ control: form.control, name: 'newCaregiverName' });
   const [isOpen, setIsOpen] = useState(false);
   return (

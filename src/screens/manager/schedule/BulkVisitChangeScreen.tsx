@@ -9,21 +9,40 @@ import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { useServices } from '../../../services/ServicesContext';
-import { useCancelVisitsMutation, usePreviewBulkChangeQuery, useReassignVisitsMutation } from '../../../store/api/scheduleApi';
+import {
+  useCancelVisitsMutation,
+  usePreviewBulkChangeQuery,
+  useReassignVisitsMutation,
+} from '../../../store/api/scheduleApi';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/routes';
 import type { SchedulePerson } from '../../../types/routes/schedule';
 import { BulkChangeFields, type BulkChangeValues } from './BulkChangeFields';
 import { getPersonIds } from './PersonFilter';
 
-const EMPTY_PREVIEW: Schemas['BulkPreviewResponse'] = { visitCount: 0, seriesCount: 0, inProgressCount: 0, overlapCount: 0 };
+const EMPTY_PREVIEW: Schemas['BulkPreviewResponse'] = {
+  visitCount: 0,
+  seriesCount: 0,
+  inProgressCount: 0,
+  overlapCount: 0,
+};
 
-function buildSelection(person: SchedulePerson, { range, startDate, endDate }: BulkChangeValues) {
-  const endDates = { singleDay: startDate, dateRange: endDate, openEnded: null };
+function buildSelection(
+  person: SchedulePerson,
+  { range, startDate, endDate }: BulkChangeValues,
+) {
+  const endDates = {
+    singleDay: startDate,
+    dateRange: endDate,
+    openEnded: null,
+  };
   return { ...getPersonIds(person), startDate, endDate: endDates[range] };
 }
 
-export function BulkVisitChangeScreen({ route: { params }, navigation }: ScreenProps<'BulkVisitChange'>) {
+export function BulkVisitChangeScreen({
+  route: { params },
+  navigation,
+}: ScreenProps<'BulkVisitChange'>) {
   const { t } = useTranslation(['schedule', 'common']);
   const { dialogs } = useServices();
   const { getErrorMessage } = useErrorMessage();
@@ -51,49 +70,78 @@ export function BulkVisitChangeScreen({ route: { params }, navigation }: ScreenP
     ...selection,
     newCaregiverUid: (action === 'reassign' && newCaregiverUid) || null,
   });
-  const { visitCount, seriesCount, inProgressCount, overlapCount } = previewQuery.currentData ?? EMPTY_PREVIEW;
+  const { visitCount, seriesCount, inProgressCount, overlapCount } =
+    previewQuery.currentData ?? EMPTY_PREVIEW;
   const hasEffect = visitCount + seriesCount > 0;
-  const submitLabel = visitCount > 0 ? t(`bulk.${action}.submit`, { count: visitCount }) : t(`bulk.${action}.submitSeries`);
+  const submitLabel =
+    visitCount > 0
+      ? t(`bulk.${action}.submit`, { count: visitCount })
+      : t(`bulk.${action}.submitSeries`);
   const consequences = [
     seriesCount > 0 && t(`bulk.${action}.series`, { count: seriesCount }),
     overlapCount > 0 && t('bulk.overlaps', { count: overlapCount, name }),
     inProgressCount > 0 && t('bulk.inProgress', { count: inProgressCount }),
   ].filter(Boolean);
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('bulk.confirmTitle', { action: submitLabel }),
-      message: [t(`bulk.${action}.message`, { name }), ...consequences].join('\n\n'),
-      confirmLabel: submitLabel,
-      cancelLabel: t('common:discard.cancel'),
-      isDestructive: action === 'cancel',
-    });
-    if (!isConfirmed) {
-      return;
-    }
-    const description = `${submitLabel}: ${params.name}`;
-    const result =
-      action === 'cancel'
-        ? await cancelVisits({ description, body: { ...selection, reason } }).unwrap()
-        : await reassignVisits({ description, body: { ...selection, newCaregiverUid } }).unwrap();
-    showWriteResult(result, t(`bulk.${action}.done`));
-    disableGuard();
-    navigation.goBack();
-  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async () => {
+      const isConfirmed = await dialogs.requestConfirmation({
+        title: t('bulk.confirmTitle', { action: submitLabel }),
+        message: [t(`bulk.${action}.message`, { name }), ...consequences].join(
+          '\n\n',
+        ),
+        confirmLabel: submitLabel,
+        cancelLabel: t('common:discard.cancel'),
+        isDestructive: action === 'cancel',
+      });
+      if (!isConfirmed) {
+        return;
+      }
+      const description = `${submitLabel}: ${params.name}`;
+      const result =
+        action === 'cancel'
+          ? await cancelVisits({
+              description,
+              body: { ...selection, reason },
+            }).unwrap()
+          : await reassignVisits({
+              description,
+              body: { ...selection, newCaregiverUid },
+            }).unwrap();
+      showWriteResult(result, t(`bulk.${action}.done`));
+      disableGuard();
+      navigation.goBack();
+    },
+  );
 
   const hasPreviewFailed = previewQuery.isError && !previewQuery.isFetching;
   return (
     <Screen
       title={t('bulk.title')}
       subtitle={params.name}
-      errorMessage={hasPreviewFailed ? getErrorMessage(previewQuery.error) : errorMessage}
+      errorMessage={
+        hasPreviewFailed ? getErrorMessage(previewQuery.error) : errorMessage
+      }
       actionBar={
         hasPreviewFailed ? (
-          <Button variant="secondary" label={t('common:actions.retry')} onPress={previewQuery.refetch} />
+          <Button
+            variant="secondary"
+            label={t('common:actions.retry')}
+            onPress={previewQuery.refetch}
+          />
         ) : (
           <Button
             variant={action === 'cancel' ? 'destructive' : 'primary'}
-            label={hasEffect ? submitLabel : t(previewQuery.currentData ? 'bulk.noVisits' : 'bulk.counting')}
+            label={
+              hasEffect
+                ? submitLabel
+                : t(
+                    previewQuery.currentData
+                      ? 'bulk.noVisits'
+                      : 'bulk.counting',
+                  )
+            }
             isDisabled={!hasEffect}
             isLoading={isSubmitting || !previewQuery.currentData}
             onPress={submitForm}
@@ -102,7 +150,9 @@ export function BulkVisitChangeScreen({ route: { params }, navigation }: ScreenP
       }
     >
       <BulkChangeFields form={form} />
-      {consequences.length > 0 && <Notice tone="warning" message={consequences.join('\n')} />}
+      {consequences.length > 0 && (
+        <Notice tone="warning" message={consequences.join('\n')} />
+      )}
     </Screen>
   );
 }

@@ -16,16 +16,28 @@ interface CancelFormValues {
   reason: string;
 }
 
-export function CancelVisitSheet({ visit, onClose }: { visit: Visit; onClose(): void }) {
+export function CancelVisitSheet({
+  visit,
+  onClose,
+}: {
+  visit: Visit;
+  onClose(): void;
+}) {
   const { t } = useTranslation('schedule');
   const showWriteResult = useWriteFeedback();
   const scopeOptions = useSeriesScopeOptions();
   const [cancelVisit] = useCancelVisitMutation();
   const [cancelFollowingVisits] = useCancelFollowingVisitsMutation();
-  const form = useForm<CancelFormValues>({ defaultValues: { scope: 'single', reason: '' } });
+  const form = useForm<CancelFormValues>({
+    defaultValues: { scope: 'single', reason: '' },
+  });
 
-  async function submitCancellation({ scope, reason }: CancelFormValues): Promise<void> {
-    const sendCancellation = scope === 'single' ? cancelVisit : cancelFollowingVisits;
+  async function submitCancellation({
+    scope,
+    reason,
+  }: CancelFormValues): Promise<void> {
+    const sendCancellation =
+      scope === 'single' ? cancelVisit : cancelFollowingVisits;
     const result = await sendCancellation({
       visitId: visit.id,
       description: t('queue.cancel', { name: visit.patientName }),
@@ -45,7 +57,13 @@ export function CancelVisitSheet({ visit, onClose }: { visit: Visit; onClose(): 
     >
       <Typography colour="secondaryText">{t('cancel.message')}</Typography>
       {visit.seriesId ? (
-        <FormSelectField form={form} name="scope" presentation="pills" label={t('scope.title')} options={scopeOptions} />
+        <FormSelectField
+          form={form}
+          name="scope"
+          presentation="pills"
+          label={t('scope.title')}
+          options={scopeOptions}
+        />
       ) : null}
       <CancelReasonField form={form} />
     </FormSheet>

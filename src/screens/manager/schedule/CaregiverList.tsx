@@ -9,7 +9,10 @@ import { StatusChip } from '../../../components/StatusChip';
 import type { VisitPeriod } from '../../../domain/schedule';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
-import { type CaregiverAvailability, useSearchAvailableCaregiversInfiniteQuery } from '../../../store/api/scheduleApi';
+import {
+  type CaregiverAvailability,
+  useSearchAvailableCaregiversInfiniteQuery,
+} from '../../../store/api/scheduleApi';
 import { spacing } from '../../../theme/tokens';
 
 interface CaregiverListProps {
@@ -23,7 +26,13 @@ interface CaregiverListProps {
 }
 
 /** Every active member, with their bookings during `period` and their hours in that workweek. */
-export function CaregiverList({ period: { scheduledStart, scheduledEnd }, excludedVisitId, selectedUid, onSelect, header }: CaregiverListProps) {
+export function CaregiverList({
+  period: { scheduledStart, scheduledEnd },
+  excludedVisitId,
+  selectedUid,
+  onSelect,
+  header,
+}: CaregiverListProps) {
   const { t } = useTranslation(['schedule', 'common']);
   const { formatDuration, formatTimeRange } = useDateFormat();
   const [searchText, setSearchText] = useState('');
@@ -37,7 +46,11 @@ export function CaregiverList({ period: { scheduledStart, scheduledEnd }, exclud
   function renderCaregiver(caregiver: CaregiverAvailability) {
     const { bookedStart, bookedEnd, workweekMinutes } = caregiver;
     const hoursText =
-      workweekMinutes > 0 ? t('caregivers.weekHours', { duration: formatDuration(workweekMinutes) }) : t('caregivers.noHours');
+      workweekMinutes > 0
+        ? t('caregivers.weekHours', {
+            duration: formatDuration(workweekMinutes),
+          })
+        : t('caregivers.noHours');
     return (
       <OptionRow
         label={caregiver.displayName}
@@ -47,11 +60,18 @@ export function CaregiverList({ period: { scheduledStart, scheduledEnd }, exclud
       >
         <View style={styles.chips}>
           {bookedStart && bookedEnd ? (
-            <StatusChip tone="warning" label={t('caregivers.booked', { time: formatTimeRange(bookedStart, bookedEnd) })} />
+            <StatusChip
+              tone="warning"
+              label={t('caregivers.booked', {
+                time: formatTimeRange(bookedStart, bookedEnd),
+              })}
+            />
           ) : (
             <StatusChip tone="success" label={t('caregivers.free')} />
           )}
-          {caregiver.causesOvertime && <StatusChip tone="warning" label={t('caregivers.overtime')} />}
+          {caregiver.causesOvertime && (
+            <StatusChip tone="warning" label={t('caregivers.overtime')} />
+          )}
         </View>
       </OptionRow>
     );
@@ -64,15 +84,28 @@ export function CaregiverList({ period: { scheduledStart, scheduledEnd }, exclud
       header={
         <>
           {header}
-          <SearchField label={t('caregivers.search')} value={searchText} onChange={setSearchText} />
+          <SearchField
+            label={t('caregivers.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
         </>
       }
-      emptyState={{ icon: UserSearch, title: t('caregivers.emptyTitle'), message: t('caregivers.emptyMessage') }}
+      emptyState={{
+        icon: UserSearch,
+        title: t('caregivers.emptyTitle'),
+        message: t('caregivers.emptyMessage'),
+      }}
       renderItem={renderCaregiver}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs, marginTop: spacing.xs },
+  chips: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: spacing.xs,
+    marginTop: spacing.xs,
+  },
 });

@@ -6,11 +6,16 @@ import { MemberPickerSheet } from '../../../components/staff/MemberPickerSheet';
 import type { SchedulePerson } from '../../../types/routes/schedule';
 
 /** Returns the id of `person` without the name, which must not reach a URL. */
-export function getPersonIds(person: SchedulePerson | null): { caregiverUid?: string; patientId?: string } {
+export function getPersonIds(person: SchedulePerson | null): {
+  caregiverUid?: string;
+  patientId?: string;
+} {
   if (!person) {
     return {};
   }
-  return 'patientId' in person ? { patientId: person.patientId } : { caregiverUid: person.caregiverUid };
+  return 'patientId' in person
+    ? { patientId: person.patientId }
+    : { caregiverUid: person.caregiverUid };
 }
 
 interface PersonFilterProps {
@@ -20,12 +25,18 @@ interface PersonFilterProps {
 
 export function PersonFilter({ person, onChange }: PersonFilterProps) {
   const { t } = useTranslation('schedule');
-  const [openPicker, setOpenPicker] = useState<'caregiver' | 'patient' | null>(null);
+  const [openPicker, setOpenPicker] = useState<'caregiver' | 'patient' | null>(
+    null,
+  );
   const { caregiverUid, patientId } = getPersonIds(person);
   return (
     <>
       <PillGroup>
-        <Pill label={t('everyone')} isSelected={!person} onPress={() => onChange(null)} />
+        <Pill
+          label={t('everyone')}
+          isSelected={!person}
+          onPress={() => onChange(null)}
+        />
         <Pill
           label={person && caregiverUid ? person.name : t('fields.caregiver')}
           isSelected={Boolean(caregiverUid)}
@@ -42,7 +53,9 @@ export function PersonFilter({ person, onChange }: PersonFilterProps) {
           includesDeactivated
           title={t('fields.chooseCaregiver')}
           selectedUid={caregiverUid}
-          onSelect={member => onChange({ caregiverUid: member.uid, name: member.displayName })}
+          onSelect={member =>
+            onChange({ caregiverUid: member.uid, name: member.displayName })
+          }
           onClose={() => setOpenPicker(null)}
         />
       )}
@@ -50,7 +63,9 @@ export function PersonFilter({ person, onChange }: PersonFilterProps) {
         <PatientPickerSheet
           includesDischarged
           selectedId={patientId}
-          onSelect={patient => onChange({ patientId: patient.id, name: patient.name })}
+          onSelect={patient =>
+            onChange({ patientId: patient.id, name: patient.name })
+          }
           onClose={() => setOpenPicker(null)}
         />
       )}

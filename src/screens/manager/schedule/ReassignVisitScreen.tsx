@@ -27,9 +27,17 @@ export function ReassignVisitScreen({ route }: ScreenProps<'ReassignVisit'>) {
     return <ReassignForm visit={query.currentData} />;
   }
   return (
-    <Screen title={t('reassign.title')} subtitle={query.currentData?.patientName}>
+    <Screen
+      title={t('reassign.title')}
+      subtitle={query.currentData?.patientName}
+    >
       <QueryView query={query}>
-        {visit => <Notice title={t('reassign.unavailable')} message={t(`common:errors.visit_${visit.status}`)} />}
+        {visit => (
+          <Notice
+            title={t('reassign.unavailable')}
+            message={t(`common:errors.visit_${visit.status}`)}
+          />
+        )}
       </QueryView>
     </Screen>
   );
@@ -37,11 +45,15 @@ export function ReassignVisitScreen({ route }: ScreenProps<'ReassignVisit'>) {
 
 function ReassignForm({ visit }: { visit: Visit }) {
   const { t } = useTranslation('schedule');
-  const navigation = useNavigation<ScreenProps<'ReassignVisit'>['navigation']>();
+  const navigation =
+    useNavigation<ScreenProps<'ReassignVisit'>['navigation']>();
   const scopeOptions = useSeriesScopeOptions();
   const [scope, setScope] = useState<SeriesScope>('single');
-  const series = useGetVisitSeriesQuery(visit.seriesId ?? skipToken).currentData;
-  const { form, hasEdits, submitForm, isSubmitting, errorMessage } = useVisitEditor(visit, scope === 'following' ? series : undefined);
+  const series = useGetVisitSeriesQuery(
+    visit.seriesId ?? skipToken,
+  ).currentData;
+  const { form, hasEdits, submitForm, isSubmitting, errorMessage } =
+    useVisitEditor(visit, scope === 'following' ? series : undefined);
   const isMissed = getDisplayStatus(visit, useCurrentTime()) === 'missed';
 
   return (
@@ -49,7 +61,14 @@ function ReassignForm({ visit }: { visit: Visit }) {
       title={t('reassign.title')}
       subtitle={visit.patientName}
       errorMessage={form.formState.errors.caregiverUid?.message ?? errorMessage}
-      actionBar={<Button label={t('reassign.action')} isDisabled={!hasEdits} isLoading={isSubmitting} onPress={submitForm} />}
+      actionBar={
+        <Button
+          label={t('reassign.action')}
+          isDisabled={!hasEdits}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <CaregiverStep
         form={form}
@@ -60,10 +79,20 @@ function ReassignForm({ visit }: { visit: Visit }) {
               <Notice
                 tone="warning"
                 message={t('reassign.missedNotice')}
-                action={{ label: t('overview.reschedule'), onPress: () => navigation.replace('VisitForm', { visitId: visit.id }) }}
+                action={{
+                  label: t('overview.reschedule'),
+                  onPress: () =>
+                    navigation.replace('VisitForm', { visitId: visit.id }),
+                }}
               />
             )}
-            {series && <FilterChips options={scopeOptions} value={scope} onChange={setScope} />}
+            {series && (
+              <FilterChips
+                options={scopeOptions}
+                value={scope}
+                onChange={setScope}
+              />
+            )}
           </>
         }
       />

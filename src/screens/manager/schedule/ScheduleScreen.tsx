@@ -11,7 +11,10 @@ import { ListScreen } from '../../../components/ListScreen';
 import { Notice } from '../../../components/Notice';
 import { PagedList } from '../../../components/PagedList';
 import { useSelectedDate } from '../../../components/schedule/useSelectedDate';
-import { FULL_DAY_FORMAT, WeekStrip } from '../../../components/schedule/WeekStrip';
+import {
+  FULL_DAY_FORMAT,
+  WeekStrip,
+} from '../../../components/schedule/WeekStrip';
 import { VisitCard } from '../../../components/VisitCard';
 import { getDayBounds } from '../../../domain/schedule';
 import { getLocalDate } from '../../../domain/time';
@@ -29,7 +32,11 @@ export function ScheduleScreen() {
   const [date, setDate] = useSelectedDate();
   const [person, setPerson] = useState<SchedulePerson | null>(null);
   const { caregiverUid, patientId } = getPersonIds(person);
-  const query = useListVisitsInfiniteQuery({ ...getDayBounds(date, timeZone), caregiverUid, patientId });
+  const query = useListVisitsInfiniteQuery({
+    ...getDayBounds(date, timeZone),
+    caregiverUid,
+    patientId,
+  });
 
   const addAction = {
     label: t('addVisit'),
@@ -37,18 +44,29 @@ export function ScheduleScreen() {
       navigation.navigate('VisitForm', {
         date,
         patientId,
-        caregiver: person && caregiverUid ? { uid: caregiverUid, displayName: person.name } : undefined,
+        caregiver:
+          person && caregiverUid
+            ? { uid: caregiverUid, displayName: person.name }
+            : undefined,
       }),
   };
 
   function renderVisit(visit: VisitSummary) {
-    const openExceptions = visit.evvExceptions.filter(exception => !exception.isAcknowledged);
+    const openExceptions = visit.evvExceptions.filter(
+      exception => !exception.isAcknowledged,
+    );
     return (
       <VisitCard
         visit={visit}
         showsDate={getLocalDate(visit.scheduledStart, timeZone) !== date}
-        flags={[openExceptions.length > 0 && <ExceptionChips key="exceptions" exceptions={openExceptions} />]}
-        onPress={() => navigation.navigate('VisitOverview', { visitId: visit.id })}
+        flags={[
+          openExceptions.length > 0 && (
+            <ExceptionChips key="exceptions" exceptions={openExceptions} />
+          ),
+        ]}
+        onPress={() =>
+          navigation.navigate('VisitOverview', { visitId: visit.id })
+        }
       />
     );
   }
@@ -70,7 +88,9 @@ export function ScheduleScreen() {
                 variant="secondary"
                 icon={CalendarRange}
                 label={t('bulk.title')}
-                onPress={() => navigation.navigate('BulkVisitChange', { ...person, date })}
+                onPress={() =>
+                  navigation.navigate('BulkVisitChange', { ...person, date })
+                }
               />
             )}
             <InactiveAssigneeNotices />
@@ -79,7 +99,9 @@ export function ScheduleScreen() {
         emptyState={{
           icon: CalendarDays,
           title: t('empty.title'),
-          message: person ? t('empty.personMessage', { name: person.name }) : t('empty.managerMessage'),
+          message: person
+            ? t('empty.personMessage', { name: person.name })
+            : t('empty.managerMessage'),
           action: addAction,
         }}
         renderItem={renderVisit}
@@ -99,7 +121,12 @@ function InactiveAssigneeNotices() {
       message={t('inactiveAssignee.message', { name })}
       action={{
         label: t('inactiveAssignee.action'),
-        onPress: () => navigation.navigate('BulkVisitChange', { caregiverUid: uid, name, isOpenEnded: true }),
+        onPress: () =>
+          navigation.navigate('BulkVisitChange', {
+            caregiverUid: uid,
+            name,
+            isOpenEnded: true,
+          }),
       }}
     />
   ));

@@ -19,7 +19,11 @@ import type { SeriesScope } from '../../../types/routes/schedule';
 import { CancelVisitSheet } from './CancelVisitSheet';
 import { useSeriesScopeOptions } from './useSeriesScopeOptions';
 
-const WORKABLE_STATUSES: VisitStatus[] = ['scheduled', 'in_progress', 'returned'];
+const WORKABLE_STATUSES: VisitStatus[] = [
+  'scheduled',
+  'in_progress',
+  'returned',
+];
 
 /** The main actions for the visit's status. */
 export function VisitActionBar({ visit }: { visit: Visit }) {
@@ -32,13 +36,23 @@ export function VisitActionBar({ visit }: { visit: Visit }) {
   return (
     <ButtonRow>
       {isNotStarted(visit) && (
-        <Button variant="secondary" label={t('reassign.action')} onPress={() => navigation.navigate('ReassignVisit', params)} />
+        <Button
+          variant="secondary"
+          label={t('reassign.action')}
+          onPress={() => navigation.navigate('ReassignVisit', params)}
+        />
       )}
-      {(isNotStarted(visit) || visit.status === 'in_progress') && <EditButton visit={visit} variant={variant} />}
+      {(isNotStarted(visit) || visit.status === 'in_progress') && (
+        <EditButton visit={visit} variant={variant} />
+      )}
       {visit.submissionCount > 0 && (
         <Button
           variant={variant}
-          label={t(visit.status === 'submitted' ? 'overview.reviewChart' : 'overview.openChart')}
+          label={t(
+            visit.status === 'submitted'
+              ? 'overview.reviewChart'
+              : 'overview.openChart',
+          )}
           onPress={() => navigation.navigate('QaReview', params)}
         />
       )}
@@ -46,27 +60,48 @@ export function VisitActionBar({ visit }: { visit: Visit }) {
         <Button
           variant="secondary"
           label={t('overview.scheduleAnother')}
-          onPress={() => navigation.navigate('VisitForm', { patientId: visit.patientId })}
+          onPress={() =>
+            navigation.navigate('VisitForm', { patientId: visit.patientId })
+          }
         />
       )}
-      {canWork && <Button label={t('overview.work')} onPress={() => navigation.navigate('VisitDetail', params)} />}
+      {canWork && (
+        <Button
+          label={t('overview.work')}
+          onPress={() => navigation.navigate('VisitDetail', params)}
+        />
+      )}
     </ButtonRow>
   );
 }
 
-function EditButton({ visit, variant }: { visit: Visit; variant: 'primary' | 'secondary' }) {
+function EditButton({
+  visit,
+  variant,
+}: {
+  visit: Visit;
+  variant: 'primary' | 'secondary';
+}) {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
   const scopeOptions = useSeriesScopeOptions();
   const [isChoosingScope, setIsChoosingScope] = useState(false);
-  const hasScopeChoice = visit.seriesId !== null && visit.status === 'scheduled';
-  const openForm = (scope: SeriesScope) => navigation.navigate('VisitForm', { visitId: visit.id, scope });
+  const hasScopeChoice =
+    visit.seriesId !== null && visit.status === 'scheduled';
+  const openForm = (scope: SeriesScope) =>
+    navigation.navigate('VisitForm', { visitId: visit.id, scope });
   return (
     <>
       <Button
         variant={variant}
-        label={t(visit.status === 'missed' ? 'overview.reschedule' : 'common:actions.edit')}
-        onPress={() => (hasScopeChoice ? setIsChoosingScope(true) : openForm('single'))}
+        label={t(
+          visit.status === 'missed'
+            ? 'overview.reschedule'
+            : 'common:actions.edit',
+        )}
+        onPress={() =>
+          hasScopeChoice ? setIsChoosingScope(true) : openForm('single')
+        }
       />
       {isChoosingScope && (
         <OptionSheet
@@ -93,16 +128,43 @@ export function VisitActionList({ visit }: { visit: Visit }) {
         <ListRow
           icon={Contact}
           title={t('overview.patientProfile')}
-          onPress={() => navigation.navigate('PatientProfile', { patientId: visit.patientId })}
+          onPress={() =>
+            navigation.navigate('PatientProfile', {
+              patientId: visit.patientId,
+            })
+          }
         />
-        <ListRow icon={ListPlus} title={t('overview.addTask')} onPress={() => navigation.navigate('TaskForm', params)} />
-        <ListRow icon={ShieldCheck} title={t('overview.verification')} onPress={() => navigation.navigate('VisitVerification', params)} />
+        <ListRow
+          icon={ListPlus}
+          title={t('overview.addTask')}
+          onPress={() => navigation.navigate('TaskForm', params)}
+        />
+        <ListRow
+          icon={ShieldCheck}
+          title={t('overview.verification')}
+          onPress={() => navigation.navigate('VisitVerification', params)}
+        />
         {visit.submissionCount > 0 && (
-          <ListRow icon={FileText} title={t('overview.exportPdf')} onPress={() => navigation.navigate('ChartExport', params)} />
+          <ListRow
+            icon={FileText}
+            title={t('overview.exportPdf')}
+            onPress={() => navigation.navigate('ChartExport', params)}
+          />
         )}
       </Card>
-      {isNotStarted(visit) && <Button variant="destructive" label={t('cancel.title')} onPress={() => setIsCancelling(true)} />}
-      {isCancelling && <CancelVisitSheet visit={visit} onClose={() => setIsCancelling(false)} />}
+      {isNotStarted(visit) && (
+        <Button
+          variant="destructive"
+          label={t('cancel.title')}
+          onPress={() => setIsCancelling(true)}
+        />
+      )}
+      {isCancelling && (
+        <CancelVisitSheet
+          visit={visit}
+          onClose={() => setIsCancelling(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -9,11 +9,23 @@ import type { SeriesScope } from '../../../types/routes/schedule';
 import { EditVisitForm } from './form/EditVisitForm';
 import { NewVisitSteps } from './form/NewVisitSteps';
 
-export function VisitFormScreen({ route: { params = {} } }: ScreenProps<'VisitForm'>) {
-  return 'visitId' in params ? <EditVisitLoader {...params} /> : <NewVisitSteps {...params} />;
+export function VisitFormScreen({
+  route: { params = {} },
+}: ScreenProps<'VisitForm'>) {
+  return 'visitId' in params ? (
+    <EditVisitLoader {...params} />
+  ) : (
+    <NewVisitSteps {...params} />
+  );
 }
 
-function EditVisitLoader({ visitId, scope }: { visitId: string; scope?: SeriesScope }) {
+function EditVisitLoader({
+  visitId,
+  scope,
+}: {
+  visitId: string;
+  scope?: SeriesScope;
+}) {
   const { t } = useTranslation('schedule');
   const visitQuery = useGetVisitQuery(visitId);
   const visit = visitQuery.currentData;

@@ -29,19 +29,37 @@ export function VisitOverviewScreen({ route }: ScreenProps<'VisitOverview'>) {
     <Screen
       title={t('overview.title')}
       onRefresh={query.refetch}
-      actionBar={query.currentData && <VisitActionBar visit={query.currentData} />}
+      actionBar={
+        query.currentData && <VisitActionBar visit={query.currentData} />
+      }
     >
       <QueryView query={query}>
         {visit => (
           <>
             <Card>
-              <PersonRow name={visit.patientName} detail={visit.serviceTypeName} chip={<VisitStatusChip visit={visit} />} />
+              <PersonRow
+                name={visit.patientName}
+                detail={visit.serviceTypeName}
+                chip={<VisitStatusChip visit={visit} />}
+              />
               <ExceptionChips exceptions={visit.evvExceptions} />
               <Divider />
-              <InfoRow icon={UserRound} label={t('fields.caregiver')} value={visit.caregiverName} />
-              {visit.seriesId ? <RecurrenceRow seriesId={visit.seriesId} /> : null}
+              <InfoRow
+                icon={UserRound}
+                label={t('fields.caregiver')}
+                value={visit.caregiverName}
+              />
+              {visit.seriesId ? (
+                <RecurrenceRow seriesId={visit.seriesId} />
+              ) : null}
             </Card>
-            {visit.cancelReason ? <Notice tone="neutral" title={t('overview.cancelReason')} message={visit.cancelReason} /> : null}
+            {visit.cancelReason ? (
+              <Notice
+                tone="neutral"
+                title={t('overview.cancelReason')}
+                message={visit.cancelReason}
+              />
+            ) : null}
             {visit.notes.length > 0 && <NoteSection visit={visit} />}
             <ClockTimes visit={visit} />
             <Section title={t('overview.tasks')}>
@@ -59,19 +77,37 @@ function RecurrenceRow({ seriesId }: { seriesId: string }) {
   const { t } = useTranslation('schedule');
   const { formatRecurrence } = useRecurrenceFormat();
   const series = useGetVisitSeriesQuery(seriesId).currentData;
-  return <InfoRow icon={Repeat} label={t('repeat.title')} value={series ? formatRecurrence(series) : t('repeat.weekly')} />;
+  return (
+    <InfoRow
+      icon={Repeat}
+      label={t('repeat.title')}
+      value={series ? formatRecurrence(series) : t('repeat.weekly')}
+    />
+  );
 }
 
-function NoteSection({ visit: { id, notes, uploadedPhotoIds } }: { visit: Visit }) {
+function NoteSection({
+  visit: { id, notes, uploadedPhotoIds },
+}: {
+  visit: Visit;
+}) {
   const { t } = useTranslation('schedule');
   return (
     <Section title={t('overview.notes')}>
       {notes.map(note =>
         note.isConflict ? (
-          <ConflictNoteCard key={note.id} note={note} uploadedPhotoIds={uploadedPhotoIds} />
+          <ConflictNoteCard
+            key={note.id}
+            note={note}
+            uploadedPhotoIds={uploadedPhotoIds}
+          />
         ) : (
           <NoteCard key={note.id} note={note}>
-            <PhotoThumbnails visitId={id} photoIds={note.photoIds} uploadedPhotoIds={uploadedPhotoIds} />
+            <PhotoThumbnails
+              visitId={id}
+              photoIds={note.photoIds}
+              uploadedPhotoIds={uploadedPhotoIds}
+            />
           </NoteCard>
         ),
       )}

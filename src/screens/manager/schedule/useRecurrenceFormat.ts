@@ -8,18 +8,28 @@ import { useWeekDates } from '../../../hooks/useWeekDates';
 export function useRecurrenceFormat() {
   const { t } = useTranslation('schedule');
   const { formatCalendarDate } = useDateFormat();
-  const weekdayOptions: Option<number>[] = useWeekDates(useCurrentDate()).dates.map(localDate => ({
+  const weekdayOptions: Option<number>[] = useWeekDates(
+    useCurrentDate(),
+  ).dates.map(localDate => ({
     value: getWeekday(localDate),
     label: formatCalendarDate(localDate, { weekday: 'short' }),
   }));
 
   /** `Every Mon, Wed until Mar 1, 2027` */
-  function formatRecurrence({ weekdays, endDate }: { weekdays: number[]; endDate: string | null }): string {
+  function formatRecurrence({
+    weekdays,
+    endDate,
+  }: {
+    weekdays: number[];
+    endDate: string | null;
+  }): string {
     const days = weekdayOptions
       .filter(option => weekdays.includes(option.value))
       .map(option => option.label)
       .join(', ');
-    return endDate ? t('repeat.summaryUntil', { days, date: formatCalendarDate(endDate) }) : t('repeat.summary', { days });
+    return endDate
+      ? t('repeat.summaryUntil', { days, date: formatCalendarDate(endDate) })
+      : t('repeat.summary', { days });
   }
 
   return { weekdayOptions, formatRecurrence };

@@ -17,7 +17,12 @@ interface CaregiverStepProps extends VisitFieldsProps {
 }
 
 /** The caregiver field as a list that shows availability at the form's time. */
-export function CaregiverStep({ form, visitId, header, onSelect }: CaregiverStepProps) {
+export function CaregiverStep({
+  form,
+  visitId,
+  header,
+  onSelect,
+}: CaregiverStepProps) {
   const { t } = useTranslation('schedule');
   const { formatDate, formatTimeRange, timeZone } = useDateFormat();
   const { field } = useController({
@@ -40,7 +45,8 @@ export function CaregiverStep({ form, visitId, header, onSelect }: CaregiverStep
         <>
           {header}
           <Typography variant="label">
-            {formatDate(period.scheduledStart)}, {formatTimeRange(period.scheduledStart, period.scheduledEnd)}
+            {formatDate(period.scheduledStart)},{' '}
+            {formatTimeRange(period.scheduledStart, period.scheduledEnd)}
           </Typography>
         </>
       }
@@ -51,7 +57,10 @@ export function CaregiverStep({ form, visitId, header, onSelect }: CaregiverStep
 /** The caregiver field as a picker that opens `CaregiverStep` in a sheet. */
 export function CaregiverField({ form, visitId }: CaregiverStepProps) {
   const { t } = useTranslation('schedule');
-  const caregiverName = useWatch({ control: form.control, name: 'caregiverName' });
+  const caregiverName = useWatch({
+    control: form.control,
+    name: 'caregiverName',
+  });
   const { errors } = useFormState({ control: form.control });
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -63,8 +72,16 @@ export function CaregiverField({ form, visitId }: CaregiverStepProps) {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <BottomSheet hasList title={t('fields.chooseCaregiver')} onClose={() => setIsOpen(false)}>
-          <CaregiverStep form={form} visitId={visitId} onSelect={() => setIsOpen(false)} />
+        <BottomSheet
+          hasList
+          title={t('fields.chooseCaregiver')}
+          onClose={() => setIsOpen(false)}
+        >
+          <CaregiverStep
+            form={form}
+            visitId={visitId}
+            onSelect={() => setIsOpen(false)}
+          />
         </BottomSheet>
       )}
     </>

@@ -23,7 +23,10 @@ interface EditVisitFormProps {
 export function EditVisitForm({ visit, series }: EditVisitFormProps) {
   const { t } = useTranslation(['schedule', 'common']);
   const { formatDate } = useDateFormat();
-  const { form, submitForm, isSubmitting, errorMessage } = useVisitEditor(visit, series);
+  const { form, submitForm, isSubmitting, errorMessage } = useVisitEditor(
+    visit,
+    series,
+  );
   usePatientDefaults(form, visit);
 
   return (
@@ -31,14 +34,34 @@ export function EditVisitForm({ visit, series }: EditVisitFormProps) {
       title={t(series ? 'form.editSeriesTitle' : 'form.editTitle')}
       subtitle={visit.patientName}
       errorMessage={errorMessage}
-      actionBar={<Button label={t('common:actions.save')} isLoading={isSubmitting} onPress={submitForm} />}
+      actionBar={
+        <Button
+          label={t('common:actions.save')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
-      {series && <Notice message={t('form.seriesNotice', { date: formatDate(visit.scheduledStart) })} />}
-      {visit.status === 'in_progress' && <Notice message={t('form.inProgressNotice')} />}
+      {series && (
+        <Notice
+          message={t('form.seriesNotice', {
+            date: formatDate(visit.scheduledStart),
+          })}
+        />
+      )}
+      {visit.status === 'in_progress' && (
+        <Notice message={t('form.inProgressNotice')} />
+      )}
       <TimeFields form={form} isDateFixed={Boolean(series)} />
       {series && <RecurrenceFields form={form} />}
-      <PatientFields form={form} visit={visit} isPatientFixed={Boolean(series) || !isNotStarted(visit)}>
-        {isNotStarted(visit) && <CaregiverField form={form} visitId={visit.id} />}
+      <PatientFields
+        form={form}
+        visit={visit}
+        isPatientFixed={Boolean(series) || !isNotStarted(visit)}
+      >
+        {isNotStarted(visit) && (
+          <CaregiverField form={form} visitId={visit.id} />
+        )}
       </PatientFields>
       <TaskFields form={form} />
     </Screen>

@@ -6,7 +6,12 @@ import { Button } from '../../../../components/Button';
 import { ButtonRow } from '../../../../components/ButtonRow';
 import { ListScreen } from '../../../../components/ListScreen';
 import { ScrollContent } from '../../../../components/ScrollContent';
-import { buildCreateSeriesRequest, buildCreateVisitRequest, EMPTY_VISIT_FORM, type VisitFormValues } from '../../../../domain/visitForm';
+import {
+  buildCreateSeriesRequest,
+  buildCreateVisitRequest,
+  EMPTY_VISIT_FORM,
+  type VisitFormValues,
+} from '../../../../domain/visitForm';
 import { useCurrentDate } from '../../../../hooks/useCurrentDate';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import { useFormSubmit } from '../../../../hooks/useFormSubmit';
@@ -26,7 +31,11 @@ import { VisitFormSummary } from './VisitFormSummary';
 
 const STEPS = ['details', 'caregiver', 'tasks'] as const;
 
-export function NewVisitSteps({ patientId = '', caregiver, date }: NewVisitParams) {
+export function NewVisitSteps({
+  patientId = '',
+  caregiver,
+  date,
+}: NewVisitParams) {
   const { t } = useTranslation(['schedule', 'common']);
   const navigation = useNavigation();
   const { timeZone } = useDateFormat();
@@ -52,14 +61,20 @@ export function NewVisitSteps({ patientId = '', caregiver, date }: NewVisitParam
   const isSavedRef = useRef(false);
   useUnsavedChangesGuard(form.formState.isDirty && stepIndex === 0);
   usePreventRemove(stepIndex > 0, ({ data }) =>
-    isSavedRef.current ? navigation.dispatch(data.action) : setStepIndex(stepIndex - 1),
+    isSavedRef.current
+      ? navigation.dispatch(data.action)
+      : setStepIndex(stepIndex - 1),
   );
 
   // The server can reject a field of an earlier step.
   const [invalidField] = Object.keys(form.formState.errors);
   useEffect(() => {
     if (invalidField) {
-      setStepIndex(STEPS.indexOf(invalidField === 'caregiverUid' ? 'caregiver' : 'details'));
+      setStepIndex(
+        STEPS.indexOf(
+          invalidField === 'caregiverUid' ? 'caregiver' : 'details',
+        ),
+      );
     }
   }, [invalidField]);
 
@@ -69,28 +84,52 @@ export function NewVisitSteps({ patientId = '', caregiver, date }: NewVisitParam
     }
     const description = t('queue.create', { name: values.patientName });
     const result = values.isRecurring
-      ? await createSeries({ description, body: buildCreateSeriesRequest(values) }).unwrap()
-      : await createVisit({ description, body: buildCreateVisitRequest(values, timeZone) }).unwrap();
-    showWriteResult(result, t(values.isRecurring ? 'form.seriesCreated' : 'form.created'));
+      ? await createSeries({
+          description,
+          body: buildCreateSeriesRequest(values),
+        }).unwrap()
+      : await createVisit({
+          description,
+          body: buildCreateVisitRequest(values, timeZone),
+        }).unwrap();
+    showWriteResult(
+      result,
+      t(values.isRecurring ? 'form.seriesCreated' : 'form.created'),
+    );
     isSavedRef.current = true;
     navigation.goBack();
   }
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async values =>
-    isLastStep ? saveVisit(values) : setStepIndex(stepIndex + 1),
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async values =>
+      isLastStep ? saveVisit(values) : setStepIndex(stepIndex + 1),
   );
 
   return (
     <ListScreen
       title={t('form.newTitle')}
       subtitle={`${t('common:step', { current: stepIndex + 1, total: STEPS.length })} · ${t(`form.steps.${step}`)}`}
-      errorMessage={step === 'caregiver' ? form.formState.errors.caregiverUid?.message : errorMessage}
+      errorMessage={
+        step === 'caregiver'
+          ? form.formState.errors.caregiverUid?.message
+          : errorMessage
+      }
       actionBar={
         <ButtonRow>
           {stepIndex > 0 && (
-            <Button variant="secondary" label={t('common:actions.back')} isDisabled={isSubmitting} onPress={navigation.goBack} />
+            <Button
+              variant="secondary"
+              label={t('common:actions.back')}
+              isDisabled={isSubmitting}
+              onPress={navigation.goBack}
+            />
           )}
-          <Button label={t(isLastStep ? 'form.schedule' : 'common:actions.next')} isLoading={isSubmitting} onPress={submitForm} />
+          <Button
+            label={t(isLastStep ? 'form.schedule' : 'common:actions.next')}
+            isLoading={isSubmitting}
+            onPress={submitForm}
+          />
         </ButtonRow>
       }
     >

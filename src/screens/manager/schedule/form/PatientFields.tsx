@@ -20,7 +20,12 @@ interface PatientFieldsProps extends VisitFieldsProps {
 }
 
 /** The patient and the service. */
-export function PatientFields({ form, visit, isPatientFixed, children }: PatientFieldsProps) {
+export function PatientFields({
+  form,
+  visit,
+  isPatientFixed,
+  children,
+}: PatientFieldsProps) {
   const { t } = useTranslation('schedule');
   const serviceTypesQuery = useListServiceTypesQuery();
   const serviceOptions = (serviceTypesQuery.currentData?.items ?? [])
@@ -44,7 +49,10 @@ export function PatientFields({ form, visit, isPatientFixed, children }: Patient
 
 function PatientField({ form, visit }: PatientFieldsProps) {
   const { t } = useTranslation('schedule');
-  const { value, onChange, errorMessage } = useRequiredField({ form, name: 'patientId' });
+  const { value, onChange, errorMessage } = useRequiredField({
+    form,
+    name: 'patientId',
+  });
   const patientName = useWatch({ control: form.control, name: 'patientName' });
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -53,7 +61,11 @@ function PatientField({ form, visit }: PatientFieldsProps) {
         label={t('fields.patient')}
         placeholder={t('fields.choosePatient')}
         valueText={patientName}
-        hint={visit && value !== visit.patientId ? t('form.patientChangeHint') : undefined}
+        hint={
+          visit && value !== visit.patientId
+            ? t('form.patientChangeHint')
+            : undefined
+        }
         errorMessage={errorMessage}
         onPress={() => setIsOpen(true)}
       />

@@ -11,9 +11,15 @@ import { useRecurrenceFormat } from '../useRecurrenceFormat';
 import type { VisitFieldsProps } from './types';
 
 /** With `isOptional`, the user chooses whether the visit repeats. */
-export function RecurrenceFields({ form, isOptional }: VisitFieldsProps & { isOptional?: boolean }) {
+export function RecurrenceFields({
+  form,
+  isOptional,
+}: VisitFieldsProps & { isOptional?: boolean }) {
   const { t } = useTranslation('schedule');
-  const [isRecurring, endDate] = useWatch({ control: form.control, name: ['isRecurring', 'endDate'] });
+  const [isRecurring, endDate] = useWatch({
+    control: form.control,
+    name: ['isRecurring', 'endDate'],
+  });
 
   function setIsRecurring(value: boolean): void {
     if (value && form.getValues('weekdays').length === 0) {
@@ -49,7 +55,12 @@ export function RecurrenceFields({ form, isOptional }: VisitFieldsProps & { isOp
             <Button
               variant="link"
               label={t('repeat.removeEnd')}
-              onPress={() => form.setValue('endDate', '', { shouldDirty: true, shouldValidate: true })}
+              onPress={() =>
+                form.setValue('endDate', '', {
+                  shouldDirty: true,
+                  shouldValidate: true,
+                })
+              }
             />
           ) : null}
         </>
@@ -69,15 +80,26 @@ function WeekdayField({ form }: VisitFieldsProps) {
 
   function toggleWeekday(weekday: number): void {
     field.onChange(
-      field.value.includes(weekday) ? field.value.filter(other => other !== weekday) : [...field.value, weekday].sort(),
+      field.value.includes(weekday)
+        ? field.value.filter(other => other !== weekday)
+        : [...field.value, weekday].sort(),
     );
   }
 
   return (
-    <FieldFrame label={t('repeat.days')} errorMessage={fieldState.error?.message}>
+    <FieldFrame
+      label={t('repeat.days')}
+      errorMessage={fieldState.error?.message}
+    >
       <PillGroup>
         {weekdayOptions.map(({ value, label }) => (
-          <Pill key={value} role="checkbox" label={label} isSelected={field.value.includes(value)} onPress={() => toggleWeekday(value)} />
+          <Pill
+            key={value}
+            role="checkbox"
+            label={label}
+            isSelected={field.value.includes(value)}
+            onPress={() => toggleWeekday(value)}
+          />
         ))}
       </PillGroup>
     </FieldFrame>

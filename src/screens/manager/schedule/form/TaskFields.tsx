@@ -8,7 +8,9 @@ export function TaskFields({ form }: VisitFieldsProps) {
   const { t } = useTranslation('schedule');
   const { field } = useController({ control: form.control, name: 'taskCodes' });
   return (
-    <FormSection title={t('form.taskSection', { taskCount: field.value.length })}>
+    <FormSection
+      title={t('form.taskSection', { taskCount: field.value.length })}
+    >
       <TaskCodePicker value={field.value} onChange={field.onChange} />
     </FormSection>
   );

@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../../../components/Card';
 import { InfoRow } from '../../../../components/InfoRow';
 import { PersonRow } from '../../../../components/PersonRow';
-import { getFirstPeriod, type VisitFormValues } from '../../../../domain/visitForm';
+import {
+  getFirstPeriod,
+  type VisitFormValues,
+} from '../../../../domain/visitForm';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import { useRecurrenceFormat } from '../useRecurrenceFormat';
 
@@ -15,14 +18,23 @@ export function VisitFormSummary({ values }: { values: VisitFormValues }) {
   const { scheduledStart, scheduledEnd } = getFirstPeriod(values, timeZone);
   return (
     <Card>
-      <PersonRow name={values.patientName} detail={t('form.withCaregiver', { name: values.caregiverName })} />
+      <PersonRow
+        name={values.patientName}
+        detail={t('form.withCaregiver', { name: values.caregiverName })}
+      />
       <Divider />
       <InfoRow
         icon={CalendarClock}
         label={t(values.isRecurring ? 'repeat.firstVisit' : 'form.timeSection')}
         value={`${formatDate(scheduledStart)}, ${formatTimeRange(scheduledStart, scheduledEnd)}`}
       />
-      {values.isRecurring && <InfoRow icon={Repeat} label={t('repeat.title')} value={formatRecurrence(values)} />}
+      {values.isRecurring && (
+        <InfoRow
+          icon={Repeat}
+          label={t('repeat.title')}
+          value={formatRecurrence(values)}
+        />
+      )}
     </Card>
   );
 }

@@ -7,11 +7,21 @@ import { useListVisitsInfiniteQuery } from '../../../../store/api/visitsApi';
 import type { Visit } from '../../../../types/api';
 
 /** Fills in a newly chosen patient's name and usual tasks, and for a new visit their latest service. */
-export function usePatientDefaults({ control, getFieldState, resetField, setValue }: UseFormReturn<VisitFormValues>, editedVisit?: Visit): void {
+export function usePatientDefaults(
+  {
+    control,
+    getFieldState,
+    resetField,
+    setValue,
+  }: UseFormReturn<VisitFormValues>,
+  editedVisit?: Visit,
+): void {
   const patientId = useWatch({ control, name: 'patientId' });
   const isEdit = editedVisit !== undefined;
   const isNewPatient = patientId !== (editedVisit?.patientId ?? '');
-  const patient = useGetPatientQuery(isNewPatient ? patientId : skipToken).currentData;
+  const patient = useGetPatientQuery(
+    isNewPatient ? patientId : skipToken,
+  ).currentData;
   // A refetch keeps the identity of an unchanged array, so it does not undo the user's choice of tasks.
   const taskCodes = patient?.defaultTaskCodes;
   const patientName = patient?.name;
@@ -25,9 +35,12 @@ export function usePatientDefaults({ control, getFieldState, resetField, setValu
   }, [isEdit, patientName, resetField, setValue, taskCodes]);
 
   const latestVisitQuery = useListVisitsInfiniteQuery(
-    patientId && !isEdit ? { patientId, order: 'newest_first', limit: 1 } : skipToken,
+    patientId && !isEdit
+      ? { patientId, order: 'newest_first', limit: 1 }
+      : skipToken,
   );
-  const serviceTypeId = latestVisitQuery.currentData?.pages[0]?.items[0]?.serviceTypeId ?? '';
+  const serviceTypeId =
+    latestVisitQuery.currentData?.pages[0]?.items[0]?.serviceTypeId ?? '';
   useEffect(() => {
     if (!isEdit && !getFieldState('serviceTypeId').isDirty) {
       resetField('serviceTypeId', { defaultValue: serviceTypeId });

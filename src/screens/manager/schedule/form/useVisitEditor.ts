@@ -2,12 +2,21 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { buildSeriesUpdate, buildVisitFormValues, buildVisitUpdate, getChangedValues, type VisitFormValues } from '../../../../domain/visitForm';
+import {
+  buildSeriesUpdate,
+  buildVisitFormValues,
+  buildVisitUpdate,
+  getChangedValues,
+  type VisitFormValues,
+} from '../../../../domain/visitForm';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import { useFormSubmit } from '../../../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../../hooks/useWriteFeedback';
-import { useUpdateFollowingVisitsMutation, type VisitSeries } from '../../../../store/api/scheduleApi';
+import {
+  useUpdateFollowingVisitsMutation,
+  type VisitSeries,
+} from '../../../../store/api/scheduleApi';
 import { useUpdateVisitMutation } from '../../../../store/api/visitsApi';
 import type { Visit } from '../../../../types/api';
 import { useScheduleConfirmation } from './useScheduleConfirmation';
@@ -25,7 +34,10 @@ export function useVisitEditor(visit: Visit, series?: VisitSeries) {
   const [updateVisit] = useUpdateVisitMutation();
   const [updateFollowingVisits] = useUpdateFollowingVisitsMutation();
   const savedValues = buildVisitFormValues(visit, timeZone, series);
-  const form = useForm<VisitFormValues>({ values: savedValues, resetOptions: { keepDirtyValues: true } });
+  const form = useForm<VisitFormValues>({
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true },
+  });
   const hasEdits = Object.keys(form.formState.dirtyFields).length > 0;
   const disableGuard = useUnsavedChangesGuard(hasEdits);
 
@@ -41,21 +53,38 @@ export function useVisitEditor(visit: Visit, series?: VisitSeries) {
       return;
     }
     const { id: visitId, version } = visit;
-    const write = { visitId, description: t('queue.update', { name: visit.patientName }) };
+    const write = {
+      visitId,
+      description: t('queue.update', { name: visit.patientName }),
+    };
     const result = series
-      ? await updateFollowingVisits({ ...write, body: { version, ...buildSeriesUpdate(values, changes) } }).unwrap()
-      : await updateVisit({ ...write, body: { version, ...buildVisitUpdate(values, changes, timeZone) } }).unwrap();
+      ? await updateFollowingVisits({
+          ...write,
+          body: { version, ...buildSeriesUpdate(values, changes) },
+        }).unwrap()
+      : await updateVisit({
+          ...write,
+          body: { version, ...buildVisitUpdate(values, changes, timeZone) },
+        }).unwrap();
     setBaseVersion(version + 1);
     showWriteResult(result, t(series ? 'form.seriesUpdated' : 'form.updated'));
     disableGuard();
     if (!result.isQueued && result.record.id !== visitId) {
-      navigation.dispatch(StackActions.popTo('VisitOverview', { visitId: result.record.id }));
+      navigation.dispatch(
+        StackActions.popTo('VisitOverview', { visitId: result.record.id }),
+      );
     } else {
       navigation.goBack();
     }
   }
 
   const submission = useFormSubmit(form, saveChanges);
-  const conflictMessage = visit.version > baseVersion ? t('errors.visit_changed') : undefined;
-  return { ...submission, form, hasEdits, errorMessage: submission.errorMessage ?? conflictMessage };
+  const conflictMessage =
+    visit.version > baseVersion ? t('errors.visit_changed') : undefined;
+  return {
+    ...submission,
+    form,
+    hasEdits,
+    errorMessage: submission.errorMessage ?? conflictMessage,
+  };
 }
