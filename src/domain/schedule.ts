@@ -86,13 +86,6 @@ export function getScheduledMinutes(period: VisitPeriod): number {
   );
 }
 
-/** Only a visit that has not started can be reassigned or cancelled. */
-export function isNotStarted({
-  status,
-}: Pick<VisitSummary, 'status'>): boolean {
-  return status === 'scheduled' || status === 'missed';
-}
-
 /** Returns true if an agenda that was fetched on `fetchDate` holds every visit of `localDate`. */
 export function isAgendaDate(
   localDate: string,

@@ -10,7 +10,7 @@ from porchnote.core.local_time import get_day_start, get_local_date
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
 from porchnote.core.schemas import Page
-from porchnote.core.text_search import build_search_filter
+from porchnote.core.text_search import build_search_filter, fold_text
 from porchnote.organisations.models import Membership, MembershipStatus, Organisation
 from porchnote.organisations.workweek import get_workweek_start_date
 from porchnote.scheduling.queries import build_booking_filter
@@ -52,13 +52,13 @@ async def search_caregivers(
         .where(Membership.org_id == context.org_id, Membership.status == MembershipStatus.ACTIVE)
     )
     if body.query:
-        statement = statement.where(build_search_filter(User.display_name, body.query))
+        statement = statement.where(build_search_filter(fold_text(User.display_name), body.query))
     return await fetch_page(
         context.session,
         statement,
         page,
         schema=CaregiverAvailabilityResponse,
-        sort_columns=(func.lower(User.display_name), User.uid),
+        sort_columns=(fold_text(User.display_name), User.uid),
     )
 
 

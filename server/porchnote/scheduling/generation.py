@@ -19,8 +19,9 @@ from porchnote.visits.models import Visit, VisitSeries
 
 
 def get_horizon_date(context: TenantContext, first_date: date = date.min) -> date:
-    """Return the last date to generate: `GENERATION_HORIZON` after today, or after a later `first_date`."""
-    return max(first_date, get_local_date(context.now, context.time_zone)) + GENERATION_HORIZON
+    """Return the last date to generate: `GENERATION_HORIZON` after today, or from a later `first_date`."""
+    today = get_local_date(context.now, context.time_zone)
+    return max(today + GENERATION_HORIZON, first_date + GENERATION_HORIZON - ONE_DAY)
 
 
 def list_ungenerated_dates(context: TenantContext, series: VisitSeries, last_date: date) -> list[date]:

@@ -162,10 +162,13 @@ async def _add_missing_visits(
 ) -> Sequence[Visit]:
     """Create a visit for each occurrence from `first_date`, but not before today, that has none."""
     series = following.series
-    horizon_date = max(series.generated_through, get_horizon_date(context, series.start_date))
-    series.generated_through = clamp_date(horizon_date, series.end_date)
-    today = get_local_date(context.now, context.time_zone)
-    dates = list_occurrence_dates(series.weekdays, max(first_date, today), series.generated_through)
+    # The job assumes that no date after `generated_through` is filled, not even by a cancelled visit.
+    last_date = max(
+        series.generated_through, get_horizon_date(context, series.start_date), *following.visits_by_date
+    )
+    series.generated_through = clamp_date(last_date, series.end_date)
+    earliest_date = max(first_date, following.first_date, get_local_date(context.now, context.time_zone))
+    dates = list_occurrence_dates(series.weekdays, earliest_date, series.generated_through)
     missing_dates = [local_date for local_date in dates if local_date not in following.visits_by_date]
     if missing_dates:
         await require_active_member(context, series.caregiver_uid, field="caregiverUid")

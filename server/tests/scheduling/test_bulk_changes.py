@@ -7,6 +7,7 @@ from porchnote.scheduling.bulk import cancel_future_visits
 from porchnote.scheduling.jobs import extend_visit_series
 from tests.support.schedule import (
     create_series_visits,
+    edit_following_visits,
     edit_visit,
     list_notification_types,
     list_scheduled_dates,
@@ -45,7 +46,10 @@ async def test_cancellation_for_a_patient_leaves_other_patients(agency):
 async def test_visit_in_progress_is_left_unchanged(agency, open_chart):
     response = await post_bulk_request(agency, "cancel")
 
-    assert (response.status_code, (await agency.get_visit(open_chart.visit_id))["status"]) == (204, "in_progress")
+    assert (response.status_code, (await agency.get_visit(open_chart.visit_id))["status"]) == (
+        204,
+        "in_progress",
+    )
 
 
 async def test_open_ended_cancellation_ends_the_series(agency):
@@ -104,7 +108,7 @@ async def test_substitute_keeps_a_visit_of_a_series_that_was_ended(agency):
     covered_visit = (await edit_visit(agency, visits[1], caregiverUid=agency.admin.uid)).json()
     await post_bulk_request(agency, "cancel")
 
-    await agency.manager.patch(f"/visits/{covered_visit['id']}/following", json={"version": 2, "taskCodes": []})
+    await edit_following_visits(agency, covered_visit, taskCodes=[])
 
     assert await list_scheduled_dates(agency) == ["01-20"]
 
@@ -153,3 +157,14 @@ async def test_cancel_future_visits_leaves_only_past_visits(agency, clock):
     await extend_series_after(agency, 2)
 
     assert await list_scheduled_dates(agency) == ["01-13"]
+
+
+async def test_cancelled_range_stays_empty_after_the_series_is_shortened_and_extended(agency):
+    visits = await create_series_visits(agency)
+    await post_bulk_request(agency, "cancel", startDate="2027-03-15", endDate="2027-03-21")
+
+    await edit_following_visits(agency, visits[0], endDate="2027-01-20")
+    await edit_following_visits(agency, visits[0], endDate=None)
+    await extend_series_after(agency, 3)
+
+    assert (await list_scheduled_dates(agency))[-3:] == ["03-03", "03-10", "03-24"]

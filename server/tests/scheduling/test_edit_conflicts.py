@@ -20,7 +20,9 @@ async def reassigned_chart(agency, scheduled_chart):
 
 
 async def test_chart_is_submitted_after_the_visit_moved_by_ten_minutes(agency, scheduled_chart, clock):
-    parse_success(await edit_visit(agency, scheduled_chart.visit, scheduledStart=clock.format_time(minutes=20)))
+    parse_success(
+        await edit_visit(agency, scheduled_chart.visit, scheduledStart=clock.format_time(minutes=20))
+    )
 
     visit = await scheduled_chart.work_visit()
 
@@ -50,8 +52,10 @@ async def test_clock_in_conflicts_after_reassignment(reassigned_chart):
     assert get_refusal(await reassigned_chart.clock_in()) == (409, "visit_reassigned", True)
 
 
-async def test_first_caregiver_is_still_heard_after_a_second_reassignment(agency, reassigned_chart):
-    parse_success(await edit_visit(agency, reassigned_chart.visit, version=2, caregiverUid=agency.manager.uid))
+async def test_first_caregivers_operation_is_stored_after_a_second_reassignment(agency, reassigned_chart):
+    parse_success(
+        await edit_visit(agency, reassigned_chart.visit, version=2, caregiverUid=agency.manager.uid)
+    )
 
     assert get_refusal(await reassigned_chart.clock_in()) == (409, "visit_reassigned", True)
 
@@ -151,7 +155,9 @@ async def test_added_task_blocks_the_clock_out_of_a_phone_that_has_it(agency, op
 
 
 async def test_diagnosis_that_another_user_changed_conflicts(agency, open_chart, clock):
-    other_visit = await agency.create_visit(patientId=open_chart.visit["patientId"], caregiverUid=agency.admin.uid)
+    other_visit = await agency.create_visit(
+        patientId=open_chart.visit["patientId"], caregiverUid=agency.admin.uid
+    )
     other_chart = ChartClient(agency.admin, clock, other_visit)
     await other_chart.clock_in()
     path, diagnosis = f"diagnoses/{uuid4()}", {"code": "I10", "description": "Hypertension"}

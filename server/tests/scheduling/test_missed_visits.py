@@ -64,7 +64,10 @@ async def test_clock_in_after_the_window_is_stored_as_a_broken_rule(scheduled_ch
 
 async def test_rescheduling_restores_a_missed_visit(agency, missed_visit, clock):
     response = await edit_visit(
-        agency, missed_visit, scheduledStart=clock.format_time(hours=1), scheduledEnd=clock.format_time(hours=2)
+        agency,
+        missed_visit,
+        scheduledStart=clock.format_time(hours=1),
+        scheduledEnd=clock.format_time(hours=2),
     )
 
     assert (response.json()["status"], response.json()["evvExceptions"]) == ("scheduled", [])

@@ -37,7 +37,10 @@ async def test_period_includes_a_night_shift_from_the_day_before(agency):
 async def test_newest_first_order_continues_from_its_cursor(agency):
     visits = await create_series_visits(agency)
 
-    assert await list_scheduled_dates(agency, order="newest_first", cursor=visits[2]["id"]) == ["01-20", "01-13"]
+    assert await list_scheduled_dates(agency, order="newest_first", cursor=visits[2]["id"]) == [
+        "01-20",
+        "01-13",
+    ]
 
 
 async def test_caregiver_cannot_list_the_visits_of_other_patients(agency):
@@ -67,7 +70,10 @@ async def test_overlapping_visit_shows_as_a_booking(agency):
 
     caregiver = await get_availability(agency)
 
-    assert (caregiver["bookedStart"], caregiver["bookedEnd"]) == ("2027-01-13T14:00:00Z", "2027-01-13T16:00:00Z")
+    assert (caregiver["bookedStart"], caregiver["bookedEnd"]) == (
+        "2027-01-13T14:00:00Z",
+        "2027-01-13T16:00:00Z",
+    )
 
 
 async def test_adjacent_visit_is_no_booking(agency):

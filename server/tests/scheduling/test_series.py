@@ -16,7 +16,9 @@ from tests.support.schedule import (
 
 
 async def list_inactive_assignee_uids(agency):
-    return [item["uid"] for item in (await agency.manager.get("/schedule/inactive-assignees")).json()["items"]]
+    return [
+        item["uid"] for item in (await agency.manager.get("/schedule/inactive-assignees")).json()["items"]
+    ]
 
 
 async def test_series_creates_visits_on_its_weekdays_through_its_end_date(agency):

@@ -22,7 +22,9 @@ async def visits(agency):
 
 
 async def cancel_following_visits(agency, visit):
-    parse_success(await agency.manager.post(f"/visits/{visit['id']}/following/cancel", json={"reason": "Moved away"}))
+    parse_success(
+        await agency.manager.post(f"/visits/{visit['id']}/following/cancel", json={"reason": "Moved away"})
+    )
 
 
 async def list_start_times(agency):
@@ -39,7 +41,9 @@ async def test_visit_that_a_phone_holds_offline_can_be_worked_after_the_edit(age
     parse_success(await edit_following_visits(agency, visits[0], startTime="09:10", weekdays=[1, 3]))
     clock.advance_time(hours=23)
 
-    visit = await ChartClient(agency.caregiver, clock, await agency.get_visit(visits[0]["id"]) | {"version": 1}).work_visit()
+    visit = await ChartClient(
+        agency.caregiver, clock, await agency.get_visit(visits[0]["id"]) | {"version": 1}
+    ).work_visit()
 
     assert visit["status"] == "submitted"
 
@@ -53,7 +57,9 @@ async def test_edit_keeps_a_substitute_on_a_later_visit(agency, visits):
 
 
 async def test_edit_keeps_a_moved_visit_on_its_day(agency, visits):
-    await edit_visit(agency, visits[1], scheduledStart="2027-01-21T14:00:00Z", scheduledEnd="2027-01-21T16:00:00Z")
+    await edit_visit(
+        agency, visits[1], scheduledStart="2027-01-21T14:00:00Z", scheduledEnd="2027-01-21T16:00:00Z"
+    )
 
     await edit_following_visits(agency, visits[0], startTime="09:30", weekdays=[3])
 

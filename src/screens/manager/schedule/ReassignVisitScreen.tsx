@@ -8,8 +8,8 @@ import { ListScreen } from '../../../components/ListScreen';
 import { Notice } from '../../../components/Notice';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { isVisitUnstarted } from '../../../domain/chartRules';
 import { getDisplayStatus } from '../../../domain/clockRules';
-import { isNotStarted } from '../../../domain/schedule';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useGetVisitSeriesQuery } from '../../../store/api/scheduleApi';
 import { useGetVisitQuery } from '../../../store/api/visitsApi';
@@ -23,7 +23,7 @@ import { useSeriesScopeOptions } from './useSeriesScopeOptions';
 export function ReassignVisitScreen({ route }: ScreenProps<'ReassignVisit'>) {
   const { t } = useTranslation(['schedule', 'common']);
   const query = useGetVisitQuery(route.params.visitId);
-  if (query.currentData && isNotStarted(query.currentData)) {
+  if (query.currentData && isVisitUnstarted(query.currentData)) {
     return <ReassignForm visit={query.currentData} />;
   }
   return (

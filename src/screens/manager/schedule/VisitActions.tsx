@@ -11,7 +11,7 @@ import { Card } from '../../../components/Card';
 import { ListRow } from '../../../components/ListRow';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { Section } from '../../../components/Section';
-import { isNotStarted } from '../../../domain/schedule';
+import { isVisitUnstarted } from '../../../domain/chartRules';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/session/sessionSlice';
 import type { Visit, VisitStatus } from '../../../types/api';
@@ -35,14 +35,14 @@ export function VisitActionBar({ visit }: { visit: Visit }) {
   const params = { visitId: visit.id };
   return (
     <ButtonRow>
-      {isNotStarted(visit) && (
+      {isVisitUnstarted(visit) && (
         <Button
           variant="secondary"
           label={t('reassign.action')}
           onPress={() => navigation.navigate('ReassignVisit', params)}
         />
       )}
-      {(isNotStarted(visit) || visit.status === 'in_progress') && (
+      {(isVisitUnstarted(visit) || visit.status === 'in_progress') && (
         <EditButton visit={visit} variant={variant} />
       )}
       {visit.submissionCount > 0 && (
@@ -152,7 +152,7 @@ export function VisitActionList({ visit }: { visit: Visit }) {
           />
         )}
       </Card>
-      {isNotStarted(visit) && (
+      {isVisitUnstarted(visit) && (
         <Button
           variant="destructive"
           label={t('cancel.title')}

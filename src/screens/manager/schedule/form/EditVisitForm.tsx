@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../../../components/Button';
 import { Notice } from '../../../../components/Notice';
 import { Screen } from '../../../../components/Screen';
-import { isNotStarted } from '../../../../domain/schedule';
+import { isVisitUnstarted } from '../../../../domain/chartRules';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import type { VisitSeries } from '../../../../store/api/scheduleApi';
 import type { Visit } from '../../../../types/api';
@@ -57,9 +57,9 @@ export function EditVisitForm({ visit, series }: EditVisitFormProps) {
       <PatientFields
         form={form}
         visit={visit}
-        isPatientFixed={Boolean(series) || !isNotStarted(visit)}
+        isPatientFixed={Boolean(series) || !isVisitUnstarted(visit)}
       >
-        {isNotStarted(visit) && (
+        {isVisitUnstarted(visit) && (
           <CaregiverField form={form} visitId={visit.id} />
         )}
       </PatientFields>

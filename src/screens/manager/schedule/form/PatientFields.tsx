@@ -71,7 +71,7 @@ function PatientField({ form, visit }: PatientFieldsProps) {
       />
       {isOpen && (
         <PatientPickerSheet
-          selectedId={value}
+          selectedId={form.getValues('patientId')}
           onSelect={patient => {
             form.setValue('patientName', patient.name, { shouldDirty: true });
             onChange(patient.id);
