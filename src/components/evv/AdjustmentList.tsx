@@ -5,6 +5,7 @@ import type { Schemas } from '../../types/api';
 import { Card } from '../Card';
 import { InfoRow } from '../InfoRow';
 import { Typography } from '../Typography';
+import { ChangeRow } from './ChangeRow';
 import { useReasonName } from './useReasonName';
 
 type Adjustment = Schemas['VisitAdjustmentResponse'];
@@ -26,20 +27,20 @@ function AdjustmentCard({ adjustment }: { adjustment: Adjustment }) {
       label: t('times.start'),
       isChanged: previousStart !== newStart,
       previousValue: previousStart && formatDateTime(previousStart),
-      newValue: newStart && formatDateTime(newStart),
+      value: newStart && formatDateTime(newStart),
     },
     {
       label: t('times.end'),
       isChanged: previousEnd !== newEnd,
       previousValue: previousEnd && formatDateTime(previousEnd),
-      newValue: newEnd && formatDateTime(newEnd),
+      value: newEnd && formatDateTime(newEnd),
     },
     {
       label: t('times.service'),
       isChanged:
         adjustment.previousServiceTypeName !== adjustment.newServiceTypeName,
       previousValue: adjustment.previousServiceTypeName,
-      newValue: adjustment.newServiceTypeName,
+      value: adjustment.newServiceTypeName,
     },
   ].filter(({ isChanged }) => isChanged);
 
@@ -56,15 +57,13 @@ function AdjustmentCard({ adjustment }: { adjustment: Adjustment }) {
           })}
         </Typography>
       </View>
-      {changes.map(({ label, previousValue, newValue }) => (
-        <View key={label}>
-          <InfoRow label={label} value={newValue ?? ''} />
-          {previousValue ? (
-            <Typography variant="caption">
-              {t('adjustment.previousValue', { value: previousValue })}
-            </Typography>
-          ) : null}
-        </View>
+      {changes.map(({ label, value, previousValue }) => (
+        <ChangeRow
+          key={label}
+          label={label}
+          value={value}
+          previousValue={previousValue}
+        />
       ))}
       {adjustment.acknowledgedExceptionCodes.length > 0 && (
         <InfoRow

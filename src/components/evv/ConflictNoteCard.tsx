@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import {
+  describeClinicalContent,
+  getClinicalState,
+} from '../../domain/clinicalRecords';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
 import type { Note } from '../../types/api';
@@ -111,17 +115,19 @@ function RefusedOperationRow({
     }
     case 'diagnosis':
     case 'medication': {
-      const { body } = operation;
+      const content = {
+        status: 'active' as const,
+        isEnteredInError: false,
+        ...operation.body,
+      };
+      const { title, detail } = describeClinicalContent(content);
       return (
         <InfoRow
           label={t(`conflict.${operation.kind}`)}
           value={joinLines(
-            'code' in body
-              ? `${body.code} · ${body.description}`
-              : `${body.name} · ${body.dose} · ${body.route} · ${body.frequency}`,
-            t(
-              `conflict.statuses.${body.isEnteredInError ? 'enteredInError' : (body.status ?? 'active')}`,
-            ),
+            title,
+            detail,
+            t(`conflict.statuses.${getClinicalState(content)}`),
           )}
         />
       );

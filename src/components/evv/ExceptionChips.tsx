@@ -2,17 +2,12 @@ import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { UNPAID_WORK_CODES } from '../../domain/exceptionActions';
 import { spacing, type Tone } from '../../theme/tokens';
 import type { Schemas } from '../../types/api';
 import { StatusChip } from '../StatusChip';
 
 type EvvException = Schemas['EvvExceptionResponse'];
-
-const UNPAID_WORK_CODES: EvvException['code'][] = [
-  'missing_clock_in',
-  'missing_clock_out',
-  'sync_conflict',
-];
 
 /** An exception that can mean unpaid work is an error; any other is a warning. */
 export function getExceptionTone({ code, isAcknowledged }: EvvException): Tone {

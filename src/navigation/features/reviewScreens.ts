@@ -1,3 +1,5 @@
+import { AdjustVisitScreen } from '../../screens/manager/exceptions/adjustment/AdjustVisitScreen';
+import { PaperVisitScreen } from '../../screens/manager/exceptions/adjustment/PaperVisitScreen';
 import { ExceptionListScreen } from '../../screens/manager/exceptions/ExceptionListScreen';
 import { VisitVerificationScreen } from '../../screens/manager/exceptions/VisitVerificationScreen';
 import { QaQueueScreen } from '../../screens/manager/qa/QaQueueScreen';
@@ -10,5 +12,7 @@ export const reviewScreens: FeatureScreens = {
     QaReview: QaReviewScreen,
     ExceptionList: ExceptionListScreen,
     VisitVerification: VisitVerificationScreen,
+    AdjustVisit: AdjustVisitScreen,
+    PaperVisit: PaperVisitScreen,
   },
 };

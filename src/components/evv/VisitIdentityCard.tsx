@@ -1,0 +1,32 @@
+import type { ReactNode } from 'react';
+import type { VisitSummary } from '../../types/api';
+import { Card, Divider } from '../Card';
+import { PersonRow } from '../PersonRow';
+import { VisitStatusChip } from '../VisitStatusChip';
+import { ExceptionChips } from './ExceptionChips';
+
+interface VisitIdentityCardProps {
+  visit: VisitSummary;
+  showsExceptions?: boolean;
+  /** Rows under a hairline. */
+  children?: ReactNode;
+}
+
+export function VisitIdentityCard({
+  visit,
+  showsExceptions,
+  children,
+}: VisitIdentityCardProps) {
+  return (
+    <Card>
+      <PersonRow
+        name={visit.patientName}
+        detail={`${visit.caregiverName} · ${visit.serviceTypeName}`}
+        chip={<VisitStatusChip visit={visit} />}
+      />
+      {showsExceptions && <ExceptionChips exceptions={visit.evvExceptions} />}
+      {children ? <Divider /> : null}
+      {children}
+    </Card>
+  );
+}
