@@ -20,6 +20,7 @@ export async function addSectionComment(
   await phone.getField(phone.t('qa:comment.label')).fill(text);
   await phone.tapButton(phone.t('qa:comment.submit'));
   await expect(phone.getField(phone.t('qa:comment.label'))).toBeHidden();
+  await expect(phone.getText(text)).toBeVisible();
 }
 
 export async function returnChart(phone: Phone, comment: string) {

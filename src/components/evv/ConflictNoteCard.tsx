@@ -59,7 +59,7 @@ function RefusedOperationRow({
   note,
   uploadedPhotoIds,
 }: ConflictNoteCardProps & { operation: Note['refusedOperations'][number] }) {
-  const { t } = useTranslation(['exceptions', 'common']);
+  const { t } = useTranslation(['exceptions', 'common', 'clinical']);
   const { formatDateTime, formatTime } = useDateFormat();
   const dateTime = formatDateTime(operation.effectiveTime);
 
@@ -127,7 +127,7 @@ function RefusedOperationRow({
           value={joinLines(
             title,
             detail,
-            t(`conflict.statuses.${getClinicalState(content)}`),
+            t(`clinical:states.${getClinicalState(content)}`),
           )}
         />
       );

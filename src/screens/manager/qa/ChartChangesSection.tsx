@@ -17,7 +17,7 @@ interface ChartChangesSectionProps {
 }
 
 export function ChartChangesSection(contents: ChartChangesSectionProps) {
-  const { t } = useTranslation(['qa', 'common', 'exceptions']);
+  const { t } = useTranslation(['qa', 'common', 'clinical']);
   const { tasks, clinicalRecords, notes } = compareCharts(
     contents.previous,
     contents.current,
@@ -29,7 +29,7 @@ export function ChartChangesSection(contents: ChartChangesSectionProps) {
     return [
       title,
       detail,
-      t(`exceptions:conflict.statuses.${getClinicalState(record)}`),
+      t(`clinical:states.${getClinicalState(record)}`),
     ].join(' · ');
   };
   const rows = [

@@ -75,7 +75,7 @@ export function PaperVisitScreen() {
       {openPicker === 'patient' && (
         <PatientPickerSheet
           includesDischarged
-          selectedId={patientField.value}
+          selectedId={form.getValues('patientId')}
           onClose={closePicker}
           onSelect={patient => {
             patientField.onChange(patient.id);
@@ -90,7 +90,7 @@ export function PaperVisitScreen() {
         <MemberPickerSheet
           includesDeactivated
           title={t('common:roles.caregiver')}
-          selectedUid={caregiverField.value}
+          selectedUid={form.getValues('caregiverUid')}
           onClose={closePicker}
           onSelect={member => {
             caregiverField.onChange(member.uid);
