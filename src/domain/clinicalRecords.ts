@@ -36,3 +36,15 @@ export function describeClinicalContent(content: ClinicalContent): {
         detail: [content.dose, content.route, content.frequency].join(' · '),
       };
 }
+
+function listTextValues(content: ClinicalContent): string[] {
+  return 'code' in content
+    ? [content.code, content.description]
+    : [content.name, content.dose, content.route, content.frequency];
+}
+
+/** Returns the text values of `previous` that differ in `current`, another version of the same record. */
+export function listReplacedValues(previous: ClinicalContent, current: ClinicalContent): string[] {
+  const currentValues = listTextValues(current);
+  return listTextValues(previous).filter((value, index) => value !== currentValues[index]);
+}

@@ -4,10 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { FormSelectField } from '../form/FormSelectField';
 import { FormSheet } from '../form/FormSheet';
 import { OptionRow } from '../OptionRow';
+import { Typography } from '../Typography';
 
 export interface ClinicalSheetProps<Item, Body> {
   /** The record to edit, or undefined to add one. */
   record?: Item;
+  /** Shown at the top, since the sheet can cover the screen's header. */
+  patientName?: string;
   /** `body.version` is the record's version when the sheet opened. The sheet closes when the promise resolves. */
   onSave(body: Body): Promise<unknown>;
   onClose(): void;
@@ -33,6 +36,7 @@ export function ClinicalRecordSheet<Values extends ClinicalValues>({
   kind,
   form,
   record,
+  patientName,
   onSave,
   onClose,
   children,
@@ -52,6 +56,7 @@ export function ClinicalRecordSheet<Values extends ClinicalValues>({
       onSubmit={async values => isDirty && onSave(values)}
       onClose={onClose}
     >
+      {patientName ? <Typography variant="label" colour="secondaryText">{patientName}</Typography> : null}
       {record && (
         <FormSelectField
           form={form}

@@ -18,7 +18,7 @@ type DiagnosisValues = Required<Schemas['DiagnosisRequest']>;
 export function DiagnosisSheet({
   record,
   onSave,
-  onClose,
+  ...sheetProps
 }: ClinicalSheetProps<Diagnosis, DiagnosisValues>) {
   const { t } = useTranslation('clinical');
   const form = useForm<DiagnosisValues>({
@@ -51,7 +51,7 @@ export function DiagnosisSheet({
       form={form}
       record={record}
       onSave={saveDiagnosis}
-      onClose={onClose}
+      {...sheetProps}
     >
       <DiagnosisCodeSearch onSelect={applySearchResult} />
       <FormTextField

@@ -21,7 +21,7 @@ const COMMON_FREQUENCIES = [
 export function MedicationSheet({
   record,
   onSave,
-  onClose,
+  ...sheetProps
 }: ClinicalSheetProps<Medication, MedicationValues>) {
   const { t } = useTranslation('clinical');
   const form = useForm<MedicationValues>({
@@ -54,7 +54,7 @@ export function MedicationSheet({
       form={form}
       record={record}
       onSave={saveMedication}
-      onClose={onClose}
+      {...sheetProps}
     >
       <FormTextField
         {...fieldProps}

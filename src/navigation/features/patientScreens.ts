@@ -1,3 +1,5 @@
+import { ClinicalHistoryScreen } from '../../screens/common/patientProfile/ClinicalHistoryScreen';
+import { PastVisitsScreen } from '../../screens/common/patientProfile/PastVisits';
 import { PatientProfileScreen } from '../../screens/common/patientProfile/PatientProfileScreen';
 import { HomeLocationScreen } from '../../screens/manager/patients/HomeLocationScreen';
 import { PatientFormScreen } from '../../screens/manager/patients/PatientFormScreen';
@@ -7,7 +9,7 @@ import { ReferralListScreen } from '../../screens/manager/referrals/ReferralList
 import type { FeatureScreens } from '../types';
 
 export const patientScreens: FeatureScreens = {
-  member: { PatientProfile: PatientProfileScreen },
+  member: { PatientProfile: PatientProfileScreen, PastVisits: PastVisitsScreen, ClinicalHistory: ClinicalHistoryScreen },
   manager: {
     PatientForm: PatientFormScreen,
     HomeLocation: HomeLocationScreen,

@@ -9,7 +9,7 @@ import {
   type WriteResult,
 } from './queryFunctions';
 
-type RecordWrite<Body> = QueueableWrite & {
+export type RecordWrite<Body> = QueueableWrite & {
   patientId: string;
   recordId: string;
   body: Body;
