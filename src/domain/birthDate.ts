@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
-type BirthDateErrorCode = 'dob_invalid' | 'dob_year_incomplete' | 'dob_too_early' | 'dob_in_future';
+type BirthDateErrorCode =
+  'dob_invalid' | 'dob_year_incomplete' | 'dob_too_early' | 'dob_in_future';
 
 export type BirthDateResult =
   | { date: string; errorCode?: undefined }
@@ -9,8 +10,18 @@ export type BirthDateResult =
 const MIN_YEAR = 1900;
 
 const MONTH_NAMES = [
-  ['january', 'enero'], ['february', 'febrero'], ['march', 'marzo'], ['april', 'abril'], ['may', 'mayo'], ['june', 'junio'],
-  ['july', 'julio'], ['august', 'agosto'], ['september', 'septiembre'], ['october', 'octubre'], ['november', 'noviembre'], ['december', 'diciembre'],
+  ['january', 'enero'],
+  ['february', 'febrero'],
+  ['march', 'marzo'],
+  ['april', 'abril'],
+  ['may', 'mayo'],
+  ['june', 'junio'],
+  ['july', 'julio'],
+  ['august', 'agosto'],
+  ['september', 'septiembre'],
+  ['october', 'octubre'],
+  ['november', 'noviembre'],
+  ['december', 'diciembre'],
 ];
 
 /** A day comes first only before a month name. Accepting 25/03/1941 would invite a misread 04/03/1941. */
@@ -22,9 +33,13 @@ const DATE_FORMATS = [
   { pattern: /^(\d{2})(\d{2})(\d{4})$/, order: 'mdy' },
 ];
 
-function splitDateParts(text: string): { year: string; month: string; day: string } | null {
+function splitDateParts(
+  text: string,
+): { year: string; month: string; day: string } | null {
   const tokens = text.toLowerCase().match(/\d+|[a-z]+/g) ?? [];
-  const spacedText = tokens.filter(token => !/^(st|nd|rd|th|of|de|del)$/.test(token)).join(' ');
+  const spacedText = tokens
+    .filter(token => !/^(st|nd|rd|th|of|de|del)$/.test(token))
+    .join(' ');
   for (const { pattern, order } of DATE_FORMATS) {
     const match = spacedText.match(pattern);
     if (match) {
@@ -37,7 +52,11 @@ function splitDateParts(text: string): { year: string; month: string; day: strin
 
 /** Returns the month number, or 0 for an unknown name. */
 function parseMonth(text: string): number {
-  return Number(text) || MONTH_NAMES.findIndex(names => names.some(name => name.startsWith(text))) + 1;
+  return (
+    Number(text) ||
+    MONTH_NAMES.findIndex(names => names.some(name => name.startsWith(text))) +
+      1
+  );
 }
 
 /** Parses a date as it is typed in the US. `today` and the result are `YYYY-MM-DD`, without a time zone. */
@@ -52,7 +71,11 @@ export function parseBirthDate(text: string, today: string): BirthDateResult {
     return { errorCode: 'dob_year_incomplete' };
   }
   const year = Number(hasShortYear ? `19${parts.year}` : parts.year);
-  const date = DateTime.utc(year, parseMonth(parts.month), Number(parts.day)).toISODate();
+  const date = DateTime.utc(
+    year,
+    parseMonth(parts.month),
+    Number(parts.day),
+  ).toISODate();
   if (date === null) {
     return { errorCode: 'dob_invalid' };
   }
@@ -70,6 +93,9 @@ export function formatBirthDateInput(date: string): string {
 
 /** Returns the completed years between two `YYYY-MM-DD` dates. */
 export function computeAge(birthDate: string, today: string): number {
-  const yearDifference = Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
-  return today.slice(5) < birthDate.slice(5) ? yearDifference - 1 : yearDifference;
+  const yearDifference =
+    Number(today.slice(0, 4)) - Number(birthDate.slice(0, 4));
+  return today.slice(5) < birthDate.slice(5)
+    ? yearDifference - 1
+    : yearDifference;
 }

@@ -44,7 +44,12 @@ function listTextValues(content: ClinicalContent): string[] {
 }
 
 /** Returns the text values of `previous` that differ in `current`, another version of the same record. */
-export function listReplacedValues(previous: ClinicalContent, current: ClinicalContent): string[] {
+export function listReplacedValues(
+  previous: ClinicalContent,
+  current: ClinicalContent,
+): string[] {
   const currentValues = listTextValues(current);
-  return listTextValues(previous).filter((value, index) => value !== currentValues[index]);
+  return listTextValues(previous).filter(
+    (value, index) => value !== currentValues[index],
+  );
 }

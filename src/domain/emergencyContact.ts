@@ -6,6 +6,9 @@ const US_PHONE_PATTERN = /(?:\(|\b)\d{3}\)?[ .-]?\d{3}[ .-]?\d{4}\b/;
 export function getEmergencyPhone({
   emergencyContact,
   emergencyContactPhone,
-}: Pick<Patient, 'emergencyContact' | 'emergencyContactPhone'>): string | undefined {
-  return emergencyContactPhone ?? emergencyContact?.match(US_PHONE_PATTERN)?.[0];
+}: Pick<Patient, 'emergencyContact' | 'emergencyContactPhone'>):
+  string | undefined {
+  return (
+    emergencyContactPhone ?? emergencyContact?.match(US_PHONE_PATTERN)?.[0]
+  );
 }

@@ -2,7 +2,15 @@ import type { Patient, Schemas, TaskCode } from '../types/api';
 import { formatBirthDateInput, parseBirthDate } from './birthDate';
 
 export const EMPTY_DEMOGRAPHICS = {
-  firstName: '', lastName: '', dob: '', phone: '', addressLine1: '', addressLine2: '', city: '', state: '', postalCode: '',
+  firstName: '',
+  lastName: '',
+  dob: '',
+  phone: '',
+  addressLine1: '',
+  addressLine2: '',
+  city: '',
+  state: '',
+  postalCode: '',
 };
 
 export type DemographicValues = typeof EMPTY_DEMOGRAPHICS;
@@ -16,7 +24,13 @@ export interface PatientFormValues extends DemographicValues {
   defaultTaskCodes: TaskCode[];
 }
 
-export const ADDRESS_FIELDS = ['addressLine1', 'addressLine2', 'city', 'state', 'postalCode'] as const;
+export const ADDRESS_FIELDS = [
+  'addressLine1',
+  'addressLine2',
+  'city',
+  'state',
+  'postalCode',
+] as const;
 
 export function buildPatientFormValues(patient?: Patient): PatientFormValues {
   return {
@@ -31,16 +45,30 @@ export function buildPatientFormValues(patient?: Patient): PatientFormValues {
 }
 
 function buildDemographicValues(patient: Patient): DemographicValues {
-  const { firstName, lastName, addressLine1, city, state, postalCode } = patient;
+  const { firstName, lastName, addressLine1, city, state, postalCode } =
+    patient;
   return {
-    firstName, lastName, dob: formatBirthDateInput(patient.dob), phone: patient.phone ?? '',
-    addressLine1, addressLine2: patient.addressLine2 ?? '', city, state, postalCode,
+    firstName,
+    lastName,
+    dob: formatBirthDateInput(patient.dob),
+    phone: patient.phone ?? '',
+    addressLine1,
+    addressLine2: patient.addressLine2 ?? '',
+    city,
+    state,
+    postalCode,
   };
 }
 
 /** Converts the typed birth date to `YYYY-MM-DD`. The server normalises the other fields. */
-export function buildDemographicsBody<Values extends DemographicValues>(values: Values, today: string): Values {
-  return { ...values, dob: parseBirthDate(values.dob, today).date ?? values.dob };
+export function buildDemographicsBody<Values extends DemographicValues>(
+  values: Values,
+  today: string,
+): Values {
+  return {
+    ...values,
+    dob: parseBirthDate(values.dob, today).date ?? values.dob,
+  };
 }
 
 /** Returns only the edited fields, so that saving keeps another manager's changes to the rest. */
@@ -50,12 +78,15 @@ export function buildPatientChanges(
   today: string,
 ): Schemas['UpdatePatientRequest'] {
   const body = buildDemographicsBody(values, today);
-  const changedFields = (Object.keys(values) as (keyof PatientFormValues)[]).filter(
-    field => String(values[field]) !== String(initialValues[field]),
-  );
+  const changedFields = (
+    Object.keys(values) as (keyof PatientFormValues)[]
+  ).filter(field => String(values[field]) !== String(initialValues[field]));
   return Object.fromEntries(changedFields.map(field => [field, body[field]]));
 }
 
-export function formatFullName({ firstName, lastName }: DemographicValues): string {
+export function formatFullName({
+  firstName,
+  lastName,
+}: DemographicValues): string {
   return `${firstName.trim()} ${lastName.trim()}`;
 }

@@ -16,6 +16,7 @@ class Icd10Code(Base):
     # The C collation lets a prefix search use the primary key.
     code: Mapped[str] = mapped_column(Text(collation="C"), primary_key=True)
     description: Mapped[str]
+    # `translate` splits words at punctuation and drops apostrophes, as the search does with its query.
     search_vector: Mapped[str] = mapped_column(
-        TSVECTOR, Computed("to_tsvector('simple', description)", persisted=True)
+        TSVECTOR, Computed("to_tsvector('simple', translate(description, '-/.''', '   '))", persisted=True)
     )

@@ -1,4 +1,5 @@
 import re
+import unicodedata
 
 from sqlalchemy import func
 
@@ -31,7 +32,8 @@ async def _search_by_code(context: BaseContext, query: str) -> list[DiagnosisCod
 
 async def _search_by_words(context: BaseContext, query: str) -> list[DiagnosisCodeResponse]:
     """Match each word as a prefix. Shorter descriptions are more general, so they sort first."""
-    words = re.findall(r"[^\W_]+", query.lower())
+    folded_query = re.sub("[\u0300-\u036f'\u2019]", "", unicodedata.normalize("NFKD", query)).lower()
+    words = re.findall(r"[a-z0-9]+", folded_query)
     if not words:
         return []
     text_query = func.to_tsquery("simple", " & ".join(f"{word}:*" for word in set(words)))

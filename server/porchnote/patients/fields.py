@@ -38,10 +38,9 @@ def _normalise_postal_code(value: str) -> str:
 
 def parse_diagnosis_code(value: str) -> str | None:
     """Return an ICD-10-CM code in upper case with its dot (`e119` gives `E11.9`), or else None."""
-    match = re.fullmatch(r"([A-Z][0-9A-Z]{2})([0-9A-Z]{1,4})?", re.sub(r"[ .,]", "", value.upper()))
-    if not match or not re.search(r"[0-9]", match[1]):
-        return None
-    return ".".join(filter(None, match.groups()))
+    # A space or a comma before a letter starts a second code, so "I10 R54" does not become "I10.R54".
+    match = re.fullmatch(r"([A-Z])[ .]?([0-9][0-9A-Z]|[A-Z][0-9])(?:\.|[ .,]+(?=[0-9]))?([0-9A-Z]{0,4})", value.strip().upper())
+    return match and f"{match[1]}{match[2]}.{match[3]}".rstrip(".")
 
 
 def _normalise_diagnosis_code(value: str) -> str:

@@ -56,7 +56,11 @@ export function ClinicalRecordSheet<Values extends ClinicalValues>({
       onSubmit={async values => isDirty && onSave(values)}
       onClose={onClose}
     >
-      {patientName ? <Typography variant="label" colour="secondaryText">{patientName}</Typography> : null}
+      {patientName ? (
+        <Typography variant="label" colour="secondaryText">
+          {patientName}
+        </Typography>
+      ) : null}
       {record && (
         <FormSelectField
           form={form}

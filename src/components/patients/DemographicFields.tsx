@@ -9,15 +9,27 @@ import { FormTextField } from '../form/FormTextField';
 import { useBirthDateFormat } from './useBirthDateFormat';
 
 /** Digits with separators and a return key. */
-const DIGITS_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
+const DIGITS_KEYBOARD =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'phone-pad';
 
 /** The name, birth date, phone and address of a patient or a referral. It needs a `FormProvider`. */
-export function DemographicFields({ addressNotice }: { addressNotice?: ReactNode }) {
+export function DemographicFields({
+  addressNotice,
+}: {
+  addressNotice?: ReactNode;
+}) {
   const { t } = useTranslation('patients');
   const form = useFormContext<DemographicValues>();
   const { today, formatBirthDate } = useBirthDateFormat();
-  const birthDate = parseBirthDate(useWatch({ control: form.control, name: 'dob' }), today).date;
-  const nameProps = { form, autoCapitalize: 'words', autoCorrect: false } as const;
+  const birthDate = parseBirthDate(
+    useWatch({ control: form.control, name: 'dob' }),
+    today,
+  ).date;
+  const nameProps = {
+    form,
+    autoCapitalize: 'words',
+    autoCorrect: false,
+  } as const;
 
   function validateBirthDate(text: string): string | undefined {
     const { errorCode } = parseBirthDate(text, today);
@@ -27,8 +39,18 @@ export function DemographicFields({ addressNotice }: { addressNotice?: ReactNode
   return (
     <>
       <FormSection title={t('form.patientSection')}>
-        <FormTextField {...nameProps} name="firstName" nextField="lastName" label={t('fields.firstName')} />
-        <FormTextField {...nameProps} name="lastName" nextField="dob" label={t('fields.lastName')} />
+        <FormTextField
+          {...nameProps}
+          name="firstName"
+          nextField="lastName"
+          label={t('fields.firstName')}
+        />
+        <FormTextField
+          {...nameProps}
+          name="lastName"
+          nextField="dob"
+          label={t('fields.lastName')}
+        />
         <FormTextField
           form={form}
           name="dob"
@@ -40,14 +62,49 @@ export function DemographicFields({ addressNotice }: { addressNotice?: ReactNode
           autoCorrect={false}
           validate={validateBirthDate}
         />
-        <FormTextField form={form} name="phone" nextField="addressLine1" label={t('fields.phone')} inputMode="tel" isOptional />
+        <FormTextField
+          form={form}
+          name="phone"
+          nextField="addressLine1"
+          label={t('fields.phone')}
+          inputMode="tel"
+          isOptional
+        />
       </FormSection>
       <FormSection title={t('form.addressSection')}>
-        <FormTextField {...nameProps} name="addressLine1" nextField="addressLine2" label={t('fields.addressLine1')} />
-        <FormTextField {...nameProps} name="addressLine2" nextField="city" label={t('fields.addressLine2')} isOptional />
-        <FormTextField {...nameProps} name="city" nextField="state" label={t('fields.city')} />
-        <FormTextField {...nameProps} name="state" nextField="postalCode" label={t('fields.state')} autoCapitalize="characters" />
-        <FormTextField form={form} name="postalCode" label={t('fields.postalCode')} keyboardType={DIGITS_KEYBOARD} enterKeyHint="done" />
+        <FormTextField
+          {...nameProps}
+          name="addressLine1"
+          nextField="addressLine2"
+          label={t('fields.addressLine1')}
+        />
+        <FormTextField
+          {...nameProps}
+          name="addressLine2"
+          nextField="city"
+          label={t('fields.addressLine2')}
+          isOptional
+        />
+        <FormTextField
+          {...nameProps}
+          name="city"
+          nextField="state"
+          label={t('fields.city')}
+        />
+        <FormTextField
+          {...nameProps}
+          name="state"
+          nextField="postalCode"
+          label={t('fields.state')}
+          autoCapitalize="characters"
+        />
+        <FormTextField
+          form={form}
+          name="postalCode"
+          label={t('fields.postalCode')}
+          keyboardType={DIGITS_KEYBOARD}
+          enterKeyHint="done"
+        />
         {addressNotice}
       </FormSection>
     </>

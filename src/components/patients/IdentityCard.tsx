@@ -20,7 +20,11 @@ interface IdentityCardProps {
 }
 
 /** The demographics of a patient or a referral, with buttons for directions and a call. */
-export function IdentityCard({ person: { name, dob, address, phone }, chip, children }: IdentityCardProps) {
+export function IdentityCard({
+  person: { name, dob, address, phone },
+  chip,
+  children,
+}: IdentityCardProps) {
   const { t } = useTranslation('patients');
   const { formatBirthDate } = useBirthDateFormat();
   const { openDialer, openDirections } = useExternalApps();
@@ -28,19 +32,31 @@ export function IdentityCard({ person: { name, dob, address, phone }, chip, chil
     <Card>
       <PersonRow name={name} chip={chip} />
       <Divider />
-      <InfoRow icon={Cake} label={t('fields.dob')} value={formatBirthDate(dob)} />
+      <InfoRow
+        icon={Cake}
+        label={t('fields.dob')}
+        value={formatBirthDate(dob)}
+      />
       <ActionRow
         icon={MapPin}
         label={t('fields.address')}
         value={address}
-        action={{ icon: Navigation, label: t('directions'), onPress: () => openDirections(address) }}
+        action={{
+          icon: Navigation,
+          label: t('directions'),
+          onPress: () => openDirections(address),
+        }}
       />
       {phone ? (
         <ActionRow
           icon={Smartphone}
           label={t('fields.phone')}
           value={phone}
-          action={{ icon: Phone, label: t('call', { name }), onPress: () => openDialer(phone) }}
+          action={{
+            icon: Phone,
+            label: t('call', { name }),
+            onPress: () => openDialer(phone),
+          }}
         />
       ) : null}
       {children}

@@ -9,7 +9,11 @@ import { ReferralListScreen } from '../../screens/manager/referrals/ReferralList
 import type { FeatureScreens } from '../types';
 
 export const patientScreens: FeatureScreens = {
-  member: { PatientProfile: PatientProfileScreen, PastVisits: PastVisitsScreen, ClinicalHistory: ClinicalHistoryScreen },
+  member: {
+    PatientProfile: PatientProfileScreen,
+    PastVisits: PastVisitsScreen,
+    ClinicalHistory: ClinicalHistoryScreen,
+  },
   manager: {
     PatientForm: PatientFormScreen,
     HomeLocation: HomeLocationScreen,

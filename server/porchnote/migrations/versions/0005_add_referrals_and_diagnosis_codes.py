@@ -27,7 +27,7 @@ def upgrade() -> None:
         sa.Column(
             "search_vector",
             postgresql.TSVECTOR(),
-            sa.Computed("to_tsvector('simple', description)", persisted=True),
+            sa.Computed("to_tsvector('simple', translate(description, '-/.''', '   '))", persisted=True),
             nullable=False,
         ),
         sa.PrimaryKeyConstraint("code", name=op.f("pk_icd10_codes")),

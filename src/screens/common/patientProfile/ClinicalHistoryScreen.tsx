@@ -5,28 +5,42 @@ import { ClinicalSummary } from '../../../components/clinical/ClinicalSummary';
 import { ListScreen } from '../../../components/ListScreen';
 import { PagedList } from '../../../components/PagedList';
 import { Typography } from '../../../components/Typography';
-import { type ClinicalContent, getClinicalState, listReplacedValues } from '../../../domain/clinicalRecords';
+import {
+  type ClinicalContent,
+  getClinicalState,
+  listReplacedValues,
+} from '../../../domain/clinicalRecords';
 import { getLocalDate } from '../../../domain/time';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useListClinicalRevisionsInfiniteQuery } from '../../../store/api/clinicalRecordsApi';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/routes';
 
-export function ClinicalHistoryScreen({ route }: ScreenProps<'ClinicalHistory'>) {
+export function ClinicalHistoryScreen({
+  route,
+}: ScreenProps<'ClinicalHistory'>) {
   const { t } = useTranslation('clinical');
   const query = useListClinicalRevisionsInfiniteQuery(route.params.patientId);
   return (
     <ListScreen title={t('history.title')} subtitle={route.params.name}>
       <PagedList
         query={query}
-        emptyState={{ icon: FileClock, title: t('history.emptyTitle'), message: t('history.emptyMessage') }}
+        emptyState={{
+          icon: FileClock,
+          title: t('history.emptyTitle'),
+          message: t('history.emptyMessage'),
+        }}
         renderItem={revision => <RevisionCard revision={revision} />}
       />
     </ListScreen>
   );
 }
 
-function RevisionCard({ revision }: { revision: Schemas['ClinicalRevisionResponse'] }) {
+function RevisionCard({
+  revision,
+}: {
+  revision: Schemas['ClinicalRevisionResponse'];
+}) {
   const { content, previousContent, updatedAt } = revision;
   const { t } = useTranslation('clinical');
   const { formatCalendarDate, formatTime, timeZone } = useDateFormat();
@@ -34,11 +48,17 @@ function RevisionCard({ revision }: { revision: Schemas['ClinicalRevisionRespons
 
   function describeReplacedValues(previous: ClinicalContent): string {
     const previousState = getClinicalState(previous);
-    const stateLabels = previousState === getClinicalState(content) ? [] : [t(`states.${previousState}`)];
-    return [...stateLabels, ...listReplacedValues(previous, content)].join(' · ');
+    const stateLabels =
+      previousState === getClinicalState(content)
+        ? []
+        : [t(`states.${previousState}`)];
+    return [...stateLabels, ...listReplacedValues(previous, content)].join(
+      ' · ',
+    );
   }
 
-  const replacedValues = previousContent && describeReplacedValues(previousContent);
+  const replacedValues =
+    previousContent && describeReplacedValues(previousContent);
   return (
     <Card>
       <ClinicalSummary content={content}>
@@ -50,7 +70,10 @@ function RevisionCard({ revision }: { revision: Schemas['ClinicalRevisionRespons
       </ClinicalSummary>
       <Divider />
       <Typography variant="caption">
-        {t(previousContent ? 'history.changed' : 'history.added', { name: revision.updatedByName, time })}
+        {t(previousContent ? 'history.changed' : 'history.added', {
+          name: revision.updatedByName,
+          time,
+        })}
       </Typography>
     </Card>
   );

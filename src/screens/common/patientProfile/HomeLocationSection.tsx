@@ -20,20 +20,37 @@ export function HomeLocationNotice({ patient }: { patient: Patient }) {
       icon={MapPinOff}
       title={t('homeLocation.unset')}
       message={t('homeLocation.unsetMessage')}
-      action={{ label: t('homeLocation.set'), onPress: () => navigation.navigate('HomeLocation', { patientId: patient.id }) }}
+      action={{
+        label: t('homeLocation.set'),
+        onPress: () =>
+          navigation.navigate('HomeLocation', { patientId: patient.id }),
+      }}
     />
   );
 }
 
-export function HomeLocationSection({ patient, isEditable }: { patient: Patient; isEditable: boolean }) {
+export function HomeLocationSection({
+  patient,
+  isEditable,
+}: {
+  patient: Patient;
+  isEditable: boolean;
+}) {
   const { t } = useTranslation(['patients', 'common']);
   const navigation = useNavigation();
   if (patient.lat === null) {
     return null;
   }
-  const editAction = { label: t('common:actions.edit'), onPress: () => navigation.navigate('HomeLocation', { patientId: patient.id }) };
+  const editAction = {
+    label: t('common:actions.edit'),
+    onPress: () =>
+      navigation.navigate('HomeLocation', { patientId: patient.id }),
+  };
   return (
-    <Section title={t('homeLocation.title')} action={isEditable ? editAction : undefined}>
+    <Section
+      title={t('homeLocation.title')}
+      action={isEditable ? editAction : undefined}
+    >
       <Card>
         <HomeMap patient={patient} />
       </Card>

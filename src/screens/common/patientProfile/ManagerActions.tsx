@@ -10,7 +10,10 @@ import { Section } from '../../../components/Section';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { useServices } from '../../../services/ServicesContext';
-import { useDischargePatientMutation, useReadmitPatientMutation } from '../../../store/api/patientsApi';
+import {
+  useDischargePatientMutation,
+  useReadmitPatientMutation,
+} from '../../../store/api/patientsApi';
 import type { Patient } from '../../../types/api';
 
 export function PatientActionBar({ patient }: { patient: Patient }) {
@@ -21,13 +24,24 @@ export function PatientActionBar({ patient }: { patient: Patient }) {
   const [readmitPatient] = useReadmitPatientMutation();
   const [submitReadmission, isReadmitting] = useAsyncAction(async () => {
     const description = t('readmit.description', { name });
-    showWriteResult(await readmitPatient({ patientId, description }).unwrap(), t('readmit.saved'));
+    showWriteResult(
+      await readmitPatient({ patientId, description }).unwrap(),
+      t('readmit.saved'),
+    );
   });
 
   return patient.status === 'active' ? (
-    <Button icon={CalendarPlus} label={t('profile.scheduleVisit')} onPress={() => navigation.navigate('VisitForm', { patientId })} />
+    <Button
+      icon={CalendarPlus}
+      label={t('profile.scheduleVisit')}
+      onPress={() => navigation.navigate('VisitForm', { patientId })}
+    />
   ) : (
-    <Button label={t('readmit.action')} isLoading={isReadmitting} onPress={submitReadmission} />
+    <Button
+      label={t('readmit.action')}
+      isLoading={isReadmitting}
+      onPress={submitReadmission}
+    />
   );
 }
 
@@ -38,7 +52,13 @@ export function ManagePatientSection({ patient }: { patient: Patient }) {
   return (
     <Section title={t('profile.manage')}>
       <Card>
-        <ListRow icon={FileDown} title={t('profile.exportCharts')} onPress={() => navigation.navigate('ChartExport', { patientId: patient.id })} />
+        <ListRow
+          icon={FileDown}
+          title={t('profile.exportCharts')}
+          onPress={() =>
+            navigation.navigate('ChartExport', { patientId: patient.id })
+          }
+        />
         {isActive && (
           <>
             <Divider />
@@ -46,17 +66,30 @@ export function ManagePatientSection({ patient }: { patient: Patient }) {
               icon={CalendarX}
               title={t('profile.cancelVisits')}
               detail={t('profile.cancelVisitsDetail')}
-              onPress={() => navigation.navigate('BulkVisitChange', { patientId: patient.id, name: patient.name })}
+              onPress={() =>
+                navigation.navigate('BulkVisitChange', {
+                  patientId: patient.id,
+                  name: patient.name,
+                })
+              }
             />
           </>
         )}
       </Card>
-      {isActive && <DischargeButton patientId={patient.id} name={patient.name} />}
+      {isActive && (
+        <DischargeButton patientId={patient.id} name={patient.name} />
+      )}
     </Section>
   );
 }
 
-function DischargeButton({ patientId, name }: { patientId: string; name: string }) {
+function DischargeButton({
+  patientId,
+  name,
+}: {
+  patientId: string;
+  name: string;
+}) {
   const { t } = useTranslation(['patients', 'common']);
   const { dialogs } = useServices();
   const showWriteResult = useWriteFeedback();
@@ -71,8 +104,18 @@ function DischargeButton({ patientId, name }: { patientId: string; name: string 
     });
     if (isConfirmed) {
       const description = t('discharge.description', { name });
-      showWriteResult(await dischargePatient({ patientId, description }).unwrap(), t('discharge.saved'));
+      showWriteResult(
+        await dischargePatient({ patientId, description }).unwrap(),
+        t('discharge.saved'),
+      );
     }
   });
-  return <Button variant="destructive" label={t('discharge.action')} isLoading={isDischarging} onPress={confirmDischarge} />;
+  return (
+    <Button
+      variant="destructive"
+      label={t('discharge.action')}
+      isLoading={isDischarging}
+      onPress={confirmDischarge}
+    />
+  );
 }

@@ -21,11 +21,16 @@ import { ManagePatientSection, PatientActionBar } from './ManagerActions';
 import { PastVisitsSection } from './PastVisits';
 import { PatientSummaryCards } from './PatientSummaryCards';
 
-export function PatientProfileScreen({ route, navigation }: ScreenProps<'PatientProfile'>) {
+export function PatientProfileScreen({
+  route,
+  navigation,
+}: ScreenProps<'PatientProfile'>) {
   const { patientId } = route.params;
   const { t } = useTranslation(['patients', 'clinical']);
   const isManager = useAppSelector(selectIsManager);
-  const cachedPatient = useAppSelector(state => selectAgendaPatient(state, patientId));
+  const cachedPatient = useAppSelector(state =>
+    selectAgendaPatient(state, patientId),
+  );
   // Fixed at mount: a request for a patient who has just left the agenda could get a 403, which clears the cache.
   const [readsCacheOnly] = useState(!isManager && cachedPatient !== undefined);
   const query = useGetPatientQuery(readsCacheOnly ? skipToken : patientId);
@@ -35,7 +40,11 @@ export function PatientProfileScreen({ route, navigation }: ScreenProps<'Patient
     return (
       <Screen title={t('profile.title')}>
         {readsCacheOnly ? (
-          <EmptyState icon={UserX} title={t('profile.removedTitle')} message={t('profile.removedMessage')} />
+          <EmptyState
+            icon={UserX}
+            title={t('profile.removedTitle')}
+            message={t('profile.removedMessage')}
+          />
         ) : (
           <QueryStatus query={query} />
         )}
@@ -48,7 +57,13 @@ export function PatientProfileScreen({ route, navigation }: ScreenProps<'Patient
       subtitle={patient.name}
       onRefresh={readsCacheOnly ? undefined : query.refetch}
       headerAccessory={
-        isManager && <IconButton icon={Pencil} label={t('form.editTitle')} onPress={() => navigation.navigate('PatientForm', { patientId })} />
+        isManager && (
+          <IconButton
+            icon={Pencil}
+            label={t('form.editTitle')}
+            onPress={() => navigation.navigate('PatientForm', { patientId })}
+          />
+        )
       }
       actionBar={isManager && <PatientActionBar patient={patient} />}
     >
@@ -62,7 +77,12 @@ export function PatientProfileScreen({ route, navigation }: ScreenProps<'Patient
             icon={FileClock}
             title={t('clinical:history.title')}
             detail={t('clinical:history.detail')}
-            onPress={() => navigation.navigate('ClinicalHistory', { patientId, name: patient.name })}
+            onPress={() =>
+              navigation.navigate('ClinicalHistory', {
+                patientId,
+                name: patient.name,
+              })
+            }
           />
         </Card>
       )}

@@ -15,33 +15,76 @@ import { getEmergencyPhone } from '../../../domain/emergencyContact';
 import { useExternalApps } from '../../../hooks/useExternalApps';
 import type { Patient } from '../../../types/api';
 
-export function PatientSummaryCards({ patient, isManager }: { patient: Patient; isManager: boolean }) {
+export function PatientSummaryCards({
+  patient,
+  isManager,
+}: {
+  patient: Patient;
+  isManager: boolean;
+}) {
   const { t } = useTranslation(['patients', 'common']);
   const { openDialer } = useExternalApps();
   const notRecorded = t('profile.notRecorded');
   const emergencyPhone = getEmergencyPhone(patient);
-  const emergencyLines = [patient.emergencyContact, patient.emergencyContactPhone].filter(Boolean);
-  const taskNames = patient.defaultTaskCodes.map(code => t(`common:taskCodes.${code}`));
+  const emergencyLines = [
+    patient.emergencyContact,
+    patient.emergencyContactPhone,
+  ].filter(Boolean);
+  const taskNames = patient.defaultTaskCodes.map(code =>
+    t(`common:taskCodes.${code}`),
+  );
 
   return (
     <>
       <IdentityCard
         person={patient}
-        chip={<StatusChip label={t(`statuses.${patient.status}`)} tone={patient.status === 'active' ? 'success' : 'neutral'} />}
+        chip={
+          <StatusChip
+            label={t(`statuses.${patient.status}`)}
+            tone={patient.status === 'active' ? 'success' : 'neutral'}
+          />
+        }
       >
         <ActionRow
           icon={Siren}
           label={t('fields.emergencyContact')}
           value={emergencyLines.join('\n') || notRecorded}
-          action={emergencyPhone ? { icon: Phone, label: t('callEmergencyContact'), onPress: () => openDialer(emergencyPhone) } : undefined}
+          action={
+            emergencyPhone
+              ? {
+                  icon: Phone,
+                  label: t('callEmergencyContact'),
+                  onPress: () => openDialer(emergencyPhone),
+                }
+              : undefined
+          }
         />
-        {isManager && <InfoRow icon={IdCard} label={t('fields.medicaidId')} value={patient.medicaidId ?? notRecorded} />}
+        {isManager && (
+          <InfoRow
+            icon={IdCard}
+            label={t('fields.medicaidId')}
+            value={patient.medicaidId ?? notRecorded}
+          />
+        )}
       </IdentityCard>
       <Section title={t('form.careSection')}>
         <Card>
-          <InfoRow icon={TriangleAlert} label={t('fields.allergies')} value={patient.allergies ?? notRecorded} colour={patient.allergies ? 'error' : undefined} />
-          <InfoRow icon={ClipboardList} label={t('fields.careSummary')} value={patient.careSummary ?? notRecorded} />
-          <InfoRow icon={ListChecks} label={t('fields.defaultTasks')} value={taskNames.join(' · ') || notRecorded} />
+          <InfoRow
+            icon={TriangleAlert}
+            label={t('fields.allergies')}
+            value={patient.allergies ?? notRecorded}
+            colour={patient.allergies ? 'error' : undefined}
+          />
+          <InfoRow
+            icon={ClipboardList}
+            label={t('fields.careSummary')}
+            value={patient.careSummary ?? notRecorded}
+          />
+          <InfoRow
+            icon={ListChecks}
+            label={t('fields.defaultTasks')}
+            value={taskNames.join(' · ') || notRecorded}
+          />
         </Card>
       </Section>
     </>

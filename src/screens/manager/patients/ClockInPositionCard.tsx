@@ -16,19 +16,39 @@ interface ClockInPositionCardProps {
   onAdopt(): void;
 }
 
-export function ClockInPositionCard({ position, home, isDisabled, onAdopt }: ClockInPositionCardProps) {
+export function ClockInPositionCard({
+  position,
+  home,
+  isDisabled,
+  onAdopt,
+}: ClockInPositionCardProps) {
   const { t } = useTranslation('patients');
   const { formatDateTime } = useDateFormat();
   const formatDistance = useDistanceFormat();
   const detailLines = [
     formatDateTime(position.effectiveTime),
-    position.accuracyM !== null && t('homeLocation.accuracy', { distance: formatDistance(position.accuracyM) }),
-    home && t('homeLocation.distance', { distance: formatDistance(computeDistanceM(home, position)) }),
+    position.accuracyM !== null &&
+      t('homeLocation.accuracy', {
+        distance: formatDistance(position.accuracyM),
+      }),
+    home &&
+      t('homeLocation.distance', {
+        distance: formatDistance(computeDistanceM(home, position)),
+      }),
   ];
   return (
     <Card>
-      <PersonRow name={position.caregiverName} detail={detailLines.filter(Boolean).join('\n')} />
-      <Button variant="secondary" icon={LocateFixed} label={t('homeLocation.adopt')} isDisabled={isDisabled} onPress={onAdopt} />
+      <PersonRow
+        name={position.caregiverName}
+        detail={detailLines.filter(Boolean).join('\n')}
+      />
+      <Button
+        variant="secondary"
+        icon={LocateFixed}
+        label={t('homeLocation.adopt')}
+        isDisabled={isDisabled}
+        onPress={onAdopt}
+      />
     </Card>
   );
 }

@@ -13,9 +13,20 @@ const STATUS_FILTERS = ['active', 'discharged', null] as const;
 export function PatientListScreen() {
   const { t } = useTranslation('patients');
   const navigation = useNavigation();
-  const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>('active');
-  const addAction = { label: t('list.add'), onPress: () => navigation.navigate('PatientForm') };
-  const locationFlag = <StatusChip key="location" tone="warning" icon={MapPinOff} label={t('homeLocation.unset')} />;
+  const [status, setStatus] =
+    useState<(typeof STATUS_FILTERS)[number]>('active');
+  const addAction = {
+    label: t('list.add'),
+    onPress: () => navigation.navigate('PatientForm'),
+  };
+  const locationFlag = (
+    <StatusChip
+      key="location"
+      tone="warning"
+      icon={MapPinOff}
+      label={t('homeLocation.unset')}
+    />
+  );
 
   return (
     <ListScreen title={t('list.title')} addAction={addAction}>
@@ -24,7 +35,10 @@ export function PatientListScreen() {
         emptyAction={status === 'discharged' ? undefined : addAction}
         filters={
           <FilterChips
-            options={STATUS_FILTERS.map(value => ({ value, label: t(`list.filters.${value ?? 'all'}`) }))}
+            options={STATUS_FILTERS.map(value => ({
+              value,
+              label: t(`list.filters.${value ?? 'all'}`),
+            }))}
             value={status}
             onChange={setStatus}
           />
@@ -32,8 +46,14 @@ export function PatientListScreen() {
         renderPatient={patient => (
           <PatientCard
             patient={patient}
-            flags={[patient.status === 'active' && patient.lat === null && locationFlag]}
-            onPress={() => navigation.navigate('PatientProfile', { patientId: patient.id })}
+            flags={[
+              patient.status === 'active' &&
+                patient.lat === null &&
+                locationFlag,
+            ]}
+            onPress={() =>
+              navigation.navigate('PatientProfile', { patientId: patient.id })
+            }
           />
         )}
       />

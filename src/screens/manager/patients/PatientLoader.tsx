@@ -11,7 +11,11 @@ interface PatientLoaderProps {
 }
 
 /** Shows the loading and error states under `title` until it can render a form's screen with the patient. */
-export function PatientLoader({ patientId, title, children }: PatientLoaderProps) {
+export function PatientLoader({
+  patientId,
+  title,
+  children,
+}: PatientLoaderProps) {
   const query = useGetPatientQuery(patientId);
   return query.currentData ? (
     children(query.currentData)

@@ -14,7 +14,11 @@ interface MatchingPatientsProps {
 }
 
 /** Warns about patients with the referral's name and birth date, and offers to link each of them. */
-export function MatchingPatients({ referral, isDisabled, onLink }: MatchingPatientsProps) {
+export function MatchingPatients({
+  referral,
+  isDisabled,
+  onLink,
+}: MatchingPatientsProps) {
   const { t } = useTranslation('referrals');
   const navigation = useNavigation();
   if (referral.matchingPatients.length === 0) {
@@ -22,15 +26,31 @@ export function MatchingPatients({ referral, isDisabled, onLink }: MatchingPatie
   }
   return (
     <>
-      <Notice tone="warning" title={t('duplicate.title')} message={t('duplicate.message')} />
+      <Notice
+        tone="warning"
+        title={t('duplicate.title')}
+        message={t('duplicate.message')}
+      />
       {referral.matchingPatients.map(patient => (
-        <PatientCard key={patient.id} patient={patient} onPress={() => navigation.navigate('PatientProfile', { patientId: patient.id })}>
+        <PatientCard
+          key={patient.id}
+          patient={patient}
+          onPress={() =>
+            navigation.navigate('PatientProfile', { patientId: patient.id })
+          }
+        >
           {patient.address.toLowerCase() !== referral.address.toLowerCase() && (
             <Typography variant="caption" colour="warning">
               {t('duplicate.addressDiffers')}
             </Typography>
           )}
-          <Button variant="secondary" icon={Link} label={t(`duplicate.link.${patient.status}`)} isDisabled={isDisabled} onPress={() => onLink(patient.id)} />
+          <Button
+            variant="secondary"
+            icon={Link}
+            label={t(`duplicate.link.${patient.status}`)}
+            isDisabled={isDisabled}
+            onPress={() => onLink(patient.id)}
+          />
         </PatientCard>
       ))}
     </>

@@ -15,13 +15,34 @@ export function ReferralCards({ referral }: { referral: Referral }) {
   const { formatDateTime } = useDateFormat();
   return (
     <>
-      <IdentityCard person={{ ...referral, name: referral.patientName }} chip={<ReferralStatusChip status={referral.status} />} />
+      <IdentityCard
+        person={{ ...referral, name: referral.patientName }}
+        chip={<ReferralStatusChip status={referral.status} />}
+      />
       <Card>
-        <InfoRow icon={ClipboardList} label={t('fields.services')} value={referral.servicesRequested.join(', ') || t('fields.noServices')} />
-        <InfoRow icon={Hospital} label={t('fields.source')} value={referral.source} />
-        <InfoRow icon={Clock} label={t('fields.receivedAt')} value={formatDateTime(referral.receivedAt)} />
+        <InfoRow
+          icon={ClipboardList}
+          label={t('fields.services')}
+          value={
+            referral.servicesRequested.join(', ') || t('fields.noServices')
+          }
+        />
+        <InfoRow
+          icon={Hospital}
+          label={t('fields.source')}
+          value={referral.source}
+        />
+        <InfoRow
+          icon={Clock}
+          label={t('fields.receivedAt')}
+          value={formatDateTime(referral.receivedAt)}
+        />
         {referral.status !== 'new' && referral.decidedAt !== null && (
-          <InfoRow icon={UserCheck} label={t(`detail.decidedBy.${referral.status}`)} value={`${referral.decidedByName}\n${formatDateTime(referral.decidedAt)}`} />
+          <InfoRow
+            icon={UserCheck}
+            label={t(`detail.decidedBy.${referral.status}`)}
+            value={`${referral.decidedByName}\n${formatDateTime(referral.decidedAt)}`}
+          />
         )}
       </Card>
     </>

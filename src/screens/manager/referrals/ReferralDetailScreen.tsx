@@ -13,7 +13,10 @@ import { MatchingPatients } from './MatchingPatients';
 import { ReferralCards } from './ReferralCards';
 import { useReferralAcceptance } from './useReferralAcceptance';
 
-export function ReferralDetailScreen({ route, navigation }: ScreenProps<'ReferralDetail'>) {
+export function ReferralDetailScreen({
+  route,
+  navigation,
+}: ScreenProps<'ReferralDetail'>) {
   const { t } = useTranslation('referrals');
   const query = useGetReferralQuery(route.params.referralId);
   const [acceptReferral, isAccepting] = useReferralAcceptance();
@@ -23,31 +26,66 @@ export function ReferralDetailScreen({ route, navigation }: ScreenProps<'Referra
 
   const decisionButtons = referral?.status === 'new' && (
     <ButtonRow>
-      <Button variant="secondary" label={t('decline.action')} isDisabled={isAccepting} onPress={() => setIsDeclineSheetOpen(true)} />
-      <Button label={t('accept.action')} isLoading={isAccepting} onPress={() => acceptReferral(referral)} />
+      <Button
+        variant="secondary"
+        label={t('decline.action')}
+        isDisabled={isAccepting}
+        onPress={() => setIsDeclineSheetOpen(true)}
+      />
+      <Button
+        label={t('accept.action')}
+        isLoading={isAccepting}
+        onPress={() => acceptReferral(referral)}
+      />
     </ButtonRow>
   );
   const scheduleButton = patientId && (
-    <Button icon={CalendarPlus} label={t('detail.scheduleVisit')} onPress={() => navigation.navigate('VisitForm', { patientId })} />
+    <Button
+      icon={CalendarPlus}
+      label={t('detail.scheduleVisit')}
+      onPress={() => navigation.navigate('VisitForm', { patientId })}
+    />
   );
 
   return (
-    <Screen title={t('detail.title')} onRefresh={query.refetch} actionBar={decisionButtons || scheduleButton}>
+    <Screen
+      title={t('detail.title')}
+      onRefresh={query.refetch}
+      actionBar={decisionButtons || scheduleButton}
+    >
       <QueryStatus query={query} />
       {patientId ? (
         <Notice
           tone="success"
           title={t('detail.acceptedTitle')}
           message={t('detail.acceptedMessage')}
-          action={{ label: t('detail.openProfile'), onPress: () => navigation.navigate('PatientProfile', { patientId }) }}
+          action={{
+            label: t('detail.openProfile'),
+            onPress: () => navigation.navigate('PatientProfile', { patientId }),
+          }}
         />
       ) : null}
-      {referral?.declineReason ? <Notice tone="neutral" title={t('detail.declinedTitle')} message={referral.declineReason} /> : null}
+      {referral?.declineReason ? (
+        <Notice
+          tone="neutral"
+          title={t('detail.declinedTitle')}
+          message={referral.declineReason}
+        />
+      ) : null}
       {referral && (
         <>
-          <MatchingPatients referral={referral} isDisabled={isAccepting} onLink={matchId => acceptReferral(referral, matchId)} />
+          <MatchingPatients
+            referral={referral}
+            isDisabled={isAccepting}
+            onLink={matchId => acceptReferral(referral, matchId)}
+          />
           <ReferralCards referral={referral} />
-          {isDeclineSheetOpen && <DeclineReferralSheet referral={referral} onClose={() => setIsDeclineSheetOpen(false)} />}
+          {isDeclineSheetOpen && (
+            <DeclineReferralSheet
+              referral={referral}
+              onClose={() => setIsDeclineSheetOpen(false)}
+            />
+          )}
         </>
       )}
     </Screen>

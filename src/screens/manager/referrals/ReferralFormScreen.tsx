@@ -1,4 +1,9 @@
-import { FormProvider, useController, useForm, type UseFormReturn } from 'react-hook-form';
+import {
+  FormProvider,
+  useController,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FieldFrame } from '../../../components/form/FieldFrame';
@@ -9,7 +14,12 @@ import { DemographicFields } from '../../../components/patients/DemographicField
 import { useBirthDateFormat } from '../../../components/patients/useBirthDateFormat';
 import { Pill, PillGroup } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
-import { buildDemographicsBody, type DemographicValues, EMPTY_DEMOGRAPHICS, formatFullName } from '../../../domain/patientForm';
+import {
+  buildDemographicsBody,
+  type DemographicValues,
+  EMPTY_DEMOGRAPHICS,
+  formatFullName,
+} from '../../../domain/patientForm';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
@@ -23,18 +33,31 @@ interface ReferralFormValues extends DemographicValues {
   otherService: string;
 }
 
-export function ReferralFormScreen({ navigation }: ScreenProps<'ReferralForm'>) {
+export function ReferralFormScreen({
+  navigation,
+}: ScreenProps<'ReferralForm'>) {
   const { t } = useTranslation('referrals');
   const { today } = useBirthDateFormat();
   const form = useForm<ReferralFormValues>({
-    defaultValues: { ...EMPTY_DEMOGRAPHICS, source: '', serviceNames: [], otherService: '' },
+    defaultValues: {
+      ...EMPTY_DEMOGRAPHICS,
+      source: '',
+      serviceNames: [],
+      otherService: '',
+    },
   });
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
   const showWriteResult = useWriteFeedback();
   const [createReferral] = useCreateReferralMutation();
 
-  async function saveReferral({ serviceNames, otherService, ...values }: ReferralFormValues): Promise<void> {
-    const servicesRequested = [...serviceNames, otherService.trim()].filter(Boolean);
+  async function saveReferral({
+    serviceNames,
+    otherService,
+    ...values
+  }: ReferralFormValues): Promise<void> {
+    const servicesRequested = [...serviceNames, otherService.trim()].filter(
+      Boolean,
+    );
     const result = await createReferral({
       body: { ...buildDemographicsBody(values, today), servicesRequested },
       description: t('form.description', { name: formatFullName(values) }),
@@ -48,19 +71,38 @@ export function ReferralFormScreen({ navigation }: ScreenProps<'ReferralForm'>) 
     }
   }
 
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, saveReferral);
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    saveReferral,
+  );
   return (
     <Screen
       title={t('form.title')}
       errorMessage={errorMessage}
-      actionBar={<Button label={t('form.submit')} isLoading={isSubmitting} onPress={submitForm} />}
+      actionBar={
+        <Button
+          label={t('form.submit')}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }
     >
       <FormProvider {...form}>
         <DemographicFields />
       </FormProvider>
       <FormSection title={t('form.section')}>
-        <FormTextField form={form} name="source" label={t('fields.source')} autoCapitalize="words" enterKeyHint="done" />
-        <FormSuggestions form={form} name="source" suggestions={Object.values(t('sources', { returnObjects: true }))} />
+        <FormTextField
+          form={form}
+          name="source"
+          label={t('fields.source')}
+          autoCapitalize="words"
+          enterKeyHint="done"
+        />
+        <FormSuggestions
+          form={form}
+          name="source"
+          suggestions={Object.values(t('sources', { returnObjects: true }))}
+        />
         <RequestedServiceFields form={form} />
       </FormSection>
     </Screen>
@@ -68,13 +110,26 @@ export function ReferralFormScreen({ navigation }: ScreenProps<'ReferralForm'>) 
 }
 
 /** The organisation's services as pills, and a text field that also works when they have not loaded. */
-function RequestedServiceFields({ form }: { form: UseFormReturn<ReferralFormValues> }) {
+function RequestedServiceFields({
+  form,
+}: {
+  form: UseFormReturn<ReferralFormValues>;
+}) {
   const { t } = useTranslation('referrals');
-  const { field } = useController({ control: form.control, name: 'serviceNames' });
-  const serviceTypes = useListServiceTypesQuery().data?.items.filter(({ isActive }) => isActive) ?? [];
+  const { field } = useController({
+    control: form.control,
+    name: 'serviceNames',
+  });
+  const serviceTypes =
+    useListServiceTypesQuery().data?.items.filter(({ isActive }) => isActive) ??
+    [];
 
   function toggleService(name: string): void {
-    field.onChange(field.value.includes(name) ? field.value.filter(selectedName => selectedName !== name) : [...field.value, name]);
+    field.onChange(
+      field.value.includes(name)
+        ? field.value.filter(selectedName => selectedName !== name)
+        : [...field.value, name],
+    );
   }
 
   return (
@@ -83,12 +138,26 @@ function RequestedServiceFields({ form }: { form: UseFormReturn<ReferralFormValu
         <FieldFrame label={t('fields.services')} isOptional>
           <PillGroup>
             {serviceTypes.map(({ id, name }) => (
-              <Pill key={id} role="checkbox" label={name} isSelected={field.value.includes(name)} onPress={() => toggleService(name)} />
+              <Pill
+                key={id}
+                role="checkbox"
+                label={name}
+                isSelected={field.value.includes(name)}
+                onPress={() => toggleService(name)}
+              />
             ))}
           </PillGroup>
         </FieldFrame>
       )}
-      <FormTextField form={form} name="otherService" label={t(serviceTypes.length > 0 ? 'fields.otherService' : 'fields.services')} enterKeyHint="done" isOptional />
+      <FormTextField
+        form={form}
+        name="otherService"
+        label={t(
+          serviceTypes.length > 0 ? 'fields.otherService' : 'fields.services',
+        )}
+        enterKeyHint="done"
+        isOptional
+      />
     </>
   );
 }

@@ -14,7 +14,9 @@ import { ReferralStatusChip } from './ReferralStatusChip';
 
 const STATUS_FILTERS = ['new', 'accepted', 'declined', null] as const;
 
-export function ReferralListScreen({ navigation }: ScreenProps<'ReferralList'>) {
+export function ReferralListScreen({
+  navigation,
+}: ScreenProps<'ReferralList'>) {
   const { t } = useTranslation('referrals');
   const { formatDateTime } = useDateFormat();
   const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>('new');
@@ -24,28 +26,51 @@ export function ReferralListScreen({ navigation }: ScreenProps<'ReferralList'>) 
   const emptyKey = query ? 'search' : (status ?? 'all');
 
   return (
-    <ListScreen title={t('list.title')} addAction={{ label: t('list.add'), onPress: () => navigation.navigate('ReferralForm') }}>
+    <ListScreen
+      title={t('list.title')}
+      addAction={{
+        label: t('list.add'),
+        onPress: () => navigation.navigate('ReferralForm'),
+      }}
+    >
       <PagedList
         query={referralsQuery}
         header={
           <>
-            <SearchField label={t('list.search')} value={searchText} onChange={setSearchText} />
+            <SearchField
+              label={t('list.search')}
+              value={searchText}
+              onChange={setSearchText}
+            />
             <FilterChips
-              options={STATUS_FILTERS.map(value => ({ value, label: t(`list.filters.${value ?? 'all'}`) }))}
+              options={STATUS_FILTERS.map(value => ({
+                value,
+                label: t(`list.filters.${value ?? 'all'}`),
+              }))}
               value={status}
               onChange={setStatus}
             />
           </>
         }
-        emptyState={{ icon: Inbox, title: t(`list.empty.${emptyKey}.title`), message: t(`list.empty.${emptyKey}.message`) }}
+        emptyState={{
+          icon: Inbox,
+          title: t(`list.empty.${emptyKey}.title`),
+          message: t(`list.empty.${emptyKey}.message`),
+        }}
         renderItem={referral => (
           <PersonCard
             name={referral.patientName}
-            detail={[referral.source, ...referral.servicesRequested].join(' · ')}
+            detail={[referral.source, ...referral.servicesRequested].join(
+              ' · ',
+            )}
             chip={<ReferralStatusChip status={referral.status} />}
             time={formatDateTime(referral.receivedAt)}
-            actionLabel={t(referral.status === 'new' ? 'list.review' : 'list.open')}
-            onPress={() => navigation.navigate('ReferralDetail', { referralId: referral.id })}
+            actionLabel={t(
+              referral.status === 'new' ? 'list.review' : 'list.open',
+            )}
+            onPress={() =>
+              navigation.navigate('ReferralDetail', { referralId: referral.id })
+            }
           />
         )}
       />

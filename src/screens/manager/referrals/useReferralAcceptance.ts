@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { useServices } from '../../../services/ServicesContext';
-import { type Referral, useAcceptReferralMutation } from '../../../store/api/referralsApi';
+import {
+  type Referral,
+  useAcceptReferralMutation,
+} from '../../../store/api/referralsApi';
 
 /**
  * Returns an action that accepts a referral, and whether it is running. Without `patientId` the action
@@ -24,8 +27,12 @@ export function useReferralAcceptance() {
   }
 
   return useAsyncAction(async (referral: Referral, patientId?: string) => {
-    const createsSecondRecord = !patientId && referral.matchingPatients.length > 0;
-    if (createsSecondRecord && !(await confirmSecondRecord(referral.patientName))) {
+    const createsSecondRecord =
+      !patientId && referral.matchingPatients.length > 0;
+    if (
+      createsSecondRecord &&
+      !(await confirmSecondRecord(referral.patientName))
+    ) {
       return;
     }
     const result = await acceptReferral({
