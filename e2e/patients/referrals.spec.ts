@@ -1,8 +1,15 @@
 import { requireData } from '../../dev/testing/TestAgency';
 import { expect, test } from '../support/fixtures';
-import { createReferral, fillDemographics, listPatients } from '../support/patientSteps';
+import {
+  createReferral,
+  fillDemographics,
+  listPatients,
+} from '../support/patientSteps';
 
-test('acceptance check 9: accepting a referral creates and links one patient', async ({ phone, agency }) => {
+test('acceptance check 9: accepting a referral creates and links one patient', async ({
+  phone,
+  agency,
+}) => {
   await createReferral(agency);
   await phone.signIn(agency.manager, agency);
   await phone.openMenuEntry('ReferralList');
@@ -18,11 +25,18 @@ test('acceptance check 9: accepting a referral creates and links one patient', a
   await expect(phone.getButton('Schedule first visit')).toBeVisible();
   const patients = await listPatients(agency);
   const referrals = await requireData(agency.manager.api.GET('/referrals'));
-  expect(patients).toMatchObject([{ name: 'Eleanor Whitfield', dob: '1938-01-01' }]);
-  expect(referrals.items).toMatchObject([{ status: 'accepted', patientId: patients[0]!.id }]);
+  expect(patients).toMatchObject([
+    { name: 'Eleanor Whitfield', dob: '1938-01-01' },
+  ]);
+  expect(referrals.items).toMatchObject([
+    { status: 'accepted', patientId: patients[0]!.id },
+  ]);
 });
 
-test('a referral for a known patient is linked without a second record', async ({ phone, agency }) => {
+test('a referral for a known patient is linked without a second record', async ({
+  phone,
+  agency,
+}) => {
   await agency.createPatient();
   await createReferral(agency);
   await phone.signIn(agency.manager, agency);
@@ -37,7 +51,10 @@ test('a referral for a known patient is linked without a second record', async (
   expect(await listPatients(agency)).toHaveLength(1);
 });
 
-test('a manager enters a referral and declines it with a reason', async ({ phone, agency }) => {
+test('a manager enters a referral and declines it with a reason', async ({
+  phone,
+  agency,
+}) => {
   await phone.signIn(agency.manager, agency);
   await phone.openMenuEntry('ReferralList');
   await phone.tapButton('Add referral');

@@ -1,12 +1,20 @@
 import { formatTimeFromNow } from '../../dev/testing/TestAgency';
 import { captureScreen, LONG_PATIENT_NAME } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { createReferral, fillDemographics, openPatientProfile, saveMedication } from '../support/patientSteps';
+import {
+  createReferral,
+  fillDemographics,
+  openPatientProfile,
+  saveMedication,
+} from '../support/patientSteps';
 import type { Phone } from '../support/Phone';
 
 /** Waits for the text of the translation `key`, scrolls it to the top and captures the screen. */
 async function captureFromText(phone: Phone, key: string, name: string) {
-  await phone.getText(phone.t(key)).first().evaluate(element => element.scrollIntoView());
+  await phone
+    .getText(phone.t(key))
+    .first()
+    .evaluate(element => element.scrollIntoView());
   await captureScreen(phone, name);
 }
 
@@ -14,15 +22,27 @@ test('patient list states and form', async ({ phone, agency }) => {
   const { t } = phone;
   await phone.signIn(agency.manager, agency);
   await phone.openTab('Patients');
-  await captureFromText(phone, 'patients:list.empty.active.title', 'patients-list-empty');
+  await captureFromText(
+    phone,
+    'patients:list.empty.active.title',
+    'patients-list-empty',
+  );
 
   await phone.tapButton(t('patients:list.add'));
   await captureScreen(phone, 'patients-form');
-  await fillDemographics(phone, { ...LONG_PATIENT_NAME, state: 'Conneticut', postalCode: '6106' });
+  await fillDemographics(phone, {
+    ...LONG_PATIENT_NAME,
+    state: 'Conneticut',
+    postalCode: '6106',
+  });
   await phone.tapButton(t('patients:form.submit'));
   await expect(phone.getText(t('patients:errors.state_invalid'))).toBeVisible();
   await captureScreen(phone, 'patients-form-errors');
-  await captureFromText(phone, 'patients:form.billingSection', 'patients-form-tasks');
+  await captureFromText(
+    phone,
+    'patients:form.billingSection',
+    'patients-form-tasks',
+  );
   await fillDemographics(phone, LONG_PATIENT_NAME);
   await phone.tapButton(t('patients:form.submit'));
   await expect(phone.getButton(t('patients:homeLocation.set'))).toBeVisible();
@@ -31,7 +51,11 @@ test('patient list states and form', async ({ phone, agency }) => {
   await captureScreen(phone, 'patients-list');
 
   await phone.page.route('**/patients/search*', route =>
-    route.fulfill({ status: 500, headers: { 'X-Server-Time': new Date().toISOString() }, json: { code: 'internal_error', message: 'Injected failure' } }),
+    route.fulfill({
+      status: 500,
+      headers: { 'X-Server-Time': new Date().toISOString() },
+      json: { code: 'internal_error', message: 'Injected failure' },
+    }),
   );
   await phone.getByRole('radio', t('patients:list.filters.all')).click();
   await captureFromText(phone, 'loadFailed', 'patients-list-error');
@@ -48,29 +72,67 @@ test('patient profile', async ({ phone, agency }) => {
     emergencyContact: 'Ruth Villaseñor (daughter)',
     emergencyContactPhone: '8605550199',
     allergies: 'Penicillin, latex',
-    careSummary: 'Uses a walker. Hard of hearing on the left. Prefers a shower before breakfast.',
+    careSummary:
+      'Uses a walker. Hard of hearing on the left. Prefers a shower before breakfast.',
     defaultTaskCodes: ['bathing', 'dressing', 'meal_preparation'],
   });
   const { medications } = await saveMedication(agency, patient.id);
-  await saveMedication(agency, patient.id, { name: 'Lisinopril', dose: '10 mg', status: 'discontinued' });
-  await saveMedication(agency, patient.id, { name: 'Metoprolol', dose: '25 mg', isEnteredInError: true });
-  await saveMedication(agency, patient.id, { dose: '850 mg' }, medications[0]!.id);
+  await saveMedication(agency, patient.id, {
+    name: 'Lisinopril',
+    dose: '10 mg',
+    status: 'discontinued',
+  });
+  await saveMedication(agency, patient.id, {
+    name: 'Metoprolol',
+    dose: '25 mg',
+    isEnteredInError: true,
+  });
+  await saveMedication(
+    agency,
+    patient.id,
+    { dose: '850 mg' },
+    medications[0]!.id,
+  );
   for (const dayCount of [1, 2, 3, 4]) {
     const scheduledStart = formatTimeFromNow(-dayCount * 1440);
     const scheduledEnd = formatTimeFromNow(-dayCount * 1440 + 60);
-    const visit = await agency.createVisit({ patientId: patient.id, scheduledStart, scheduledEnd });
-    await agency.sendClockEvent(visit, 'clock_in', { deviceTime: scheduledStart });
+    const visit = await agency.createVisit({
+      patientId: patient.id,
+      scheduledStart,
+      scheduledEnd,
+    });
+    await agency.sendClockEvent(visit, 'clock_in', {
+      deviceTime: scheduledStart,
+    });
     await agency.submitVisit(visit, scheduledEnd);
   }
   await phone.signIn(agency.manager, agency);
   await openPatientProfile(phone, patient);
   await captureScreen(phone, 'patients-profile');
-  await captureFromText(phone, 'patients:form.careSection', 'patients-profile-care');
-  await captureFromText(phone, 'clinical:medication.sectionTitle', 'patients-profile-medications');
-  await captureFromText(phone, 'patients:homeLocation.title', 'patients-profile-home');
-  await captureFromText(phone, 'patients:profile.manage', 'patients-profile-manage');
+  await captureFromText(
+    phone,
+    'patients:form.careSection',
+    'patients-profile-care',
+  );
+  await captureFromText(
+    phone,
+    'clinical:medication.sectionTitle',
+    'patients-profile-medications',
+  );
+  await captureFromText(
+    phone,
+    'patients:homeLocation.title',
+    'patients-profile-home',
+  );
+  await captureFromText(
+    phone,
+    'patients:profile.manage',
+    'patients-profile-manage',
+  );
 
-  await phone.tapButton(`${t('actions.add')}: ${t('clinical:diagnosis.sectionTitle')}`);
+  await phone.tapButton(
+    `${t('actions.add')}: ${t('clinical:diagnosis.sectionTitle')}`,
+  );
   await captureScreen(phone, 'patients-diagnosis-sheet');
   await phone.getField(t('clinical:diagnosis.search')).fill('diabetes');
   await captureScreen(phone, 'patients-diagnosis-search');
@@ -82,17 +144,29 @@ test('patient profile', async ({ phone, agency }) => {
   await phone.tapCard(t('clinical:history.title'));
   await captureScreen(phone, 'patients-clinical-history');
   await phone.goBack();
-  await phone.tapButton(`${t('actions.seeAll')}: ${t('patients:visits.title')}`);
+  await phone.tapButton(
+    `${t('actions.seeAll')}: ${t('patients:visits.title')}`,
+  );
   await captureScreen(phone, 'patients-past-visits');
   await phone.goBack();
-  await phone.tapButton(`${t('actions.edit')}: ${t('patients:homeLocation.title')}`);
+  await phone.tapButton(
+    `${t('actions.edit')}: ${t('patients:homeLocation.title')}`,
+  );
   await captureScreen(phone, 'patients-home-location');
-  await captureFromText(phone, 'patients:homeLocation.clockIns', 'patients-home-location-clock-ins');
+  await captureFromText(
+    phone,
+    'patients:homeLocation.clockIns',
+    'patients-home-location-clock-ins',
+  );
   await phone.goBack();
 
   phone.acceptNextDialog();
   await phone.tapButton(t('patients:discharge.action'));
-  await captureFromText(phone, 'patients:statuses.discharged', 'patients-profile-discharged');
+  await captureFromText(
+    phone,
+    'patients:statuses.discharged',
+    'patients-profile-discharged',
+  );
 });
 
 test('referrals', async ({ phone, agency }) => {
@@ -117,7 +191,9 @@ test('referrals', async ({ phone, agency }) => {
   await phone.tapCard(LONG_PATIENT_NAME.lastName);
   await captureScreen(phone, 'referrals-detail');
   await phone.tapButton(t('referrals:accept.action'));
-  await expect(phone.getButton(t('referrals:detail.scheduleVisit'))).toBeVisible();
+  await expect(
+    phone.getButton(t('referrals:detail.scheduleVisit')),
+  ).toBeVisible();
   await captureScreen(phone, 'referrals-accepted');
   await phone.goBack();
   await phone.getByRole('radio', t('referrals:list.filters.declined')).click();

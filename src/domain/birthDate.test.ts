@@ -3,8 +3,19 @@ import { computeAge, formatBirthDateInput, parseBirthDate } from './birthDate';
 const TODAY = '2027-01-12';
 
 test.each([
-  '03/04/1941', ' 3/4/1941 ', '3-4-1941', '3.4.1941', '3 4 1941', '3/4/41', '03041941', '1941-03-04', '19410304',
-  'March 4, 1941', 'MAR. 4th 1941', '04-Mar-1941', '4 de marzo de 1941',
+  '03/04/1941',
+  ' 3/4/1941 ',
+  '3-4-1941',
+  '3.4.1941',
+  '3 4 1941',
+  '3/4/41',
+  '03041941',
+  '1941-03-04',
+  '19410304',
+  'March 4, 1941',
+  'MAR. 4th 1941',
+  '04-Mar-1941',
+  '4 de marzo de 1941',
 ])('parses "%s" as March 4, 1941', text => {
   expect(parseBirthDate(text, TODAY)).toEqual({ date: '1941-03-04' });
 });

@@ -22,7 +22,9 @@ test.each([
   'https://www.google.com/maps/place/Home/@41.77,-72.69,15z/data=!8m2!3d41.7637!4d-72.6851',
   'https://www.openstreetmap.org/?mlat=41.7637&mlon=-72.6851#map=12/41.7/-72.6',
 ])('parses %s', text => {
-  expect(parseCoordinates(text)).toEqual({ coordinates: { lat: 41.7637, lng: -72.6851 } });
+  expect(parseCoordinates(text)).toEqual({
+    coordinates: { lat: 41.7637, lng: -72.6851 },
+  });
 });
 
 test.each([
@@ -41,7 +43,10 @@ test.each([
   ['0, 0', 'coordinates_outside_us'],
   ['41.76, -72.69', 'coordinates_imprecise'],
   ['https://maps.app.goo.gl/AbC123', 'coordinates_missing_in_link'],
-  ['https://www.google.com/maps/@41.7637,-72.6851,11z', 'coordinates_missing_in_link'],
+  [
+    'https://www.google.com/maps/@41.7637,-72.6851,11z',
+    'coordinates_missing_in_link',
+  ],
 ])('rejects %s with %s', (text, errorCode) => {
   expect(parseCoordinates(text)).toEqual({ errorCode });
 });

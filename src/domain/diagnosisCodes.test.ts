@@ -1,9 +1,16 @@
 import CODE_CASES from '../../server/tests/diagnosis_codes/code-cases.json';
-import { mergeDiagnosisCodes, parseDiagnosisCode, searchCommonDiagnosisCodes } from './diagnosisCodes';
+import {
+  mergeDiagnosisCodes,
+  parseDiagnosisCode,
+  searchCommonDiagnosisCodes,
+} from './diagnosisCodes';
 
-test.each(CODE_CASES)('parses "$text" as the server does', ({ text, expectedCode }) => {
-  expect(parseDiagnosisCode(text)).toBe(expectedCode);
-});
+test.each(CODE_CASES)(
+  'parses "$text" as the server does',
+  ({ text, expectedCode }) => {
+    expect(parseDiagnosisCode(text)).toBe(expectedCode);
+  },
+);
 
 test.each([
   ['e119', 'E11.9'],
@@ -25,5 +32,7 @@ test('a code in both lists keeps its index and takes the later description', () 
   const importedEntry = { code: 'I10', description: 'Revised text' };
   const otherEntry = { code: 'I15.9', description: 'Secondary hypertension' };
 
-  expect(mergeDiagnosisCodes([builtInEntry], [otherEntry, importedEntry])).toEqual([importedEntry, otherEntry]);
+  expect(
+    mergeDiagnosisCodes([builtInEntry], [otherEntry, importedEntry]),
+  ).toEqual([importedEntry, otherEntry]);
 });

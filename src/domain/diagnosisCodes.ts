@@ -40,7 +40,12 @@ const SEARCH_SYNONYMS: Record<string, string> = {
 /** Returns an ICD-10-CM code in upper case with its dot (`e119` gives `E11.9`), or null if `text` is not one. */
 export function parseDiagnosisCode(text: string): string | null {
   // A space or a comma before a letter starts a second code, so "I10 R54" does not become "I10.R54".
-  const match = text.trim().toUpperCase().match(/^([A-Z])[ .]?(\d[\dA-Z]|[A-Z]\d)(?:\.|[ .,]+(?=\d))?([\dA-Z]{0,4})$/);
+  const match = text
+    .trim()
+    .toUpperCase()
+    .match(
+      /^([A-Z])[ .]?(\d[\dA-Z]|[A-Z]\d)(?:\.|[ .,]+(?=\d))?([\dA-Z]{0,4})$/,
+    );
   return match && `${match[1]}${match[2]}.${match[3]}`.replace(/\.$/, '');
 }
 

@@ -25,7 +25,7 @@ async def _search_by_code(context: BaseContext, query: str) -> list[DiagnosisCod
         return []
     # "~" sorts after every character of a code.
     rows = await context.session.execute(
-        _SELECT_CODES.where(Icd10Code.code.between(prefix, f"{prefix}~")).order_by(Icd10Code.code)
+        _SELECT_CODES.where(Icd10Code.code >= prefix, Icd10Code.code < f"{prefix}~").order_by(Icd10Code.code)
     )
     return [DiagnosisCodeResponse.model_validate(row) for row in rows]
 

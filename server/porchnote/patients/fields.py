@@ -39,7 +39,9 @@ def _normalise_postal_code(value: str) -> str:
 def parse_diagnosis_code(value: str) -> str | None:
     """Return an ICD-10-CM code in upper case with its dot (`e119` gives `E11.9`), or else None."""
     # A space or a comma before a letter starts a second code, so "I10 R54" does not become "I10.R54".
-    match = re.fullmatch(r"([A-Z])[ .]?([0-9][0-9A-Z]|[A-Z][0-9])(?:\.|[ .,]+(?=[0-9]))?([0-9A-Z]{0,4})", value.strip().upper())
+    match = re.fullmatch(
+        r"([A-Z])[ .]?([0-9][0-9A-Z]|[A-Z][0-9])(?:\.|[ .,]+(?=[0-9]))?([0-9A-Z]{0,4})", value.strip().upper()
+    )
     return match and f"{match[1]}{match[2]}.{match[3]}".rstrip(".")
 
 

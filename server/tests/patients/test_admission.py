@@ -27,7 +27,9 @@ async def test_visit_in_progress_can_be_finished_after_discharge(agency, open_ch
 async def test_visit_created_during_discharge_does_not_stay_scheduled(agency):
     body = await agency.build_visit_body()
 
-    await asyncio.gather(agency.admin.post("/visits", json=body), discharge_patient(agency, body["patientId"]))
+    await asyncio.gather(
+        agency.admin.post("/visits", json=body), discharge_patient(agency, body["patientId"])
+    )
 
     assert await agency.list_rows(Visit, status="scheduled") == []
 

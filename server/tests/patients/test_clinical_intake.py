@@ -10,7 +10,9 @@ MEDICATION_BODY = {"name": "Metformin", "dose": "500 mg", "route": "By mouth", "
 @pytest.fixture
 async def medication(agency):
     patient = await agency.create_patient()
-    response = await agency.manager.put(f"/patients/{patient['id']}/medications/{uuid4()}", json=MEDICATION_BODY)
+    response = await agency.manager.put(
+        f"/patients/{patient['id']}/medications/{uuid4()}", json=MEDICATION_BODY
+    )
     return parse_success(response)["medications"][0]
 
 

@@ -81,4 +81,6 @@ async def test_position_list_has_the_clock_in_and_not_the_clock_out(agency, char
 
     page = parse_success(await agency.manager.get(f"{patient_path}/clock-in-positions"))
 
-    assert [(item["visitId"], item["caregiverName"]) for item in page["items"]] == [(chart.visit_id, "Carla Caregiver")]
+    assert [(item["visitId"], item["caregiverName"]) for item in page["items"]] == [
+        (chart.visit_id, "Carla Caregiver")
+    ]

@@ -26,7 +26,9 @@ async def test_caregiver_access_ends_30_days_after_last_visit(agency, clock, ext
 
 
 async def test_returned_chart_keeps_access_after_30_days(agency, clock, submitted_visit):
-    parse_success(await agency.manager.post(f"/visits/{submitted_visit['id']}/return", json={"comment": "Add a note."}))
+    parse_success(
+        await agency.manager.post(f"/visits/{submitted_visit['id']}/return", json={"comment": "Add a note."})
+    )
     clock.advance_time(days=31)
 
     assert await get_read_status(agency.caregiver, submitted_visit) == 200

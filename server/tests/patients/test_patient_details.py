@@ -67,7 +67,9 @@ async def test_required_field_cannot_be_cleared(agency):
 
 
 async def test_update_audits_only_the_fields_that_differ(agency):
-    parse_success(await send_update(agency, await agency.create_patient(), allergies="Latex", city="Hartford"))
+    parse_success(
+        await send_update(agency, await agency.create_patient(), allergies="Latex", city="Hartford")
+    )
 
     [entry] = await agency.list_rows(AuditEntry, action="patient_updated")
     assert entry.changed_fields == ["allergies"]
@@ -75,7 +77,9 @@ async def test_update_audits_only_the_fields_that_differ(agency):
 
 @pytest.mark.parametrize("other_fields", [{}, HOME_POSITION])
 async def test_new_address_clears_previous_coordinates(agency, other_fields):
-    response = await send_update(agency, await agency.create_patient(), addressLine1="9 Elm Road", **other_fields)
+    response = await send_update(
+        agency, await agency.create_patient(), addressLine1="9 Elm Road", **other_fields
+    )
 
     assert (response.json()["lat"], response.json()["lng"]) == (None, None)
 

@@ -8,7 +8,9 @@ async def search_last_names(agency, **body):
     return [patient["lastName"] for patient in page["items"]]
 
 
-@pytest.mark.parametrize("query", ["jose", "JOSÉ", "nunez jose", " Núñez,  Jos ", "Jose\u0301", "obrien", "O\u2019Brien"])
+@pytest.mark.parametrize(
+    "query", ["jose", "JOSÉ", "nunez jose", " Núñez,  Jos ", "Jose\u0301", "obrien", "O\u2019Brien"]
+)
 async def test_search_ignores_case_accents_and_word_order(agency, query):
     await agency.create_patient()
     await agency.create_patient(firstName="José", lastName="O'Brien-Núñez")

@@ -32,7 +32,10 @@ async def referral_path(agency):
 async def test_new_referral_notifies_the_other_managers(agency, referral_path):
     [notification] = await agency.list_rows(Notification, type="referral_received")
 
-    assert (str(notification.uid), f"/referrals/{notification.subject_id}") == (agency.admin.uid, referral_path)
+    assert (str(notification.uid), f"/referrals/{notification.subject_id}") == (
+        agency.admin.uid,
+        referral_path,
+    )
 
 
 async def test_future_birth_date_is_rejected(agency):
@@ -116,7 +119,9 @@ async def test_declined_referral_is_listed_with_its_reason(agency, referral_path
 
     page = parse_success(await agency.manager.get("/referrals", params={"status": "declined"}))
 
-    assert [(item["declineReason"], item["decidedByName"]) for item in page["items"]] == [("No staff", "Marcus Manager")]
+    assert [(item["declineReason"], item["decidedByName"]) for item in page["items"]] == [
+        ("No staff", "Marcus Manager")
+    ]
 
 
 async def test_search_finds_referral_by_name(agency, referral_path):
