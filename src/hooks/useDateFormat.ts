@@ -37,6 +37,9 @@ export function useDateFormat() {
       formatDate,
       formatDateTime: (instant: Instant) =>
         `${formatDate(instant)}, ${formatTime(instant)}`,
+      /** `Jan 12, 2027, 9:30 AM` */
+      formatFullDateTime: (instant: Instant) =>
+        formatZonedTime(instant, DateTime.DATETIME_MED),
       formatTimeRange: (start: Instant, end: Instant) =>
         `${formatTime(start)} – ${formatTime(end)}`,
       /** Formats `YYYY-MM-DD` without passing it through a time zone; by default as `Jan 1, 1938`. */

@@ -10,7 +10,6 @@ import {
   getClinicalState,
   listReplacedValues,
 } from '../../../domain/clinicalRecords';
-import { getLocalDate } from '../../../domain/time';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useListClinicalRevisionsInfiniteQuery } from '../../../store/api/clinicalRecordsApi';
 import type { Schemas } from '../../../types/api';
@@ -43,8 +42,8 @@ function RevisionCard({
 }) {
   const { content, previousContent, updatedAt } = revision;
   const { t } = useTranslation('clinical');
-  const { formatCalendarDate, formatTime, timeZone } = useDateFormat();
-  const time = `${formatCalendarDate(getLocalDate(updatedAt, timeZone))}, ${formatTime(updatedAt)}`;
+  const { formatFullDateTime } = useDateFormat();
+  const time = formatFullDateTime(updatedAt);
 
   function describeReplacedValues(previous: ClinicalContent): string {
     const previousState = getClinicalState(previous);

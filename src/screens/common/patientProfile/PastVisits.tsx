@@ -9,7 +9,6 @@ import { QueryStatus } from '../../../components/QueryView';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import { VisitStatusChip } from '../../../components/VisitStatusChip';
-import { getLocalDate } from '../../../domain/time';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import {
   useListVisitsInfiniteQuery,
@@ -30,14 +29,13 @@ function PastVisitCard({ visit }: { visit: VisitSummary }) {
   const { t } = useTranslation('patients');
   const navigation = useNavigation();
   const isManager = useAppSelector(selectIsManager);
-  const { formatCalendarDate, formatTime, timeZone } = useDateFormat();
-  const date = formatCalendarDate(getLocalDate(visit.scheduledStart, timeZone));
+  const { formatFullDateTime } = useDateFormat();
   return (
     <PersonCard
       name={visit.caregiverName}
       detail={visit.serviceTypeName}
       chip={<VisitStatusChip visit={visit} />}
-      time={`${date}, ${formatTime(visit.scheduledStart)}`}
+      time={formatFullDateTime(visit.scheduledStart)}
       actionLabel={t('visits.open')}
       onPress={() =>
         navigation.navigate(isManager ? 'VisitOverview' : 'VisitDetail', {
