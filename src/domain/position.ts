@@ -40,7 +40,9 @@ export async function readFreshPosition(
   location: LocationProvider,
   tapTime: OperationTime,
 ): Promise<LocationResult> {
-  const permission = await location.requestPermission();
+  const permission = await location
+    .requestPermission()
+    .catch(() => 'unavailable' as const);
   if (permission !== 'granted') {
     return { status: permission };
   }

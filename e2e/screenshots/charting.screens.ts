@@ -1,0 +1,177 @@
+import {
+  formatTimeFromNow,
+  requireData,
+  type TestAgency,
+} from '../../dev/testing/TestAgency';
+import { captureScreen, LONG_PATIENT_NAME } from '../support/captureScreen';
+import {
+  clockIn,
+  clockOut,
+  drawSignature,
+  openChartTab,
+  saveNoteDraft,
+  startSignOff,
+  writeNoteDraft,
+} from '../support/chartingSteps';
+import { expect, test } from '../support/fixtures';
+
+async function createLongNameVisit(agency: TestAgency) {
+  const patient = await agency.createPatient({
+    ...LONG_PATIENT_NAME,
+    allergies: 'Penicillin, latex',
+    careSummary:
+      'Uses a walker indoors. Needs help in the shower and a reminder for her noon tablets.',
+  });
+  return agency.createVisit({ patientId: patient.id });
+}
+
+function buildPeriod(startMinutes: number) {
+  return {
+    scheduledStart: formatTimeFromNow(startMinutes),
+    scheduledEnd: formatTimeFromNow(startMinutes + 60),
+  };
+}
+
+test('today without visits', async ({ phone, agency }) => {
+  await phone.signIn(agency.caregiver, agency);
+  await captureScreen(phone, 'today-empty');
+
+  await phone.updateDevice({ isAirplaneMode: true });
+  await phone.restartApp();
+  await phone.unlockApp();
+  await captureScreen(phone, 'today-stale');
+
+  await phone.updateDevice({ clockErrorMs: 4 * 24 * 60 * 60_000 });
+  await phone.restartApp();
+  await phone.unlockApp();
+  await captureScreen(phone, 'today-offline');
+
+  await phone.page.route('**/visits/agenda', route =>
+    route.fulfill({
+      status: 500,
+      headers: { 'X-Server-Time': new Date().toISOString() },
+      json: { code: 'server_error', message: 'Test failure' },
+    }),
+  );
+  await phone.updateDevice({ isAirplaneMode: false });
+  await phone.tapButton(phone.t('actions.retry'));
+  await captureScreen(phone, 'today-error');
+});
+
+test('before clock-in', async ({ phone, agency }) => {
+  const visit = await createLongNameVisit(agency);
+  const laterVisit = await agency.createVisit(buildPeriod(180));
+  await phone.signIn(agency.caregiver, agency);
+  await captureScreen(phone, 'today');
+  await phone.tapCard(laterVisit.patientName);
+  await captureScreen(phone, 'visit-too-early');
+  await phone.goBack();
+  await phone.tapCard(visit.patientName);
+  await captureScreen(phone, 'visit-scheduled');
+
+  await phone.updateDevice({ location: 'blocked' });
+  await phone.tapButton(phone.t('charting:clock.clockIn'));
+  await captureScreen(phone, 'visit-location-reason');
+});
+
+test('charting and sign-off', async ({ phone, agency }) => {
+  await createLongNameVisit(agency);
+  await phone.signIn(agency.caregiver, agency);
+  await clockIn(phone);
+  await captureScreen(phone, 'chart-tasks');
+  await phone
+    .getByRole(
+      'radio',
+      `${phone.t('taskCodes.bathing')}: ${phone.t('taskResults.refused')}`,
+    )
+    .click();
+  await phone
+    .getByRole('radio', phone.t('charting:tasks.reasons.tired'))
+    .click();
+  await captureScreen(phone, 'chart-task-reason');
+  await phone.tapButton(phone.t('actions.save'));
+  await captureScreen(phone, 'chart-task-refused');
+  await phone.tapButton(phone.t('charting:chart.complete'));
+  await captureScreen(phone, 'chart-tasks-blocked');
+  for (const tabName of [
+    'Overview',
+    'Diagnoses',
+    'Medications',
+    'Notes',
+  ] as const) {
+    await openChartTab(phone, tabName);
+    await captureScreen(phone, `chart-${tabName.toLowerCase()}`);
+  }
+
+  await writeNoteDraft(
+    phone,
+    'Slipped beside the bed. No pain, walks as usual.',
+    'fall',
+  );
+  await captureScreen(phone, 'chart-note-form');
+  await saveNoteDraft(phone);
+  await captureScreen(phone, 'chart-note-saved');
+
+  await openChartTab(phone, 'Tasks');
+  await startSignOff(phone);
+  await drawSignature(phone, 'patient');
+  await captureScreen(phone, 'sign-off-patient');
+  await phone
+    .getByRole('checkbox', phone.t('charting:signature.unable'))
+    .click();
+  const reason = phone.getByRole(
+    'radio',
+    phone.t('charting:signOff.reasons.declined'),
+  );
+  await expect(reason).toBeInViewport({ ratio: 1 });
+  await captureScreen(phone, 'sign-off-unable');
+  await reason.click();
+  await phone.tapButton(phone.t('charting:signOff.submitReason'));
+  await drawSignature(phone, 'staff');
+  await captureScreen(phone, 'sign-off-staff');
+  await phone.updateDevice({ isAirplaneMode: true });
+  await clockOut(phone);
+  await captureScreen(phone, 'visit-submitted-offline');
+  await phone.goBack();
+  await captureScreen(phone, 'today-pending');
+});
+
+test('returned chart', async ({ phone, agency }) => {
+  const visit = await agency.createVisit(buildPeriod(-24 * 60));
+  await agency.sendClockEvent(visit, 'clock_in', {
+    deviceTime: visit.scheduledStart,
+  });
+  await agency.submitVisit(visit, visit.scheduledEnd);
+  await requireData(
+    agency.manager.api.POST('/visits/{visit_id}/return', {
+      params: { path: { visit_id: visit.id } },
+      body: { comment: 'Please add a note about what she ate for lunch.' },
+    }),
+  );
+  await phone.signIn(agency.caregiver, agency);
+  await captureScreen(phone, 'today-returned');
+  await phone.tapCard(visit.patientName);
+  await captureScreen(phone, 'chart-returned');
+  await phone.tapButton(phone.t('charting:chart.signAndResubmit'));
+  await captureScreen(phone, 'sign-off-resubmit');
+});
+
+test('removed visit', async ({ phone, agency }) => {
+  const visit = await agency.createVisit(buildPeriod(-180));
+  await phone.signIn(agency.caregiver, agency);
+  await phone.tapCard(visit.patientName);
+  await captureScreen(phone, 'visit-missed');
+
+  await phone.updateDevice({ isAirplaneMode: true });
+  await requireData(
+    agency.manager.api.PATCH('/visits/{visit_id}', {
+      params: { path: { visit_id: visit.id } },
+      body: { version: visit.version, caregiverUid: agency.manager.uid },
+    }),
+  );
+  await phone.updateDevice({ isAirplaneMode: false });
+  await expect(
+    phone.getText(phone.t('charting:visit.removedTitle')),
+  ).toBeVisible();
+  await captureScreen(phone, 'visit-removed');
+});
