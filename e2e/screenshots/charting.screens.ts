@@ -49,12 +49,12 @@ test('today without visits', async ({ phone, agency }) => {
   await phone.page.route('**/visits/agenda', route =>
     route.fulfill({
       status: 500,
-      headers: { 'X-Server-Time': new Date().toISOString() },
+      headers: { 'X-Server-Time': formatTimeFromNow(4 * 24 * 60) },
       json: { code: 'server_error', message: 'Test failure' },
     }),
   );
   await phone.updateDevice({ isAirplaneMode: false });
-  await phone.tapButton(phone.t('actions.retry'));
+  await expect(phone.getText(phone.t('loadFailed'))).toBeVisible();
   await captureScreen(phone, 'today-error');
 });
 

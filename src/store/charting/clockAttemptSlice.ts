@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { OperationTime } from '../../domain/operations';
 import type { LocationFailure } from '../../services/types';
-import type { Schemas, Visit } from '../../types/api';
+import type { Schemas } from '../../types/api';
 import { setSessionState } from '../session/sessionSlice';
 import type { VisitReference } from '../sync/syncThunks';
 

@@ -104,8 +104,8 @@ export function finishClockAttempt(
 
 export function discardClockAttempt(visitId: string): AppThunk {
   return async dispatch => {
-    await dispatch(deleteDraft(DRAFT_NAME_PREFIX + visitId));
     dispatch(removeClockAttempt(visitId));
+    await dispatch(deleteDraft(DRAFT_NAME_PREFIX + visitId));
   };
 }
 
@@ -121,16 +121,18 @@ export function retryClockAttempt(
 
 /** Brings back the attempts that an earlier run of the app left unfinished. Each then needs a reason. */
 export function restoreClockAttempts(): AppThunk<void> {
-  return (dispatch, getState) => {
-    const attempts = Object.entries(getState().sync.drafts)
+  return (dispatch, getState, { services }) => {
+    const state = getState();
+    const attempts = Object.entries(state.sync.drafts)
       .filter(([name]) => name.startsWith(DRAFT_NAME_PREFIX))
-      .map(([, draft]) => draft as ClockAttempt);
+      .map(([, draft]) => draft as ClockAttempt)
+      .filter(({ visit }) => !selectClockAttempt(state, visit.id));
     for (const attempt of attempts) {
-      const state = getState();
-      if (
-        !selectClockAttempt(state, attempt.visit.id) &&
-        !hasClockEvent(state, attempt)
-      ) {
+      if (hasClockEvent(state, attempt)) {
+        dispatch(discardClockAttempt(attempt.visit.id)).catch(
+          services.crashReporter.reportError,
+        );
+      } else {
         dispatch(setClockAttempt({ ...attempt, failure: 'interrupted' }));
       }
     }

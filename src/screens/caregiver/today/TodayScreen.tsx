@@ -14,6 +14,7 @@ import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
 import { ConflictCards } from '../../../components/sync/ConflictCards';
 import { groupTodayVisits, isTodayInAgenda } from '../../../domain/todayVisits';
+import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useIsTabScreen } from '../../../hooks/useIsTabScreen';
@@ -46,7 +47,9 @@ export function TodayScreen() {
     todayVisits.length > 0 ||
     (fetchedAtMs !== null &&
       (!agendaFailure || isTodayInAgenda(fetchedAtMs, nowMs, timeZone)));
-  const refreshAgenda = () => dispatch(synchroniseNow());
+  const [refreshAgenda, isRefreshing] = useAsyncAction(() =>
+    dispatch(synchroniseNow()),
+  );
 
   /** The caregiver can have moved to another screen while the position was read. */
   function openVisit(visitId: string): void {
@@ -100,7 +103,7 @@ export function TodayScreen() {
           </Section>
         )}
         {!isTodayLoaded &&
-          (agendaFailure ? (
+          (agendaFailure && !isRefreshing ? (
             <ErrorState error={agendaFailure} onRetry={refreshAgenda} />
           ) : (
             <LoadingState />

@@ -37,7 +37,9 @@ export function TodayVisitCard({
       detail={address ?? visit.serviceTypeName}
       showsDate={getLocalDate(visit.scheduledStart, timeZone) !== today}
       flags={
-        isUnstarted ? [] : [<VisitSyncChip key="sync" visitId={visit.id} />]
+        isUnstarted || status === 'returned'
+          ? []
+          : [<VisitSyncChip key="sync" visitId={visit.id} />]
       }
       actionLabel={t(
         status === 'in_progress' || status === 'returned'

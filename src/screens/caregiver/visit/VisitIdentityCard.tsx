@@ -31,7 +31,7 @@ export function VisitIdentityCard({ visit, patient }: VisitProps) {
         detail={visit.serviceTypeName}
         chip={<VisitStatusChip visit={visit} />}
       />
-      <VisitSyncChip visitId={visit.id} />
+      {visit.status !== 'returned' && <VisitSyncChip visitId={visit.id} />}
       <Divider />
       <AllergyNotice patient={patient} />
       {!visit.actualStart && (

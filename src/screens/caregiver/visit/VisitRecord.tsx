@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QaCommentList } from '../../../components/chart/QaCommentList';
 import { TaskSummary } from '../../../components/chart/TaskSummary';
 import { Notice } from '../../../components/Notice';
+import { HomeMap } from '../../../components/patients/HomeMap';
 import { Section } from '../../../components/Section';
 import { ConflictCards } from '../../../components/sync/ConflictCards';
 import {
@@ -57,6 +58,7 @@ export function VisitRecord({ visit, patient }: VisitProps) {
       )}
       <SignaturesSection visit={visit} />
       {isUnstarted && <RecentNotesSection visit={visit} patient={patient} />}
+      {isUnstarted && patient && <HomeMap patient={patient} />}
     </>
   );
 }

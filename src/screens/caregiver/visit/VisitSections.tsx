@@ -5,6 +5,7 @@ import { ClockTimes } from '../../../components/chart/ClockTimes';
 import { NoteCard } from '../../../components/chart/NoteCard';
 import { QaCommentList } from '../../../components/chart/QaCommentList';
 import { SignatureView } from '../../../components/chart/SignatureView';
+import { AdjustmentList } from '../../../components/evv/AdjustmentList';
 import { Notice } from '../../../components/Notice';
 import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
@@ -31,6 +32,7 @@ export function TimesSection({ visit }: Pick<VisitProps, 'visit'>) {
     <Section title={t('times.title')}>
       <QaCommentList comments={listCurrentComments(visit)} section="times" />
       <ClockTimes visit={visit} />
+      <AdjustmentList adjustments={visit.adjustments} />
       {visit.evvEvents
         .filter(event => event.outsideGeofence)
         .map(({ type }) => (

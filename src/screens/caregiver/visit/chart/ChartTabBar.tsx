@@ -28,9 +28,15 @@ const CHART_TABS: Record<
 interface ChartTabBarProps extends BottomTabBarProps {
   /** A tab with one of these comments gets a dot. */
   comments: Visit['qaComments'];
+  onTabPress(): void;
 }
 
-export function ChartTabBar({ state, navigation, comments }: ChartTabBarProps) {
+export function ChartTabBar({
+  state,
+  navigation,
+  comments,
+  onTabPress,
+}: ChartTabBarProps) {
   const { t } = useTranslation('charting');
 
   const tabs = state.routes.map((route, index) => {
@@ -47,7 +53,10 @@ export function ChartTabBar({ state, navigation, comments }: ChartTabBarProps) {
         role="tab"
         aria-selected={isSelected}
         aria-label={hasComment ? t('chart.tabWithComment', { label }) : label}
-        onPress={() => navigation.navigate(name)}
+        onPress={() => {
+          onTabPress();
+          navigation.navigate(name);
+        }}
         style={[styles.tab, isSelected && styles.selected]}
       >
         <View>

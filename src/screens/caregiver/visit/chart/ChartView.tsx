@@ -65,7 +65,11 @@ export function ChartView({ visit, patient }: VisitProps) {
   }
 
   const renderTabBar = (props: BottomTabBarProps) => (
-    <ChartTabBar {...props} comments={listCurrentComments(visit)} />
+    <ChartTabBar
+      {...props}
+      comments={listCurrentComments(visit)}
+      onTabPress={() => setBlockedTapCount(0)}
+    />
   );
 
   return (
