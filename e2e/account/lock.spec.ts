@@ -1,0 +1,51 @@
+import {
+  openProfileRow,
+  submitNewPin,
+  submitUnlockPassword,
+} from '../support/accountSteps';
+import { expect, test } from '../support/fixtures';
+import type { Phone } from '../support/Phone';
+
+/** Sends the app to the background until `minuteCount` minutes after the start of the test. */
+async function resumeAppAt(phone: Phone, minuteCount: number) {
+  await phone.setAppActive(false);
+  await phone.updateDevice({ clockErrorMs: minuteCount * 60_000 });
+  await phone.setAppActive(true);
+}
+
+test('the PIN returns to the same screen and unsaved input', async ({
+  phone,
+  agency,
+}) => {
+  await phone.signIn(agency.caregiver, agency);
+  await openProfileRow(phone, 'profile.edit');
+  await phone.getField('Full name').fill('Carla J');
+  await resumeAppAt(phone, 16);
+  await submitUnlockPassword(phone);
+  await submitNewPin(phone, '271828');
+
+  await resumeAppAt(phone, 32);
+  await expect(phone.getByRole('textbox', 'Full name')).toBeHidden();
+  await phone.getField('PIN').fill('271828');
+
+  await expect(phone.getByRole('textbox', 'Full name')).toHaveValue('Carla J');
+});
+
+test('typing and a touch inside a sheet count as activity', async ({
+  phone,
+  agency,
+}) => {
+  await phone.signIn(agency.caregiver, agency);
+  await openProfileRow(phone, 'language.title');
+
+  await resumeAppAt(phone, 10);
+  await phone.tapButton('Close');
+  await resumeAppAt(phone, 20);
+  await openProfileRow(phone, 'profile.edit');
+  await resumeAppAt(phone, 30);
+  await phone.getField('Full name').fill('Carla J');
+  await resumeAppAt(phone, 40);
+  await phone.tapButton('Save');
+
+  await expect(phone.getText('Profile saved')).toBeVisible();
+});
