@@ -129,6 +129,20 @@ test('the patient signs again after a task has changed', async ({
   await expect(getPatientStrokes(phone)).toHaveCount(0);
 });
 
+test('the patient signs again when the clock-out is an hour later', async ({ phone, openVisit }) => {
+  await startSignOff(phone);
+  await drawSignature(phone, 'patient');
+
+  await phone.updateDevice({ isAirplaneMode: true, clockErrorMs: 60 * 60_000 });
+  await phone.restartApp();
+  await phone.unlockApp();
+  await phone.tapCard(openVisit.patientName);
+  await phone.tapButton('Complete');
+
+  await expect(phone.getText(/changed after it was signed/)).toBeVisible();
+  await expect(getPatientStrokes(phone)).toHaveCount(0);
+});
+
 test('a clock-out without a position is submitted with a reason', async ({
   phone,
   agency,

@@ -5,6 +5,9 @@ import type {
   TaskItem,
   Visit,
 } from '../types/api';
+import { MINUTE_MS } from './time';
+
+const PATIENT_SIGNATURE_LIFETIME_MS = 30 * MINUTE_MS;
 
 /** A task is complete when it is done, or refused or not done with a note. */
 export function isTaskComplete({
@@ -78,4 +81,9 @@ export function serialiseSignedContent(
         [name, dose, route, frequency, status].join('\n'),
       ),
   });
+}
+
+/** The patient signs for a visit that ends at `signedAt`, so a much later clock-out needs a new signature. */
+export function isPatientSignatureExpired(signedAt: string, nowMs: number): boolean {
+  return nowMs - Date.parse(signedAt) > PATIENT_SIGNATURE_LIFETIME_MS;
 }

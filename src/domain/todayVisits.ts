@@ -1,10 +1,8 @@
 import type { VisitSummary } from '../types/api';
 import { isChartOpen } from './chartRules';
 import { getClockInWindowState } from './clockRules';
-import { addDays, getLocalDate, getZonedTime } from './time';
+import {  getZonedTime } from './time';
 
-/** The server's agenda holds this many days, starting with the day of the request. */
-const AGENDA_DAY_COUNT = 3;
 
 type AgendaVisit = Pick<
   VisitSummary,
@@ -38,14 +36,3 @@ export function groupTodayVisits<Item extends AgendaVisit>(
   };
 }
 
-/** Returns false if an agenda fetched at `fetchedAtMs` says nothing about the day of `nowMs`. */
-export function isTodayInAgenda(
-  fetchedAtMs: number,
-  nowMs: number,
-  timeZone: string,
-): boolean {
-  return (
-    getLocalDate(nowMs, timeZone) <
-    addDays(getLocalDate(fetchedAtMs, timeZone), AGENDA_DAY_COUNT)
-  );
-}

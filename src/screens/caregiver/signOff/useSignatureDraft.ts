@@ -1,6 +1,7 @@
-import { serialiseSignedContent } from '../../../domain/chartRules';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { isPatientSignatureExpired, serialiseSignedContent } from '../../../domain/chartRules';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/limits';
-import type { OperationTime } from '../../../domain/operations';
+import { getEffectiveTime, type OperationTime } from '../../../domain/operations';
 import { findSignatureError } from '../../../domain/signaturePath';
 import { findTextErrorCode } from '../../../domain/text';
 import { useDraft } from '../../../hooks/useDraft';
@@ -26,7 +27,7 @@ interface SignatureDraft {
 
 export interface SignatureState {
   input: SignatureInput;
-  /** True if an earlier signature was dropped because the chart has changed since. */
+  /** True if an earlier signature was dropped because it has expired or the chart has changed. */
   isOutdated: boolean;
   /** What to queue. It is null until `input` is valid. */
   entry: SignatureEntry | null;
@@ -60,7 +61,7 @@ export function useSignatureDraft(
   visit: Visit,
   signer: Schemas['Signer'],
 ): SignatureState {
-  const dispatch = useAppDispatch();
+  const dispatch = useAppDispatch();const nowMs = useCurrentTime();
   const patient = useAppSelector(state =>
     selectAgendaPatient(state, visit.patientId),
   );
@@ -69,8 +70,8 @@ export function useSignatureDraft(
     null,
   );
   const signedContent = serialiseSignedContent(signer, visit, patient);
-  const draft =
-    storedDraft?.signedContent === signedContent ? storedDraft : null;
+  const isExpired = signer === 'patient' && storedDraft !== null && isPatientSignatureExpired(getEffectiveTime(storedDraft.time), nowMs);
+const draft = storedDraft?.signedContent === signedContent && !isExpired ? storedDraft : null;
   const input = draft?.input ?? EMPTY_INPUT;
 
   return {

@@ -1,3 +1,5 @@
+import { isAgendaDate } from '../../../domain/schedule';
+import { getLocalDate } from '../../../domain/time';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +15,7 @@ import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
 import { ConflictCards } from '../../../components/sync/ConflictCards';
-import { groupTodayVisits, isTodayInAgenda } from '../../../domain/todayVisits';
+import { groupTodayVisits } from '../../../domain/todayVisits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDateFormat } from '../../../hooks/useDateFormat';
@@ -46,7 +48,7 @@ export function TodayScreen() {
   const isTodayLoaded =
     todayVisits.length > 0 ||
     (fetchedAtMs !== null &&
-      (!agendaFailure || isTodayInAgenda(fetchedAtMs, nowMs, timeZone)));
+      (!agendaFailure || isAgendaDate(getLocalDate(nowMs, timeZone), getLocalDate(fetchedAtMs, timeZone))));
   const [refreshAgenda, isRefreshing] = useAsyncAction(() =>
     dispatch(synchroniseNow()),
   );

@@ -5,7 +5,7 @@ import { Typography } from '../../../components/Typography';
 import { VisitCard } from '../../../components/VisitCard';
 import { isVisitUnstarted } from '../../../domain/chartRules';
 import { getLocalDate } from '../../../domain/time';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTimeZone } from '../../../store/session/sessionSlice';
 import { selectAgendaPatient } from '../../../store/sync/agendaSelectors';
@@ -23,7 +23,7 @@ export function TodayVisitCard({
 }) {
   const { t } = useTranslation('charting');
   const timeZone = useAppSelector(selectTimeZone);
-  const today = getLocalDate(useCurrentTime(), timeZone);
+  const today = useCurrentDate();
   const address = useAppSelector(
     state => selectAgendaPatient(state, visit.patientId)?.address,
   );

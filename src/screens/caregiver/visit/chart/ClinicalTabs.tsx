@@ -48,7 +48,7 @@ export function DiagnosesTab({ visit, patient }: VisitProps) {
         onEdit={editRecord}
       />
       {target && (
-        <DiagnosisSheet
+        <DiagnosisSheet patientName={visit.patientName}
           record={target.record}
           onSave={body =>
             dispatch(
@@ -86,7 +86,7 @@ export function MedicationsTab({ visit, patient }: VisitProps) {
         onEdit={editRecord}
       />
       {target && (
-        <MedicationSheet
+        <MedicationSheet patientName={visit.patientName}
           record={target.record}
           onSave={body =>
             dispatch(
