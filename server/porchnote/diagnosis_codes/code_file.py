@@ -49,7 +49,8 @@ def _parse_line(line: str, line_number: int) -> tuple[str, str]:
     text = " ".join(line.split())
     if not text.isprintable():
         raise CodeFileError(
-            f"line {line_number}: not UTF-8 text; use icd10cm-codes-<year>.txt, unzipped and unedited"
+            f"line {line_number}: not UTF-8, or has a control character;"
+            " use icd10cm-codes-<year>.txt, unzipped and unedited"
         )
     if len(line.rstrip("\n")) > MAX_LINE_LENGTH:
         raise CodeFileError(f"line {line_number}: longer than the limit of {MAX_LINE_LENGTH} characters")
