@@ -1,10 +1,25 @@
-import { formatTimeFromNow, requireData, type TestAgency } from '../dev/testing/TestAgency';
+import {
+  formatTimeFromNow,
+  requireData,
+  type TestAgency,
+} from '../dev/testing/TestAgency';
 import { getLocalTime } from '../src/domain/time';
-import { addNote, clockIn, finishVisit, openChartTab, resubmitChart } from './support/chartingSteps';
+import {
+  addNote,
+  clockIn,
+  finishVisit,
+  openChartTab,
+  resubmitChart,
+} from './support/chartingSteps';
 import { expect, getNoonTimeZone, test } from './support/fixtures';
 import { fillDemographics } from './support/patientSteps';
 import type { Phone } from './support/Phone';
-import { addSectionComment, approveChart, openChartReview, returnChart } from './support/reviewSteps';
+import {
+  addSectionComment,
+  approveChart,
+  openChartReview,
+  returnChart,
+} from './support/reviewSteps';
 import { chooseCaregiver, fillVisitDetails } from './support/scheduleSteps';
 
 const PATIENT_NAME = 'Harold Okafor';
@@ -42,7 +57,10 @@ async function getOnlyVisit(agency: TestAgency) {
   return agency.getVisit(items[0]!.id);
 }
 
-test('a visit goes from a new patient, through a return, to approval', async ({ openPhone, agency }) => {
+test('a visit goes from a new patient, through a return, to approval', async ({
+  openPhone,
+  agency,
+}) => {
   const managerPhone = await openPhone();
   await managerPhone.signIn(agency.manager, agency);
   await addPatient(managerPhone);

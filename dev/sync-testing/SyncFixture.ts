@@ -37,7 +37,9 @@ export class SyncFixture extends HeadlessPhone {
 
   /** Saves the operation and lets the first attempt to send it finish. */
   async saveOperation(input: VisitOperationInput, visitId = 'visit-a') {
-    await this.store.dispatch(enqueueVisitOperation(buildVisit(visitId), input));
+    await this.store.dispatch(
+      enqueueVisitOperation(buildVisit(visitId), input),
+    );
     await flushPendingWork();
   }
 

@@ -21,7 +21,10 @@ function listConflicts() {
 }
 
 async function saveRefusedOperation(input, code = 'visit_reassigned', visit) {
-  phone.server.scriptNextReply('/visit-a/', replyWithError(409, code, { isStored: true, visit }));
+  phone.server.scriptNextReply(
+    '/visit-a/',
+    replyWithError(409, code, { isStored: true, visit }),
+  );
   await phone.saveOperation(input);
 }
 
@@ -31,7 +34,9 @@ test('a refusal replaces the operation with an alert that survives a restart', a
   await phone.restartApp();
 
   expect(phone.listUnsentEntries()).toEqual([]);
-  expect(listConflicts()).toMatchObject([{ visitId: 'visit-a', errorCode: 'visit_reassigned' }]);
+  expect(listConflicts()).toMatchObject([
+    { visitId: 'visit-a', errorCode: 'visit_reassigned' },
+  ]);
 });
 
 test('a reassigned visit and its patient leave the phone', async () => {
@@ -44,7 +49,11 @@ test('a reassigned visit and its patient leave the phone', async () => {
 test("a refusal for a visit that is still the caller's stores the server's version", async () => {
   const editedVisit = { ...buildVisit('visit-a'), version: 2 };
 
-  await saveRefusedOperation(buildTaskInput('done'), 'task_removed', editedVisit);
+  await saveRefusedOperation(
+    buildTaskInput('done'),
+    'task_removed',
+    editedVisit,
+  );
 
   expect(phone.getVisit().version).toBe(2);
 });

@@ -95,7 +95,10 @@ test('keeps a malformed operation with its cause, and sends the visit behind it'
   await phone.restartApp();
 
   expect(phone.listUnsentEntries()).toMatchObject([
-    { operation: { visitId: 'visit-a' }, failure: { code: 'validation_failed' } },
+    {
+      operation: { visitId: 'visit-a' },
+      failure: { code: 'validation_failed' },
+    },
   ]);
 });
 
@@ -131,7 +134,9 @@ describe('a failed operation', () => {
   test('cannot be discarded', async () => {
     const [entry] = phone.listUnsentEntries();
 
-    await expect(phone.store.dispatch(discardFailedEntry(entry))).rejects.toThrow('cannot be discarded');
+    await expect(
+      phone.store.dispatch(discardFailedEntry(entry)),
+    ).rejects.toThrow('cannot be discarded');
   });
 });
 
@@ -147,7 +152,12 @@ test('keeps the order across a clock change, a restart and a failed send', async
   await phone.reconnectAndSync();
   await phone.reconnectAndSync();
 
-  expect(listSentWrites().map(({ target }) => target)).toEqual(['evv', 'evv', 'bathing', 'notes']);
+  expect(listSentWrites().map(({ target }) => target)).toEqual([
+    'evv',
+    'evv',
+    'bathing',
+    'notes',
+  ]);
 });
 
 test('an offline operation carries the clock offset from before the restart', async () => {
@@ -163,12 +173,16 @@ test('an offline operation carries the clock offset from before the restart', as
 
 test('a refresh does not undo a medication change that is still pending', async () => {
   server.scriptNextReply('/medications/', withholdReply);
-  await phone.saveOperation(buildMedicationInput('medication-1', 'discontinued'));
+  await phone.saveOperation(
+    buildMedicationInput('medication-1', 'discontinued'),
+  );
 
   await phone.engine.refreshAgenda();
 
   const state = phone.store.getState();
-  expect(selectAgendaPatient(state, 'patient-of-visit-a').medications).toMatchObject([{ status: 'discontinued' }]);
+  expect(
+    selectAgendaPatient(state, 'patient-of-visit-a').medications,
+  ).toMatchObject([{ status: 'discontinued' }]);
   expect(selectPendingClinicalOperations(state)).toHaveLength(1);
 });
 
@@ -196,7 +210,10 @@ test('drains the queue while connectivity wrongly reports offline', async () => 
   };
   phone.setAirplaneMode(true);
   await phone.saveOperation(buildClockInput('clock_in'));
-  startSyncTriggers(phone.engine, { connectivity: alwaysFalse, lifecycle: alwaysFalse });
+  startSyncTriggers(phone.engine, {
+    connectivity: alwaysFalse,
+    lifecycle: alwaysFalse,
+  });
   await flushPendingWork();
 
   phone.setAirplaneMode(false);

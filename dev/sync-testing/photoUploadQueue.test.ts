@@ -34,7 +34,9 @@ test('saving the note uploads the photo as multipart bytes', async () => {
   const [{ body, headers }] = phone.server.listRequests(`/photos/${photoId}`);
   const file = (await new Response(body, { headers }).formData()).get('file');
   expect(ArrayBuffer.isView(body)).toBe(true);
-  expect(Buffer.from(await file.arrayBuffer()).toString('base64')).toBe(SAMPLE_JPEG_BASE64);
+  expect(Buffer.from(await file.arrayBuffer()).toString('base64')).toBe(
+    SAMPLE_JPEG_BASE64,
+  );
 });
 
 test('an uploaded photo leaves the phone, and the visit lists it as uploaded', async () => {
@@ -45,11 +47,15 @@ test('an uploaded photo leaves the phone, and the visit lists it as uploaded', a
 });
 
 test('the clock-out arrives before a photo that needs 60 seconds', async () => {
-  phone.server.scriptNextReply('/photos/', sendDefaultReply => waitForMs(MINUTE_MS).then(sendDefaultReply));
+  phone.server.scriptNextReply('/photos/', sendDefaultReply =>
+    waitForMs(MINUTE_MS).then(sendDefaultReply),
+  );
   await phone.saveOperation(buildNoteInput([photoId]));
 
   await phone.saveOperation(buildClockInput('clock_out'));
-  expect(phone.listUnsentEntries()).toMatchObject([{ operation: { kind: 'photo_upload' } }]);
+  expect(phone.listUnsentEntries()).toMatchObject([
+    { operation: { kind: 'photo_upload' } },
+  ]);
 
   await jest.advanceTimersByTimeAsync(MINUTE_MS);
   expect(phone.listUnsentEntries()).toEqual([]);
@@ -68,7 +74,10 @@ test('a queued photo survives the deletion of its draft and a restart', async ()
 });
 
 test("a photo stays pending while the server's volume is full", async () => {
-  phone.server.scriptNextReply('/photos/', replyWithError(503, 'storage_unavailable'));
+  phone.server.scriptNextReply(
+    '/photos/',
+    replyWithError(503, 'storage_unavailable'),
+  );
 
   await phone.saveOperation(buildNoteInput([photoId]));
 

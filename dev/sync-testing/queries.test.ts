@@ -1,5 +1,8 @@
 import { baseApi } from '../../src/store/api/baseApi';
-import { sendOrQueueWrite, sendRequest } from '../../src/store/api/queryFunctions';
+import {
+  sendOrQueueWrite,
+  sendRequest,
+} from '../../src/store/api/queryFunctions';
 import { discardFailedEntry } from '../../src/store/sync/syncThunks';
 import { dropReply, replyWithError } from './ScriptedServer';
 import { createSyncFixture, flushPendingWork } from './SyncFixture';
@@ -11,7 +14,9 @@ const { readRecord, editRecord } = baseApi.injectEndpoints({
       providesTags: ['Visit'],
     }),
     editRecord: build.mutation({
-      queryFn: sendOrQueueWrite((client, { body }) => client.PATCH('/patients/1', { body })),
+      queryFn: sendOrQueueWrite((client, { body }) =>
+        client.PATCH('/patients/1', { body }),
+      ),
     }),
   }),
 }).endpoints;
@@ -40,7 +45,10 @@ describe('a read whose screen has closed', () => {
 
     const result = await phone.store.dispatch(readRecord.initiate());
 
-    expect(result).toMatchObject({ data: { id: 'visit-a' }, error: { code: 'network_error' } });
+    expect(result).toMatchObject({
+      data: { id: 'visit-a' },
+      error: { code: 'network_error' },
+    });
   });
 
   test('keeps its data when the app returns to the foreground', () => {
@@ -66,7 +74,9 @@ describe('a read whose screen has closed', () => {
 
 describe('a form', () => {
   function submitForm(city) {
-    return phone.store.dispatch(editRecord.initiate({ description: 'Edit', body: { city } }));
+    return phone.store.dispatch(
+      editRecord.initiate({ description: 'Edit', body: { city } }),
+    );
   }
 
   test('joins the queue under the same key when its reply is lost', async () => {
@@ -75,13 +85,18 @@ describe('a form', () => {
     const result = await submitForm('Avon');
     await phone.reconnectAndSync();
 
-    const keys = phone.server.listRequests('/patients').map(({ headers }) => headers.get('Idempotency-Key'));
+    const keys = phone.server
+      .listRequests('/patients')
+      .map(({ headers }) => headers.get('Idempotency-Key'));
     expect(result.data).toEqual({ isQueued: true });
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
   test('is not queued when the server rejects it', async () => {
-    phone.server.scriptNextReply('/patients', replyWithError(422, 'validation_failed'));
+    phone.server.scriptNextReply(
+      '/patients',
+      replyWithError(422, 'validation_failed'),
+    );
 
     const result = await submitForm('');
 
@@ -98,16 +113,25 @@ describe('a form', () => {
     await submitForm('Bristol');
     await phone.reconnectAndSync();
 
-    expect(phone.server.listRequests('/patients').map(({ body }) => JSON.parse(body).city)).toEqual(['Avon', 'Bristol']);
+    expect(
+      phone.server
+        .listRequests('/patients')
+        .map(({ body }) => JSON.parse(body).city),
+    ).toEqual(['Avon', 'Bristol']);
   });
 
   test('can be discarded after it failed in the queue', async () => {
     phone.server.scriptNextReply('/patients', dropReply);
-    phone.server.scriptNextReply('/patients', replyWithError(409, 'record_changed'));
+    phone.server.scriptNextReply(
+      '/patients',
+      replyWithError(409, 'record_changed'),
+    );
     await submitForm('Avon');
     await flushPendingWork();
 
-    await phone.store.dispatch(discardFailedEntry(phone.listUnsentEntries()[0]));
+    await phone.store.dispatch(
+      discardFailedEntry(phone.listUnsentEntries()[0]),
+    );
 
     expect(phone.listFileKeys('/operations/')).toEqual([]);
   });

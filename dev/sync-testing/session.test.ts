@@ -14,7 +14,11 @@ beforeEach(async () => {
 
 function fetchPatients() {
   const { api } = phone.engine;
-  return api.sendRequest(api.getCurrentScope(), { method: 'GET', path: '/patients' }, readJson);
+  return api.sendRequest(
+    api.getCurrentScope(),
+    { method: 'GET', path: '/patients' },
+    readJson,
+  );
 }
 
 function getSignedInUid() {
@@ -58,7 +62,9 @@ test('a rejected refresh signs out, and the next sign-in sends the queue', async
 test('a switch without a connection keeps the current organisation', async () => {
   phone.setAirplaneMode(true);
 
-  await expect(phone.engine.switchOrganisation('org-2')).rejects.toThrow('Request failed');
+  await expect(phone.engine.switchOrganisation('org-2')).rejects.toThrow(
+    'Request failed',
+  );
 
   expect(phone.getVisit()).toBeDefined();
 });
@@ -103,7 +109,11 @@ describe('with six operations and a draft unsent', () => {
 
     await phone.reconnectAndSync();
 
-    expect(server.listRequests('/notes').map(({ headers }) => headers.get('X-Org-Id'))).toEqual(Array(6).fill('org-1'));
+    expect(
+      server
+        .listRequests('/notes')
+        .map(({ headers }) => headers.get('X-Org-Id')),
+    ).toEqual(Array(6).fill('org-1'));
     expect(phone.getVisit()).toBeUndefined();
   });
 
@@ -139,7 +149,9 @@ test('the next start removes the cache that an interrupted sign-out left', async
 });
 
 test("the next start removes a cache that is not the selected organisation's", async () => {
-  await phone.engine.session.updateSession('user-1', { organisation: { id: 'org-2' } });
+  await phone.engine.session.updateSession('user-1', {
+    organisation: { id: 'org-2' },
+  });
 
   await phone.restartApp();
 

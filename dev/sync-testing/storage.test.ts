@@ -30,13 +30,19 @@ describe('with a clock-in and a note saved offline', () => {
 
   async function restartWithReadFailures(failureCount) {
     phone.secureReadFailureCount = failureCount;
-    await Promise.all([phone.restartApp(), jest.advanceTimersByTimeAsync(2_000)]);
+    await Promise.all([
+      phone.restartApp(),
+      jest.advanceTimersByTimeAsync(2_000),
+    ]);
   }
 
   test('a cold start shows them without a network', async () => {
     await phone.restartApp();
 
-    expect(phone.getVisit()).toMatchObject({ status: 'in_progress', notes: [{ text: 'Ate well.' }] });
+    expect(phone.getVisit()).toMatchObject({
+      status: 'in_progress',
+      notes: [{ text: 'Ate well.' }],
+    });
   });
 
   test('no file holds readable patient data', async () => {
@@ -135,7 +141,9 @@ describe('with a clock-in and a note saved offline', () => {
 test('a save on a full disk says so, and leaves nothing behind', async () => {
   phone.isDiskFull = true;
 
-  await expect(phone.saveOperation(buildClockInput('clock_in'))).rejects.toMatchObject({ failure: { code: 'storage_failed' } });
+  await expect(
+    phone.saveOperation(buildClockInput('clock_in')),
+  ).rejects.toMatchObject({ failure: { code: 'storage_failed' } });
 
   expect(phone.getVisit().status).toBe('scheduled');
   expect(phone.listFileKeys('/operations/')).toEqual([]);
@@ -149,7 +157,10 @@ async function killDuringAction(stepCount, action) {
 }
 
 test('a clock-in whose file is incomplete is neither shown nor sent', async () => {
-  await killDuringAction(1, enqueueVisitOperation(buildVisit('visit-a'), buildClockInput('clock_in')));
+  await killDuringAction(
+    1,
+    enqueueVisitOperation(buildVisit('visit-a'), buildClockInput('clock_in')),
+  );
 
   await phone.reconnectAndSync();
 
@@ -163,7 +174,10 @@ test.each([
   ['the earlier cached visit is deleted', 5],
   ['its file is deleted', 6],
 ])('a clock-in survives a kill after %s', async (_name, stepCount) => {
-  await killDuringAction(stepCount, enqueueVisitOperation(buildVisit('visit-a'), buildClockInput('clock_in')));
+  await killDuringAction(
+    stepCount,
+    enqueueVisitOperation(buildVisit('visit-a'), buildClockInput('clock_in')),
+  );
 
   expect(phone.getVisit().status).toBe('in_progress');
 });
@@ -172,16 +186,23 @@ test.each([
   [1, 'First'],
   [2, 'Second'],
   [3, 'Second'],
-])('a kill at step %i of a draft write leaves "%s"', async (stepCount, expected) => {
-  await phone.store.dispatch(saveDraft('note', 'First'));
+])(
+  'a kill at step %i of a draft write leaves "%s"',
+  async (stepCount, expected) => {
+    await phone.store.dispatch(saveDraft('note', 'First'));
 
-  await killDuringAction(stepCount, saveDraft('note', 'Second'));
+    await killDuringAction(stepCount, saveDraft('note', 'Second'));
 
-  expect(phone.store.dispatch(readDraft('note'))).toBe(expected);
-});
+    expect(phone.store.dispatch(readDraft('note'))).toBe(expected);
+  },
+);
 
 test('the last of many quick draft changes is the one on disk', async () => {
-  await Promise.all(['A', 'At', 'Ate'].map(text => phone.store.dispatch(saveDraft('note', text))));
+  await Promise.all(
+    ['A', 'At', 'Ate'].map(text =>
+      phone.store.dispatch(saveDraft('note', text)),
+    ),
+  );
 
   await phone.restartApp();
 

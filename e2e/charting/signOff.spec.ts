@@ -129,7 +129,10 @@ test('the patient signs again after a task has changed', async ({
   await expect(getPatientStrokes(phone)).toHaveCount(0);
 });
 
-test('the patient signs again when the clock-out is an hour later', async ({ phone, openVisit }) => {
+test('the patient signs again when the clock-out is an hour later', async ({
+  phone,
+  openVisit,
+}) => {
   await startSignOff(phone);
   await drawSignature(phone, 'patient');
 

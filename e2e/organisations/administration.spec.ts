@@ -3,7 +3,10 @@ import { createUniqueEmail, registerAccount } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 import { selectOption, submitInvitation } from '../support/organisationSteps';
 
-test('acceptance check 10: audit log records actions', async ({ phone, agency }) => {
+test('acceptance check 10: audit log records actions', async ({
+  phone,
+  agency,
+}) => {
   const visit = await agency.createVisit();
   await agency.sendClockEvent(visit, 'clock_in');
   await agency.submitVisit(visit);
@@ -22,17 +25,29 @@ test('acceptance check 10: audit log records actions', async ({ phone, agency })
     await expect(phone.getText(sentence)).toBeVisible();
   }
   await expect(phone.getText(/^(Marcus Bell|Alice Moreau) /)).toHaveCount(0);
-  await expect(phone.getButton(/^(?!Back|Person|Action|Date|Patient|Remove filter|Export)/)).toHaveCount(0);
+  await expect(
+    phone.getButton(
+      /^(?!Back|Person|Action|Date|Patient|Remove filter|Export)/,
+    ),
+  ).toHaveCount(0);
 });
 
-test('an invited caregiver registers and joins the agency', async ({ phone, openPhone, server, agency }) => {
+test('an invited caregiver registers and joins the agency', async ({
+  phone,
+  openPhone,
+  server,
+  agency,
+}) => {
   const email = createUniqueEmail();
   await phone.signIn(agency.admin, agency);
   await phone.openMenuEntry('StaffList');
   await submitInvitation(phone, email.toUpperCase());
   await expect.poll(() => listReceivedMail(server, email)).toHaveLength(1);
   const caregiverPhone = await openPhone();
-  await registerAccount(caregiverPhone, server, { email, displayName: 'Nia Okafor' });
+  await registerAccount(caregiverPhone, server, {
+    email,
+    displayName: 'Nia Okafor',
+  });
 
   await caregiverPhone.tapButton('Accept invitation: Maple Home Care');
 
@@ -40,7 +55,10 @@ test('an invited caregiver registers and joins the agency', async ({ phone, open
   await expect(phone.getButton(/^Nia Okafor.*Active/)).toBeVisible();
 });
 
-test('a deactivation first shows the unfinished work', async ({ phone, agency }) => {
+test('a deactivation first shows the unfinished work', async ({
+  phone,
+  agency,
+}) => {
   await agency.sendClockEvent(await agency.createVisit(), 'clock_in');
   await agency.createVisit();
   await phone.signIn(agency.admin, agency);
@@ -49,7 +67,9 @@ test('a deactivation first shows the unfinished work', async ({ phone, agency })
 
   await phone.tapButton('Deactivate');
   await expect(phone.getButton('Reassign 1 visit')).toBeVisible();
-  await expect(phone.getButton(/^Eleanor Whitfield.*In progress/)).toBeVisible();
+  await expect(
+    phone.getButton(/^Eleanor Whitfield.*In progress/),
+  ).toBeVisible();
   phone.acceptNextDialog();
   await phone.tapButton('Deactivate now');
 
@@ -58,7 +78,10 @@ test('a deactivation first shows the unfinished work', async ({ phone, agency })
   expect(response.status).toBe(403);
 });
 
-test('an admin who gives up the role continues as a manager', async ({ phone, agency }) => {
+test('an admin who gives up the role continues as a manager', async ({
+  phone,
+  agency,
+}) => {
   await agency.addMember('admin', 'Dana Reyes');
   await phone.signIn(agency.admin, agency);
   await phone.openMenuEntry('StaffList');
@@ -72,7 +95,10 @@ test('an admin who gives up the role continues as a manager', async ({ phone, ag
   await expect(phone.getButton('Staff')).toHaveCount(0);
 });
 
-test('saved settings replace those of the session', async ({ phone, agency }) => {
+test('saved settings replace those of the session', async ({
+  phone,
+  agency,
+}) => {
   await phone.signIn(agency.admin, agency);
   await phone.openMenuEntry('OrganisationSettings');
 
@@ -80,5 +106,7 @@ test('saved settings replace those of the session', async ({ phone, agency }) =>
   await phone.tapButton('Save');
 
   await phone.openTab('Dashboard');
-  await expect(phone.getButton('Maple Family Care, switch organisation')).toBeVisible();
+  await expect(
+    phone.getButton('Maple Family Care, switch organisation'),
+  ).toBeVisible();
 });

@@ -1,7 +1,14 @@
-import { createTestUser, requireData, TestAgency } from '../../dev/testing/TestAgency';
+import {
+  createTestUser,
+  requireData,
+  TestAgency,
+} from '../../dev/testing/TestAgency';
 import { registerAccount } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
-import { openOrganisationPicker, submitNewOrganisation } from '../support/organisationSteps';
+import {
+  openOrganisationPicker,
+  submitNewOrganisation,
+} from '../support/organisationSteps';
 
 const EMPTY_TITLES_BY_TAB = {
   Schedule: 'No visits on this day',
@@ -16,11 +23,21 @@ const EMPTY_TITLES_BY_MENU_ENTRY = {
   StaffList: "It's just you so far",
 };
 
-test('acceptance check 8: organisation data stays separate', async ({ phone, server, agency }) => {
+test('acceptance check 8: organisation data stays separate', async ({
+  phone,
+  server,
+  agency,
+}) => {
   const patient = await agency.createPatient();
   const otherAgency = await TestAgency.create(server, 'Birch Home Care');
-  const otherPatient = await otherAgency.createPatient({ firstName: 'Walter', lastName: 'Osei' });
-  const managerInOtherAgency = await otherAgency.addMember('manager', agency.manager);
+  const otherPatient = await otherAgency.createPatient({
+    firstName: 'Walter',
+    lastName: 'Osei',
+  });
+  const managerInOtherAgency = await otherAgency.addMember(
+    'manager',
+    agency.manager,
+  );
   await phone.signIn(agency.manager, agency);
   await phone.openTab('Patients');
   await expect(phone.getText(patient.name)).toBeVisible();
@@ -32,15 +49,23 @@ test('acceptance check 8: organisation data stays separate', async ({ phone, ser
 
   await expect(phone.getText(otherPatient.name)).toBeVisible();
   await expect(phone.page.getByText(patient.name)).toHaveCount(0);
-  const { response } = await managerInOtherAgency.api.GET('/patients/{patient_id}', {
-    params: { path: { patient_id: patient.id } },
-  });
+  const { response } = await managerInOtherAgency.api.GET(
+    '/patients/{patient_id}',
+    {
+      params: { path: { patient_id: patient.id } },
+    },
+  );
   expect(response.status).toBe(403);
 });
 
-test('acceptance check 11: starting from an empty app', async ({ phone, server }) => {
+test('acceptance check 11: starting from an empty app', async ({
+  phone,
+  server,
+}) => {
   const email = await registerAccount(phone, server);
-  await expect(phone.getText(/^Ask your agency to invite/)).toContainText(email);
+  await expect(phone.getText(/^Ask your agency to invite/)).toContainText(
+    email,
+  );
 
   await submitNewOrganisation(phone, 'Cedar Home Care');
 
@@ -57,7 +82,10 @@ test('acceptance check 11: starting from an empty app', async ({ phone, server }
   }
 });
 
-test('a retry after a lost reply creates one organisation', async ({ phone, server }) => {
+test('a retry after a lost reply creates one organisation', async ({
+  phone,
+  server,
+}) => {
   const user = await createTestUser(server, 'Nia Okafor');
   await phone.submitCredentials(user.email);
   await phone.page.route('**/orgs', async route => {
@@ -77,7 +105,11 @@ test('a retry after a lost reply creates one organisation', async ({ phone, serv
   expect((await requireData(user.api.GET('/orgs'))).items).toHaveLength(1);
 });
 
-test('a switch without a connection keeps the current organisation', async ({ phone, server, agency }) => {
+test('a switch without a connection keeps the current organisation', async ({
+  phone,
+  server,
+  agency,
+}) => {
   const visit = await agency.createVisit();
   const otherAgency = await TestAgency.create(server, 'Birch Home Care');
   await otherAgency.addMember('caregiver', agency.caregiver);

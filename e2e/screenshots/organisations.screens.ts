@@ -1,10 +1,20 @@
 import { createTestUser, TestAgency } from '../../dev/testing/TestAgency';
-import { captureScreen, LONG_PATIENT_NAME, LONG_STAFF_NAME } from '../support/captureScreen';
+import {
+  captureScreen,
+  LONG_PATIENT_NAME,
+  LONG_STAFF_NAME,
+} from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { inviteManager, openOrganisationPicker, selectOption, submitInvitation } from '../support/organisationSteps';
+import {
+  inviteManager,
+  openOrganisationPicker,
+  selectOption,
+  submitInvitation,
+} from '../support/organisationSteps';
 import type { Phone } from '../support/Phone';
 
-const LONG_EMAIL = 'guadalupe.featherstonehaugh1987@connecticutmail.example.com';
+const LONG_EMAIL =
+  'guadalupe.featherstonehaugh1987@connecticutmail.example.com';
 
 async function captureWithText(phone: Phone, textKey: string, name: string) {
   await expect(phone.getText(phone.t(textKey)).first()).toBeVisible();
@@ -14,9 +24,16 @@ async function captureWithText(phone: Phone, textKey: string, name: string) {
 test('organisation picker', async ({ phone, server, agency }) => {
   const user = await createTestUser(server, LONG_STAFF_NAME);
   await phone.submitCredentials(user.email);
-  await captureWithText(phone, 'organisation:picker.emptyTitle', 'organisations-empty');
+  await captureWithText(
+    phone,
+    'organisation:picker.emptyTitle',
+    'organisations-empty',
+  );
 
-  const otherAgency = await TestAgency.create(server, 'Greater Hartford Visiting Companions and Homemakers');
+  const otherAgency = await TestAgency.create(
+    server,
+    'Greater Hartford Visiting Companions and Homemakers',
+  );
   await inviteManager(otherAgency, user.email);
   await agency.addMember('caregiver', user);
   await phone.tapButton(phone.t('organisation:picker.create'));
@@ -28,17 +45,30 @@ test('organisation picker', async ({ phone, server, agency }) => {
 
   await phone.tapCard(agency.name);
   await openOrganisationPicker(phone, agency);
-  await captureWithText(phone, 'organisation:picker.current', 'organisations-list');
+  await captureWithText(
+    phone,
+    'organisation:picker.current',
+    'organisations-list',
+  );
   await phone.updateDevice({ isAirplaneMode: true });
   await phone.tapCard(phone.t('organisation:picker.accept'));
-  await captureWithText(phone, 'organisation:picker.offline', 'organisations-offline');
+  await captureWithText(
+    phone,
+    'organisation:picker.offline',
+    'organisations-offline',
+  );
 });
 
 test('staff', async ({ phone, agency }) => {
   const member = await agency.addMember('caregiver', LONG_STAFF_NAME);
   const patient = await agency.createPatient(LONG_PATIENT_NAME);
   const visitFields = { caregiverUid: member.uid, patientId: patient.id };
-  await agency.sendClockEvent(await agency.createVisit(visitFields), 'clock_in', {}, member);
+  await agency.sendClockEvent(
+    await agency.createVisit(visitFields),
+    'clock_in',
+    {},
+    member,
+  );
   await agency.createVisit(visitFields);
   await inviteManager(agency, LONG_EMAIL);
   await phone.signIn(agency.admin, agency);
@@ -49,12 +79,20 @@ test('staff', async ({ phone, agency }) => {
   await captureScreen(phone, 'staff-invitation');
   await phone.goBack();
   await submitInvitation(phone, LONG_EMAIL);
-  await captureWithText(phone, 'organisation:errors.staff_already_invited', 'staff-invite');
+  await captureWithText(
+    phone,
+    'organisation:errors.staff_already_invited',
+    'staff-invite',
+  );
   phone.acceptNextDialog();
   await phone.goBack();
 
   await phone.getField(phone.t('organisation:staff.search')).fill('Zebulon');
-  await captureWithText(phone, 'organisation:staff.noMatchTitle', 'staff-empty');
+  await captureWithText(
+    phone,
+    'organisation:staff.noMatchTitle',
+    'staff-empty',
+  );
   await phone.tapButton(phone.t('actions.clearSearch'));
 
   await phone.tapCard(LONG_STAFF_NAME);
@@ -63,16 +101,26 @@ test('staff', async ({ phone, agency }) => {
   await captureScreen(phone, 'staff-deactivate');
   phone.acceptNextDialog();
   await phone.tapButton(phone.t('organisation:deactivation.submit'));
-  await captureWithText(phone, 'organisation:deactivation.uncoveredVisits', 'staff-deactivated');
+  await captureWithText(
+    phone,
+    'organisation:deactivation.uncoveredVisits',
+    'staff-deactivated',
+  );
 });
 
 test('organisation settings', async ({ phone, agency }) => {
   await phone.signIn(agency.admin, agency);
   await phone.openMenuEntry('OrganisationSettings');
   await captureScreen(phone, 'settings');
-  await phone.getField(phone.t('organisation:fields.overtimeThresholdHours')).fill('37.5');
+  await phone
+    .getField(phone.t('organisation:fields.overtimeThresholdHours'))
+    .fill('37.5');
   await phone.tapButton(phone.t('actions.save'));
-  await captureWithText(phone, 'organisation:settings.notWholeNumber', 'settings-invalid');
+  await captureWithText(
+    phone,
+    'organisation:settings.notWholeNumber',
+    'settings-invalid',
+  );
 
   await phone.tapCard(phone.t('organisation:serviceTypes.title'));
   await captureScreen(phone, 'settings-service-types');
@@ -83,7 +131,10 @@ test('organisation settings', async ({ phone, agency }) => {
 test('audit log', async ({ phone, agency }) => {
   await phone.signIn(agency.admin, agency);
   const patient = await agency.createPatient(LONG_PATIENT_NAME);
-  await agency.sendClockEvent(await agency.createVisit({ patientId: patient.id }), 'clock_in');
+  await agency.sendClockEvent(
+    await agency.createVisit({ patientId: patient.id }),
+    'clock_in',
+  );
   await agency.admin.api.PATCH('/orgs/{org_id}', {
     params: { path: { org_id: agency.id } },
     body: { geofenceMeters: 200, officePhone: '860 555 0142' },
@@ -114,7 +165,9 @@ test('audit log', async ({ phone, agency }) => {
       json: { code: 'internal_server_error', message: 'Injected failure' },
     }),
   );
-  await phone.tapButton(phone.t('audit:removeFilter', { name: phone.t('audit:filters.user') }));
+  await phone.tapButton(
+    phone.t('audit:removeFilter', { name: phone.t('audit:filters.user') }),
+  );
   await captureWithText(phone, 'loadFailed', 'audit-error');
   await phone.updateDevice({ isAirplaneMode: true });
   await phone.tapButton(phone.t('actions.retry'));

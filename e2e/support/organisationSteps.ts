@@ -1,8 +1,13 @@
 import { requireData, type TestAgency } from '../../dev/testing/TestAgency';
 import type { Phone } from './Phone';
 
-export async function openOrganisationPicker(phone: Phone, currentOrganisation: { name: string }) {
-  await phone.tapButton(phone.t('switchOrganisation', { name: currentOrganisation.name }));
+export async function openOrganisationPicker(
+  phone: Phone,
+  currentOrganisation: { name: string },
+) {
+  await phone.tapButton(
+    phone.t('switchOrganisation', { name: currentOrganisation.name }),
+  );
 }
 
 /** Starts on the organisation picker. */
@@ -20,13 +25,18 @@ export async function submitInvitation(phone: Phone, email: string) {
 }
 
 export function inviteManager(agency: TestAgency, email: string) {
-  return requireData(agency.admin.api.POST('/staff', { body: { email, role: 'manager' } }));
+  return requireData(
+    agency.admin.api.POST('/staff', { body: { email, role: 'manager' } }),
+  );
 }
 
 /** Taps the radio button with `label`, whatever its detail line. */
 export async function selectOption(phone: Phone, label: string) {
   await phone.page
     .getByRole('radio')
-    .filter({ has: phone.page.getByText(label, { exact: true }), visible: true })
+    .filter({
+      has: phone.page.getByText(label, { exact: true }),
+      visible: true,
+    })
     .click();
 }

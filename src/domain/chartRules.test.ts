@@ -1,5 +1,6 @@
 import {
-  isPatientSignatureExpired, isReturnedForAddedTask,
+  isPatientSignatureExpired,
+  isReturnedForAddedTask,
   listLatestSignatures,
   serialiseSignedContent,
 } from './chartRules';
@@ -82,8 +83,13 @@ test("a resubmitted chart shows the patient's signature and the new staff signat
 test.each([
   ['16:30', false],
   ['16:31', true],
-])("at %s, the patient's signature of 16:00 is expired: %s", (time, expected) => {
-  const nowMs = Date.parse(`2027-01-12T${time}:00Z`);
+])(
+  "at %s, the patient's signature of 16:00 is expired: %s",
+  (time, expected) => {
+    const nowMs = Date.parse(`2027-01-12T${time}:00Z`);
 
-  expect(isPatientSignatureExpired('2027-01-12T16:00:00Z', nowMs)).toBe(expected);
-});
+    expect(isPatientSignatureExpired('2027-01-12T16:00:00Z', nowMs)).toBe(
+      expected,
+    );
+  },
+);

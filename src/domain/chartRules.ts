@@ -84,6 +84,9 @@ export function serialiseSignedContent(
 }
 
 /** The patient signs for a visit that ends at `signedAt`, so a much later clock-out needs a new signature. */
-export function isPatientSignatureExpired(signedAt: string, nowMs: number): boolean {
+export function isPatientSignatureExpired(
+  signedAt: string,
+  nowMs: number,
+): boolean {
   return nowMs - Date.parse(signedAt) > PATIENT_SIGNATURE_LIFETIME_MS;
 }

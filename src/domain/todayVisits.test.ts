@@ -74,4 +74,3 @@ test.each([
     groupVisitAt(visit, `2027-03-13T${time}:00-05:00`).todayVisits,
   ).toHaveLength(expectedCount);
 });
-

@@ -1,8 +1,7 @@
 import type { VisitSummary } from '../types/api';
 import { isChartOpen } from './chartRules';
 import { getClockInWindowState } from './clockRules';
-import {  getZonedTime } from './time';
-
+import { getZonedTime } from './time';
 
 type AgendaVisit = Pick<
   VisitSummary,
@@ -35,4 +34,3 @@ export function groupTodayVisits<Item extends AgendaVisit>(
     ),
   };
 }
-

@@ -169,7 +169,9 @@ async def test_file_that_is_not_a_complete_image_is_rejected(agency, scheduled_c
 
 @pytest.mark.parametrize("edge_pixels", [7_072, 10_000, 60_000])
 async def test_too_many_pixels_are_rejected_before_decoding(agency, url, edge_pixels):
-    response = await upload_photo(agency.caregiver, url, build_png_with_declared_size(edge_pixels, edge_pixels))
+    response = await upload_photo(
+        agency.caregiver, url, build_png_with_declared_size(edge_pixels, edge_pixels)
+    )
 
     assert (response.status_code, response.json()["code"]) == (413, "photo_too_large")
 

@@ -1,11 +1,11 @@
 """The server's half of the faults that the phone's queue meets."""
 
-from contextlib import contextmanager
+from contextlib import asynccontextmanager
 from uuid import uuid4
 
+import asyncpg
 import httpx
 import pytest
-from sqlalchemy import Engine, event
 
 from porchnote.audit.models import AuditEntry
 from porchnote.evv.models import EvvEvent
@@ -14,16 +14,19 @@ from tests.support.schedule import edit_visit, list_notification_types
 from tests.support.server import parse_success
 
 
-@contextmanager
-def fail_commits():
-    def raise_connection_error(_connection):
-        raise ConnectionResetError("Connection lost during COMMIT")
-
-    event.listen(Engine, "commit", raise_connection_error)
+@asynccontextmanager
+async def fail_clock_event_commits(database_url):
+    """Add a constraint that every new clock event violates, and that PostgreSQL checks at COMMIT."""
+    connection = await asyncpg.connect(database_url)
+    await connection.execute(
+        "ALTER TABLE evv_events ADD CONSTRAINT fail_commit FOREIGN KEY (id) REFERENCES organisations"
+        " DEFERRABLE INITIALLY DEFERRED NOT VALID"
+    )
     try:
         yield
     finally:
-        event.remove(Engine, "commit", raise_connection_error)
+        await connection.execute("ALTER TABLE evv_events DROP CONSTRAINT fail_commit")
+        await connection.close()
 
 
 async def test_resent_clock_in_succeeds_and_is_stored_once(agency, scheduled_chart):
@@ -46,7 +49,7 @@ async def test_late_replay_does_not_undo_a_changed_task_result(open_chart):
     assert parse_success(replay)["tasks"][0]["result"] == "refused"
 
 
-async def test_failed_commit_answers_5xx_and_the_retry_is_applied(app, agency, clock):
+async def test_failed_commit_answers_5xx_and_the_retry_is_applied(app, agency, clock, settings):
     client = httpx.AsyncClient(
         transport=httpx.ASGITransport(app, raise_app_exceptions=False),
         base_url="http://test",
@@ -56,7 +59,7 @@ async def test_failed_commit_answers_5xx_and_the_retry_is_applied(app, agency, c
     chart = ChartClient(client, clock, await agency.create_visit())
     key = uuid4()
 
-    with fail_commits():
+    async with fail_clock_event_commits(settings.database_url):
         response = await chart.clock_in(idempotency_key=key)
 
     assert response.is_server_error
@@ -65,7 +68,9 @@ async def test_failed_commit_answers_5xx_and_the_retry_is_applied(app, agency, c
 
 
 async def test_visit_moved_by_ten_minutes_keeps_its_offline_chart(agency, scheduled_chart, clock):
-    parse_success(await edit_visit(agency, scheduled_chart.visit, scheduledStart=clock.format_time(minutes=20)))
+    parse_success(
+        await edit_visit(agency, scheduled_chart.visit, scheduledStart=clock.format_time(minutes=20))
+    )
 
     visit = await scheduled_chart.work_visit()
 

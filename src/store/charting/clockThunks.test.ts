@@ -1,10 +1,17 @@
-import { createSyncFixture, flushPendingWork } from '../../../dev/sync-testing/SyncFixture';
+import {
+  createSyncFixture,
+  flushPendingWork,
+} from '../../../dev/sync-testing/SyncFixture';
 import { waitForMs } from '../../domain/async';
 import { formatInstant } from '../../domain/time';
 import { enqueueSignatures } from './chartThunks';
 import { selectFailedClockAttempt } from './clockAttemptSlice';
 import {
-  discardClockAttempt, finishClockAttempt, restoreClockAttempts, retryClockAttempt, startClockAttempt,
+  discardClockAttempt,
+  finishClockAttempt,
+  restoreClockAttempts,
+  retryClockAttempt,
+  startClockAttempt,
 } from './clockThunks';
 
 const CLOCK_IN = { type: 'clock_in', locationType: 'home', signatures: [] };
@@ -14,9 +21,12 @@ const FIX_DELAY_MS = 10_000;
 async function createPhone() {
   const phone = await createSyncFixture();
   phone.setAirplaneMode(true);
-  const { location } = phone.store.dispatch((_dispatch, _getState, { services }) => services);
+  const { location } = phone.store.dispatch(
+    (_dispatch, _getState, { services }) => services,
+  );
   const { getCurrentPosition } = location;
-  location.getCurrentPosition = () => waitForMs(FIX_DELAY_MS).then(getCurrentPosition);
+  location.getCurrentPosition = () =>
+    waitForMs(FIX_DELAY_MS).then(getCurrentPosition);
   return phone;
 }
 
@@ -73,9 +83,10 @@ test('the time of the tap survives a kill while the position is read', async () 
   await flushPendingWork();
 
   await phone.restartApp();
-  await waitForFix();
   await phone.store.dispatch(
-    finishClockAttempt(findPromptedAttempt(phone), { locationMissingReason: 'Phone problem' }),
+    finishClockAttempt(findPromptedAttempt(phone), {
+      locationMissingReason: 'Phone problem',
+    }),
   );
 
   expect(phone.getVisit().evvEvents).toMatchObject([{ deviceTime, lat: null }]);
@@ -124,7 +135,9 @@ test("the next user neither sees nor sends the previous user's attempt", async (
 test('a clock-in that a full disk refused can be repeated', async () => {
   const phone = await createPhone();
   phone.isDiskFull = true;
-  await expect(tapClockIn(phone)).rejects.toMatchObject({ failure: { code: 'storage_failed' } });
+  await expect(tapClockIn(phone)).rejects.toMatchObject({
+    failure: { code: 'storage_failed' },
+  });
 
   phone.isDiskFull = false;
   tapClockIn(phone);

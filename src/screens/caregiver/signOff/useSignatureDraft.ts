@@ -1,7 +1,13 @@
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { isPatientSignatureExpired, serialiseSignedContent } from '../../../domain/chartRules';
+import {
+  isPatientSignatureExpired,
+  serialiseSignedContent,
+} from '../../../domain/chartRules';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/limits';
-import { getEffectiveTime, type OperationTime } from '../../../domain/operations';
+import {
+  getEffectiveTime,
+  type OperationTime,
+} from '../../../domain/operations';
 import { findSignatureError } from '../../../domain/signaturePath';
 import { findTextErrorCode } from '../../../domain/text';
 import { useDraft } from '../../../hooks/useDraft';
@@ -61,7 +67,8 @@ export function useSignatureDraft(
   visit: Visit,
   signer: Schemas['Signer'],
 ): SignatureState {
-  const dispatch = useAppDispatch();const nowMs = useCurrentTime();
+  const dispatch = useAppDispatch();
+  const nowMs = useCurrentTime();
   const patient = useAppSelector(state =>
     selectAgendaPatient(state, visit.patientId),
   );
@@ -70,8 +77,14 @@ export function useSignatureDraft(
     null,
   );
   const signedContent = serialiseSignedContent(signer, visit, patient);
-  const isExpired = signer === 'patient' && storedDraft !== null && isPatientSignatureExpired(getEffectiveTime(storedDraft.time), nowMs);
-const draft = storedDraft?.signedContent === signedContent && !isExpired ? storedDraft : null;
+  const isExpired =
+    signer === 'patient' &&
+    storedDraft !== null &&
+    isPatientSignatureExpired(getEffectiveTime(storedDraft.time), nowMs);
+  const draft =
+    storedDraft?.signedContent === signedContent && !isExpired
+      ? storedDraft
+      : null;
   const input = draft?.input ?? EMPTY_INPUT;
 
   return {

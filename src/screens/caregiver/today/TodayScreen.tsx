@@ -48,7 +48,11 @@ export function TodayScreen() {
   const isTodayLoaded =
     todayVisits.length > 0 ||
     (fetchedAtMs !== null &&
-      (!agendaFailure || isAgendaDate(getLocalDate(nowMs, timeZone), getLocalDate(fetchedAtMs, timeZone))));
+      (!agendaFailure ||
+        isAgendaDate(
+          getLocalDate(nowMs, timeZone),
+          getLocalDate(fetchedAtMs, timeZone),
+        )));
   const [refreshAgenda, isRefreshing] = useAsyncAction(() =>
     dispatch(synchroniseNow()),
   );

@@ -48,7 +48,8 @@ export function DiagnosesTab({ visit, patient }: VisitProps) {
         onEdit={editRecord}
       />
       {target && (
-        <DiagnosisSheet patientName={visit.patientName}
+        <DiagnosisSheet
+          patientName={visit.patientName}
           record={target.record}
           onSave={body =>
             dispatch(
@@ -86,7 +87,8 @@ export function MedicationsTab({ visit, patient }: VisitProps) {
         onEdit={editRecord}
       />
       {target && (
-        <MedicationSheet patientName={visit.patientName}
+        <MedicationSheet
+          patientName={visit.patientName}
           record={target.record}
           onSave={body =>
             dispatch(
