@@ -10,14 +10,12 @@ from porchnote.core.jobs import PeriodicJob
 from porchnote.core.runtime import open_runtime
 from porchnote.core.settings import Settings
 from porchnote.evv.jobs import JOBS as EVV_JOBS
-from porchnote.exports.jobs import JOBS as EXPORT_JOBS
 from porchnote.mail.jobs import JOBS as MAIL_JOBS
 from porchnote.notifications.jobs import JOBS as NOTIFICATION_JOBS
 from porchnote.scheduling.jobs import JOBS as SCHEDULING_JOBS
 
 JOBS_BY_NAME = {
-    job.name: job
-    for job in (*MAIL_JOBS, *SCHEDULING_JOBS, *NOTIFICATION_JOBS, *EVV_JOBS, *AUDIT_JOBS, *EXPORT_JOBS)
+    job.name: job for job in (*MAIL_JOBS, *SCHEDULING_JOBS, *NOTIFICATION_JOBS, *EVV_JOBS, *AUDIT_JOBS)
 }
 
 

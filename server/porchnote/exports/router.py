@@ -1,3 +1,5 @@
 from fastapi import APIRouter
 
+import porchnote.exports.models  # noqa: F401
+
 router = APIRouter(tags=["exports"])

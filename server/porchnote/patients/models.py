@@ -66,6 +66,9 @@ class Patient(DemographicColumns, TenantModel):
     care_summary: Mapped[str | None]
     default_task_codes: Mapped[list[str]]
     medicaid_id: Mapped[str | None]
+    # None selects the default in the organisation's `ExportSettings`.
+    payer_id: Mapped[str | None]
+    payer_program: Mapped[str | None]
     status: Mapped[PatientStatus]
     created_at: Mapped[datetime]
 

@@ -1,3 +1,0 @@
-from porchnote.core.jobs import PeriodicJob
-
-JOBS: tuple[PeriodicJob, ...] = ()
