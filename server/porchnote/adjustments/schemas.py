@@ -2,7 +2,7 @@ from datetime import datetime
 from typing import Annotated, Literal
 from uuid import UUID
 
-from pydantic import AfterValidator, Field
+from pydantic import Field
 
 from porchnote.adjustments.models import AdjustmentKind, DefaultReasonKey, ReasonCategory
 from porchnote.charting.models import NoteType
@@ -15,6 +15,7 @@ from porchnote.core.fields import (
     Version,
     build_text_constraints,
 )
+from porchnote.core.identifiers import build_identifier_validator
 from porchnote.core.schemas import OMITTED, ApiModel
 from porchnote.evv.models import EvvExceptionCode
 from porchnote.visits.tasks import TaskCodeList
@@ -23,7 +24,7 @@ from porchnote.visits.tasks import TaskCodeList
 MAX_MEMO_LENGTH = 256
 MAX_STATE_CODE_LENGTH = 4
 
-StateCode = Annotated[str, build_text_constraints(MAX_STATE_CODE_LENGTH), AfterValidator(str.upper)]
+StateCode = Annotated[Name, build_identifier_validator(MAX_STATE_CODE_LENGTH)]
 OptionalStateCode = Annotated[StateCode | None, BlankAsNone]
 
 

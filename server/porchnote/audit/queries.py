@@ -18,6 +18,7 @@ from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import Expression, select_fields
 from porchnote.core.records import get_record
 from porchnote.core.schemas import Page
+from porchnote.exports.models import WorkerProfile
 from porchnote.organisations.models import Membership, ServiceType
 from porchnote.organisations.service import get_membership_status
 from porchnote.patients.models import Patient
@@ -30,6 +31,7 @@ def _select_entity_name(name: Expression, id_column: Expression) -> Expression:
 
 _NAMES_BY_ENTITY = {
     User.__name__: select_display_name(AuditEntry.entity_id),
+    WorkerProfile.__name__: select_display_name(AuditEntry.entity_id),
     Membership.__name__: _select_entity_name(
         func.coalesce(select_display_name(Membership.uid), Membership.email), Membership.id
     ),

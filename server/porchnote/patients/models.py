@@ -69,6 +69,7 @@ class Patient(DemographicColumns, TenantModel):
     # None selects the default in the organisation's `ExportSettings`.
     payer_id: Mapped[str | None]
     payer_program: Mapped[str | None]
+    is_private_pay: Mapped[bool] = mapped_column(default=False, server_default="false")
     status: Mapped[PatientStatus]
     created_at: Mapped[datetime]
 

@@ -16,6 +16,7 @@ from porchnote.core.fields import (
     ShortText,
     Version,
 )
+from porchnote.core.identifiers import OptionalMedicaidId
 from porchnote.core.schemas import OMITTED, ApiModel
 from porchnote.patients.fields import DiagnosisCode, PostalCode, State
 from porchnote.patients.models import DiagnosisStatus, MedicationStatus, PatientStatus
@@ -42,7 +43,7 @@ class PatientDetailsRequest(ApiModel):
     allergies: OptionalShortText = None
     care_summary: OptionalLongText = None
     default_task_codes: TaskCodeList = Field(default_factory=list)
-    medicaid_id: OptionalName = None
+    medicaid_id: OptionalMedicaidId = None
 
 
 class CreatePatientRequest(PatientDetailsRequest, DemographicsRequest):

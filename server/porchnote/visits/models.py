@@ -73,6 +73,10 @@ class Visit(TenantModel):
         Index(None, "org_id", "status", "scheduled_start", "id"),
         Index(None, "org_id", "caregiver_uid", "status"),
         Index(None, "org_id", "caregiver_uid", "actual_end", postgresql_where="actual_end IS NOT NULL"),
+        Index(None, "org_id", "actual_start", postgresql_where="actual_start IS NOT NULL"),
+        Index(
+            "ix_visits_revised", "org_id", "id", postgresql_where="is_manually_edited OR submission_count > 1"
+        ),
         Index(
             "ix_visits_open_exceptions",
             "org_id",
