@@ -13,14 +13,9 @@ from porchnote.audit.models import AuditEntry
 from porchnote.core.limits import MAX_PHOTO_BYTES
 from porchnote.photos.storage import get_photo_path
 from tests.support.chart import ChartClient
+from tests.support.images import encode_image
 from tests.support.schedule import edit_visit
 from tests.support.server import parse_success
-
-
-def encode_image(size=(64, 32), image_format="JPEG", mode="RGB", **options):
-    output = BytesIO()
-    Image.new(mode, size).save(output, image_format, **options)
-    return output.getvalue()
 
 
 def build_png_with_declared_size(width, height):

@@ -1,0 +1,51 @@
+"""Reads routes and their inputs from the application's OpenAPI document."""
+
+from dataclasses import dataclass
+
+from porchnote.main import create_app
+
+_DOCUMENT = create_app().openapi()
+
+OPERATIONS = {
+    f"{method.upper()} {path}": operation
+    for path, operations in _DOCUMENT["paths"].items()
+    for method, operation in operations.items()
+}
+
+
+@dataclass(frozen=True)
+class RouteInput:
+    """A parameter, or a property of the JSON body. `formats` holds its JSON Schema types and formats."""
+
+    location: str
+    name: str
+    formats: tuple[str, ...]
+
+
+def iterate_schemas(schema):
+    """Yield `schema`, and the schemas that it refers to, chooses between or is an array of."""
+    yield schema
+    if "$ref" in schema:
+        yield from iterate_schemas(_DOCUMENT["components"]["schemas"][schema["$ref"].rpartition("/")[2]])
+    if "items" in schema:
+        yield from iterate_schemas(schema["items"])
+    for alternative in [*schema.get("anyOf", []), *schema.get("oneOf", [])]:
+        yield from iterate_schemas(alternative)
+
+
+def list_route_inputs(route_name):
+    operation = OPERATIONS[route_name]
+    inputs = [
+        _build_input(parameter["in"], parameter["name"], parameter["schema"])
+        for parameter in operation.get("parameters", [])
+        if parameter.get("in") in ("path", "query")
+    ]
+    json_content = operation.get("requestBody", {}).get("content", {}).get("application/json", {})
+    for schema in iterate_schemas(json_content.get("schema", {})):
+        inputs += [_build_input("body", *item) for item in schema.get("properties", {}).items()]
+    return list(dict.fromkeys(inputs))
+
+
+def _build_input(location, name, input_schema):
+    formats = [schema.get("format", schema.get("type")) for schema in iterate_schemas(input_schema)]
+    return RouteInput(location, name, tuple(filter(None, formats)))
