@@ -9,6 +9,7 @@ from porchnote.core.context import TenantContext
 from porchnote.core.local_time import get_day_start, get_local_date
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
+from porchnote.core.records import get_record
 from porchnote.core.schemas import Page
 from porchnote.core.text_search import build_search_filter, fold_text
 from porchnote.organisations.models import Membership, MembershipStatus, Organisation
@@ -23,6 +24,8 @@ async def search_caregivers(
     context: TenantContext, body: CaregiverSearchRequest, page: PageRequest
 ) -> Page[CaregiverAvailabilityResponse]:
     validate_visit_period(body.scheduled_start, body.scheduled_end, end_field="scheduledEnd")
+    if body.excluded_visit_id:
+        await get_record(context, Visit, body.excluded_visit_id)
     organisation = await context.session.get_one(Organisation, context.org_id)
     first_date = get_workweek_start_date(
         get_local_date(body.scheduled_start, context.time_zone), organisation.workweek_start_weekday

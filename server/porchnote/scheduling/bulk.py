@@ -9,13 +9,11 @@ from sqlalchemy.orm import aliased
 
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
-from porchnote.auth.models import User
 from porchnote.core.context import TenantContext
 from porchnote.core.errors import RuleError
 from porchnote.core.local_time import get_day_start, get_local_date
-from porchnote.core.records import apply_changes, build_access_error, get_record
-from porchnote.organisations.models import Membership
-from porchnote.organisations.service import require_active_member
+from porchnote.core.records import apply_changes, get_record
+from porchnote.organisations.service import get_membership_status, require_active_member
 from porchnote.patients.models import Patient
 from porchnote.scheduling.changes import ScheduleChange, lock_visits
 from porchnote.scheduling.generation import extend_series, list_ungenerated_dates
@@ -42,6 +40,7 @@ async def preview_bulk_change(context: TenantContext, body: BulkPreviewRequest) 
     is_affected = and_(Visit.status == VisitStatus.SCHEDULED, Visit.caregiver_uid != body.new_caregiver_uid)
     has_overlap: ColumnElement[bool] = false()
     if body.new_caregiver_uid:
+        await get_membership_status(context, body.new_caregiver_uid)
         has_overlap = exists().where(
             _BookedVisit.caregiver_uid == body.new_caregiver_uid,
             build_booking_filter(Visit.scheduled_start, Visit.scheduled_end, _BookedVisit),
@@ -125,10 +124,8 @@ async def _validate_selection(context: TenantContext, selection: VisitSelection)
         raise RuleError("selection_invalid", "Exactly one of caregiverUid and patientId is required")
     if selection.patient_id:
         await get_record(context, Patient, selection.patient_id)
-    if selection.caregiver_uid and not await context.session.scalar(
-        select(Membership.id).filter_by(org_id=context.org_id, uid=selection.caregiver_uid)
-    ):
-        raise build_access_error(User, selection.caregiver_uid)
+    if selection.caregiver_uid:
+        await get_membership_status(context, selection.caregiver_uid)
     validate_date_order(selection.start_date, selection.end_date)
     validate_date_offset(context, selection.start_date, field="startDate")
     if selection.end_date:

@@ -10,9 +10,12 @@ from porchnote.core.limits import MAX_VISIT_HOURS
 from porchnote.core.local_time import get_local_date
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
+from porchnote.core.records import get_record
 from porchnote.core.schemas import Page
 from porchnote.organisations.models import Membership, MembershipStatus
-from porchnote.patients.access import build_patient_access_filter
+from porchnote.organisations.service import get_membership_status
+from porchnote.patients.access import build_patient_access_filter, get_readable_patient
+from porchnote.patients.models import Patient
 from porchnote.scheduling.recurrence import (
     GENERATION_HORIZON,
     clamp_date,
@@ -61,8 +64,10 @@ async def list_visits(
         build_period_filter(filters.period_start, filters.period_end),
     )
     if filters.caregiver_uid:
+        await get_membership_status(context, filters.caregiver_uid)
         statement = statement.where(Visit.caregiver_uid == filters.caregiver_uid)
     if filters.patient_id:
+        await get_readable_patient(context, filters.patient_id)
         statement = statement.where(Visit.patient_id == filters.patient_id)
     if filters.statuses:
         statement = statement.where(Visit.status.in_(filters.statuses))
@@ -80,6 +85,13 @@ async def search_overlapping_visits(
     context: TenantContext, body: OverlapSearchRequest, page: PageRequest
 ) -> Page[VisitSummaryResponse]:
     """Return the caregiver's and the patient's visits that overlap an occurrence within the horizon."""
+    await get_membership_status(context, body.caregiver_uid)
+    await get_record(context, Patient, body.patient_id)
+    if body.excluded_visit_id:
+        await get_record(context, Visit, body.excluded_visit_id)
+    if body.excluded_series_id:
+        await get_record(context, VisitSeries, body.excluded_series_id)
+
     last_date = clamp_date(body.start_date + GENERATION_HORIZON, body.end_date)
     periods = [
         compute_occurrence_period(local_date, body.start_time, body.end_time, context.time_zone)
