@@ -1,16 +1,20 @@
 """The `porchnote` command."""
 
 import asyncio
+from ipaddress import ip_network
 from pathlib import Path
 from typing import Annotated, NoReturn, TypeVar
 
 import typer
 import uvicorn
+from alembic.util import CommandError
 from pydantic import ValidationError
+from sqlalchemy.exc import DBAPIError
 
 from porchnote.accounts.admin_recovery import grant_admin_role
 from porchnote.config_checks import CHECKS, check_database, check_migrations, describe_failure
 from porchnote.core.errors import RuleError
+from porchnote.core.logs import configure_logging
 from porchnote.core.runtime import open_runtime
 from porchnote.core.settings import DatabaseSettings, Settings
 from porchnote.diagnosis_codes.code_file import CodeFileError, read_code_file
@@ -18,6 +22,12 @@ from porchnote.diagnosis_codes.importer import replace_diagnosis_codes
 from porchnote.migrations.runner import upgrade_database
 from porchnote.organisations.tenancy import create_job_context
 from porchnote.worker import create_celery_app
+
+# Longer than a proxy's usual 60 seconds, so that a proxy never reuses a connection that is being closed.
+KEEP_ALIVE_TIMEOUT_SECONDS = 75
+SHUTDOWN_TIMEOUT_SECONDS = 20
+PROCESS_PING_TIMEOUT_SECONDS = 30
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096  # A client sends one message, which holds a token and an id.
 
 SettingsT = TypeVar("SettingsT", bound=DatabaseSettings)
 
@@ -56,32 +66,63 @@ def migrate_database() -> None:
     """Apply the pending database migrations."""
     settings = load_settings(DatabaseSettings)
     require_database(settings)
-    upgrade_database(settings.database_url)
+    try:
+        upgrade_database(settings.database_url)
+    except (DBAPIError, CommandError) as error:
+        # Only the first line: the others hold the statement and PostgreSQL's DETAIL, which can quote a row.
+        reason = str(error.orig if isinstance(error, DBAPIError) else error).partition("\n")[0]
+        exit_with_error(f"The migration failed and changed nothing: {reason}")
+
+
+def validate_networks(value: str) -> str:
+    """uvicorn would accept a misspelt address, and then trust no proxy."""
+    try:
+        return ",".join(str(ip_network(network.strip())) for network in value.split(","))
+    except ValueError as error:
+        exit_with_error(f"--trusted-proxies: {error}")
 
 
 @app.command("serve")
 def serve_api(
-    port: int = 8000,
-    host: str = "127.0.0.1",
+    port: Annotated[int, typer.Option(min=1, max=65535, help="TCP port to listen on.")] = 8000,
+    host: Annotated[str, typer.Option(help="Address to listen on. The API speaks plain HTTP.")] = "127.0.0.1",
     workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,
+    trusted_proxies: Annotated[
+        str,
+        typer.Option(
+            callback=validate_networks,
+            help="Comma-separated addresses or networks whose X-Forwarded-* headers are trusted.",
+        ),
+    ] = "127.0.0.1,::1",
 ) -> None:
     """Serve the HTTP API."""
     settings = load_settings(Settings)
+    require_migrated_database(settings)
+    configure_logging(settings.log_level)
     uvicorn.run(
-        "porchnote.main:create_app",
+        "porchnote.main:create_served_app",
         factory=True,
         host=host,
         port=port,
         workers=workers,
+        forwarded_allow_ips=trusted_proxies,
         access_log=False,
-        log_level=settings.log_level,
+        log_config=None,
+        server_header=False,
+        timeout_keep_alive=KEEP_ALIVE_TIMEOUT_SECONDS,
+        timeout_graceful_shutdown=SHUTDOWN_TIMEOUT_SECONDS,
+        timeout_worker_healthcheck=PROCESS_PING_TIMEOUT_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
     )
 
 
 @app.command("worker")
 def run_worker(concurrency: Annotated[int, typer.Option(min=1, help="Number of job processes.")] = 2) -> None:
     """Run the background jobs: mail, alerts, missed visits and recurring visits."""
-    create_celery_app(load_settings(Settings)).worker_main(
+    settings = load_settings(Settings)
+    require_migrated_database(settings)
+    configure_logging(settings.log_level)
+    create_celery_app(settings).worker_main(
         ["--quiet", "worker", "--beat", "--scheduler=celery.beat:Scheduler", f"--concurrency={concurrency}"]
     )
 

@@ -1,19 +1,33 @@
 """The FastAPI application."""
 
+import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 from importlib.metadata import version
 
+import structlog
 from fastapi import FastAPI
 
 from porchnote.auth.dependencies import check_access_policies
 from porchnote.core.body_limit import BodyLimitMiddleware
 from porchnote.core.error_handlers import register_error_handlers
+from porchnote.core.logs import configure_logging
+from porchnote.core.request_log import RequestLogMiddleware
 from porchnote.core.response_headers import ResponseHeadersMiddleware
 from porchnote.core.runtime import Clock, get_utc_time, open_runtime
 from porchnote.core.schemas import ErrorResponse
 from porchnote.core.settings import Settings
 from porchnote.routers import ROUTERS
+
+logger = structlog.get_logger()
+
+
+def create_served_app() -> FastAPI:
+    """The factory that `porchnote serve` runs in each API process."""
+    settings = Settings()
+    configure_logging(settings.log_level)
+    logger.info("api_starting", version=version("porchnote"), pid=os.getpid())
+    return create_app(settings)
 
 
 def create_app(settings: Settings | None = None, clock: Clock = get_utc_time) -> FastAPI:
@@ -36,6 +50,7 @@ def create_app(settings: Settings | None = None, clock: Clock = get_utc_time) ->
         separate_input_output_schemas=False,
     )
     app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(RequestLogMiddleware)
     app.add_middleware(ResponseHeadersMiddleware, clock=clock)
     register_error_handlers(app)
     for router in ROUTERS:

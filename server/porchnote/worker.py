@@ -3,9 +3,11 @@
 import asyncio
 import hashlib
 
-from celery import Celery
+import structlog
+from celery import Celery, signals
 
 from porchnote.audit.jobs import JOBS as AUDIT_JOBS
+from porchnote.core.database import is_transient_database_error
 from porchnote.core.jobs import PeriodicJob
 from porchnote.core.runtime import open_runtime
 from porchnote.core.settings import Settings
@@ -17,6 +19,14 @@ from porchnote.scheduling.jobs import JOBS as SCHEDULING_JOBS
 JOBS_BY_NAME = {
     job.name: job for job in (*MAIL_JOBS, *SCHEDULING_JOBS, *NOTIFICATION_JOBS, *EVV_JOBS, *AUDIT_JOBS)
 }
+
+
+logger = structlog.get_logger()
+
+
+@signals.setup_logging.connect
+def keep_logging_configuration(**_arguments: object) -> None:
+    """Celery replaces the log handlers unless this signal has a receiver."""
 
 
 def create_celery_app(settings: Settings) -> Celery:
@@ -32,7 +42,7 @@ def create_celery_app(settings: Settings) -> Celery:
 
     @app.task(name="run_job")
     def run_job(job_name: str) -> None:
-        asyncio.run(_run_with_runtime(JOBS_BY_NAME[job_name], settings))
+        asyncio.run(run_periodic_job(JOBS_BY_NAME[job_name], settings))
 
     for job in JOBS_BY_NAME.values():
         interval_seconds = job.interval.total_seconds()
@@ -42,6 +52,15 @@ def create_celery_app(settings: Settings) -> Celery:
     return app
 
 
-async def _run_with_runtime(job: PeriodicJob, settings: Settings) -> None:
-    async with open_runtime(settings) as runtime:
-        await job.run(runtime)
+async def run_periodic_job(job: PeriodicJob, settings: Settings) -> None:
+    """Log a failure and return. The job's next run is its retry."""
+    try:
+        async with open_runtime(settings) as runtime:
+            await job.run(runtime)
+    except Exception as error:
+        if is_transient_database_error(error):
+            logger.warning(
+                "database_unavailable", job=job.name, error=type(error.__cause__ or error).__name__
+            )
+        else:
+            logger.error("job_failed", job=job.name, exc_info=error)

@@ -3,6 +3,7 @@
 from http import HTTPStatus
 from typing import Any
 
+import structlog
 from fastapi import FastAPI, Request
 from fastapi.exceptions import RequestValidationError
 from fastapi.responses import JSONResponse
@@ -11,6 +12,8 @@ from starlette.exceptions import HTTPException
 from porchnote.core.errors import ApiError
 
 _LIMIT_CONTEXT_KEYS = ("max_length", "min_length", "le", "ge", "limit")
+
+logger = structlog.get_logger()
 
 
 def build_error_response(
@@ -37,6 +40,10 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(HTTPException)
     async def handle_http_error(_request: Request, error: HTTPException) -> JSONResponse:
+        # FastAPI reports an upload that it cannot spool to disk as a 400, which the app would not retry.
+        if isinstance(error.__cause__, OSError):
+            logger.error("upload_spool_failed", errno=error.__cause__.errno)
+            return build_error_response(503, "storage_unavailable", "Temporary directory cannot be written")
         code = "body_too_large" if error.status_code == 413 else HTTPStatus(error.status_code).name.lower()
         return build_error_response(error.status_code, code, error.detail)
 

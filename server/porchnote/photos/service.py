@@ -17,7 +17,7 @@ from porchnote.core.limits import MAX_PHOTO_BYTES
 from porchnote.core.records import build_access_error, get_record
 from porchnote.notifications.service import publish_change
 from porchnote.photos.images import convert_image
-from porchnote.photos.storage import PhotoSize, read_photo_file, write_photo_file
+from porchnote.photos.storage import PhotoSize, read_photo_file, write_photo_files
 from porchnote.visits.models import Visit
 from porchnote.visits.service import get_readable_visit
 
@@ -82,8 +82,7 @@ async def _is_listed_in_note(context: RequestContext, visit: Visit, photo: Photo
 
 async def _write_files(context: RequestContext, photo_id: UUID, jpegs: dict[PhotoSize, bytes]) -> None:
     try:
-        for size, jpeg in jpegs.items():
-            await write_photo_file(context.settings, context.org_id, photo_id, size, jpeg)
+        await write_photo_files(context.settings, context.org_id, photo_id, jpegs)
     except OSError as error:
         logger.error("photo_write_failed", errno=error.errno)
         raise StorageUnavailableError(

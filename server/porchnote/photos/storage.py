@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+from contextlib import suppress
 from enum import StrEnum, auto
 from pathlib import Path
 from uuid import UUID
@@ -32,21 +33,32 @@ async def read_photo_file(
         return await file.read()
 
 
-async def write_photo_file(
-    settings: Settings, org_id: UUID, photo_id: UUID, size: PhotoSize, jpeg: bytes
+async def write_photo_files(
+    settings: Settings, org_id: UUID, photo_id: UUID, jpegs: dict[PhotoSize, bytes]
 ) -> None:
-    """Return once the file would survive a power failure.
+    """Return once every file would survive a power failure, or remove them all and raise `OSError`.
 
-    The write is not atomic. No reader opens the file before its `Photo` row commits, and a retry
-    overwrites what a failed attempt left.
+    The write is not atomic. No reader opens a file before its `Photo` row commits, and a retry
+    overwrites what a killed process left.
     """
-    path = get_photo_path(settings, org_id, photo_id, size)
+    paths = {size: get_photo_path(settings, org_id, photo_id, size) for size in jpegs}
+    try:
+        for size, path in paths.items():
+            await _write_durable_file(path, jpegs[size], settings.storage_directory)
+    except OSError:
+        for path in paths.values():
+            with suppress(OSError):
+                await aiofiles.os.remove(path)
+        raise
+
+
+async def _write_durable_file(path: Path, content: bytes, root: Path) -> None:
     await aiofiles.os.makedirs(path.parent, mode=0o700, exist_ok=True)
     async with aiofiles.open(path, "wb", opener=_open_private_file) as file:
-        await file.write(jpeg)
+        await file.write(content)
         await file.flush()
         await asyncio.to_thread(os.fsync, file.fileno())
-    await asyncio.to_thread(_sync_parent_directories, path, settings.storage_directory)
+    await asyncio.to_thread(_sync_parent_directories, path, root)
 
 
 def _open_private_file(path: str, flags: int) -> int:

@@ -7,22 +7,14 @@ from typer.testing import CliRunner
 from porchnote import cli
 from porchnote.audit.models import AuditEntry
 from porchnote.core.database import create_owner_engine
-from tests.support.database import create_temporary_database
+from tests.support.database import build_database_url, create_temporary_database
+from tests.support.processes import build_server_environment
 from tests.support.server import create_user_client, parse_success
 
 
 @pytest.fixture
 def run_command(settings, smtp_server):
-    environment = {
-        "DATABASE_URL": settings.database_url,
-        "REDIS_URL": settings.redis_url,
-        "SECRET_KEY": settings.secret_key.get_secret_value(),
-        "STORAGE_DIRECTORY": str(settings.storage_directory),
-        "SMTP_HOST": smtp_server.hostname,
-        "SMTP_PORT": str(smtp_server.port),
-        "SMTP_SECURITY": "none",
-        "MAIL_FROM": settings.mail_from,
-    }
+    environment = build_server_environment(settings) | {"SMTP_PORT": str(smtp_server.port)}
 
     def invoke_cli(*arguments, **variables):
         return asyncio.to_thread(
@@ -41,6 +33,32 @@ async def get_role(client, org_id):
     return agenda["organisation"]["role"]
 
 
+@pytest.mark.parametrize("command", ["serve", "worker"])
+@pytest.mark.parametrize(
+    ("variable", "value", "expected_text"),
+    [
+        ("SECRET_KEY", "", "SECRET_KEY: Field required"),
+        ("SECRET_KEY", "too short", "SECRET_KEY: "),
+        ("MAIL_FROM", "not an address", "MAIL_FROM: "),
+        ("DATABASE_URL", build_database_url("porchnote_missing"), "Cannot connect to the database"),
+        ("DATABASE_URL", build_database_url("postgres"), "Run `porchnote migrate`"),
+    ],
+    ids=["no key", "short key", "invalid sender", "missing database", "unmigrated database"],
+)
+async def test_server_refuses_to_start_with_one_line(run_command, command, variable, value, expected_text):
+    result = await run_command(command, **{variable: value})
+
+    [line] = result.stderr.splitlines()
+    assert expected_text in line
+    assert result.exit_code != 0
+
+
+async def test_serve_refuses_a_proxy_that_is_not_an_address(run_command):
+    result = await run_command("serve", "--trusted-proxies", "10.0.0.0/8, *")
+
+    assert result.stderr == "--trusted-proxies: '*' does not appear to be an IPv4 or IPv6 network\n"
+
+
 async def test_check_config_passes_with_working_services(run_command):
     result = await run_command("check-config")
 
@@ -55,7 +73,6 @@ async def test_check_config_passes_with_working_services(run_command):
         ("STORAGE_DIRECTORY", "{directory}/missing", ["Storage"]),
         ("SMTP_PORT", "{port}", ["Mail"]),
         ("SMTP_SECURITY", "starttls", ["Mail"]),
-        ("MAIL_FROM", "not an address", ["Mail"]),
     ],
 )
 async def test_check_config_names_the_failure(

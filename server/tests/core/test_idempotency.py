@@ -21,6 +21,15 @@ async def test_replay_returns_the_first_status_and_record(agency, headers):
     assert (replay.status_code, replay.json()) == (201, first.json())
 
 
+async def test_replay_after_months_offline_writes_once(agency, headers, clock):
+    await agency.manager.post("/patients", json=PATIENT_BODY, headers=headers)
+    clock.advance_time(days=120)
+
+    await agency.manager.post("/patients", json=PATIENT_BODY, headers=headers)
+
+    assert len(await agency.list_rows(Patient)) == 1
+
+
 async def test_concurrent_requests_with_one_key_write_once(agency, headers):
     await asyncio.gather(
         *(agency.manager.post("/patients", json=PATIENT_BODY, headers=headers) for _ in range(5))
