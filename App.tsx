@@ -23,6 +23,11 @@ export function App({ services }: { services: AppServices }) {
 
   useEffect(() => startSyncTriggers(engine, services), [engine, services]);
   useEffect(() => store.dispatch(startIdleMonitor()), [store]);
+  useEffect(() => {
+    services.sharing
+      .deleteSharedFiles()
+      .catch(error => services.crashReporter.reportError(error));
+  }, [services]);
 
   return (
     <ServicesContext value={services}>

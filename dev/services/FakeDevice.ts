@@ -1,3 +1,4 @@
+import { encodeBase64 } from '../../src/domain/base64';
 import {
   createEmitter,
   createObservable,
@@ -15,6 +16,11 @@ import { InMemoryFileStore } from './InMemoryFileStore';
 import { createMemoryStorage, type KeyValueStorage } from './keyValueStorage';
 
 const SETTINGS_KEY = 'device-settings';
+
+/** A shared file as the receiving app holds it. */
+export interface ReceivedFile extends Omit<SharedFile, 'content'> {
+  contentBase64: string;
+}
 
 /** The state of the simulated phone. It survives a restart of the app. */
 export interface DeviceSettings {
@@ -43,7 +49,7 @@ export class FakeDevice {
   /** Emit false to send the app to the background, and true to bring it back. */
   readonly activityChanges = createEmitter<boolean>();
   readonly openedUrls: string[] = [];
-  readonly sharedFiles = createObservable<SharedFile[]>([]);
+  readonly sharedFiles = createObservable<ReceivedFile[]>([]);
   readonly reportedErrors: unknown[] = [];
 
   constructor(readonly storage: KeyValueStorage = createMemoryStorage()) {
@@ -101,8 +107,15 @@ export class FakeDevice {
       lifecycle: { subscribe: this.activityChanges.subscribe },
       crashReporter: { reportError: error => this.reportedErrors.push(error) },
       sharing: {
-        shareFile: async file =>
-          this.sharedFiles.setValue([...this.sharedFiles.getValue(), file]),
+        shareFile: async ({ content, ...file }) => {
+          const bytes = new Uint8Array(await content.arrayBuffer());
+          this.sharedFiles.setValue([
+            ...this.sharedFiles.getValue(),
+            { ...file, contentBase64: encodeBase64(bytes) },
+          ]);
+        },
+        // The simulated share sheet writes no temporary file.
+        deleteSharedFiles: () => Promise.resolve(),
       },
       externalApps: {
         openDirections: address => openUrl(`directions:${address}`),

@@ -143,7 +143,7 @@ test('audit log', async ({ phone, agency }) => {
   await captureScreen(phone, 'audit-log');
 
   await phone.tapButton(phone.t('audit:filters.dateRange'));
-  await selectOption(phone, phone.t('audit:dates.month'));
+  await selectOption(phone, phone.t('dateRange.last30Days'));
   await captureScreen(phone, 'audit-dates');
   await phone.tapButton(phone.t('audit:dates.apply'));
   await agency.addMember('caregiver', LONG_STAFF_NAME);

@@ -48,6 +48,23 @@ export interface ApiClient {
   sessionExpiries: Emitter<void>;
 }
 
+/** Returns a client that passes each request to `sendRequest`, and answers with the JSON value that it returns. */
+export function createTypedClient(
+  sendRequest: (request: HttpRequest) => Promise<unknown>,
+): TypedClient {
+  return createClient<paths>({
+    baseUrl: PLACEHOLDER_ORIGIN,
+    fetch: async typedRequest => {
+      const body = await sendRequest({
+        method: typedRequest.method,
+        path: typedRequest.url.slice(PLACEHOLDER_ORIGIN.length),
+        body: (await typedRequest.text()) || undefined,
+      });
+      return new Response(JSON.stringify(body));
+    },
+  });
+}
+
 export function createApiClient(
   transport: Transport,
   sessionStore: SessionStore,
@@ -156,19 +173,9 @@ export function createApiClient(
     call: TypedCall<Data>,
     onRequest?: (request: HttpRequest) => void,
   ): Promise<Data> {
-    const client = createClient<paths>({
-      baseUrl: PLACEHOLDER_ORIGIN,
-      fetch: async typedRequest => {
-        const request = {
-          method: typedRequest.method,
-          path: typedRequest.url.slice(PLACEHOLDER_ORIGIN.length),
-          body: (await typedRequest.text()) || undefined,
-        };
-        onRequest?.(request);
-        return new Response(
-          JSON.stringify(await sendRequest(scope, request, readJson)),
-        );
-      },
+    const client = createTypedClient(request => {
+      onRequest?.(request);
+      return sendRequest(scope, request, readJson);
     });
     return (await call(client)).data as Data;
   }

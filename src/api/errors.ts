@@ -21,9 +21,11 @@ const CONNECTION_FAILURE_CODES = [
 
 type LocalErrorCode =
   | (typeof CONNECTION_FAILURE_CODES)[number]
+  | 'export_interrupted'
   | 'photo_too_large'
   | 'photo_unreadable'
   | 'session_ended'
+  | 'share_failed'
   | 'storage_failed';
 
 export function createLocalError(

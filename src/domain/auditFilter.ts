@@ -1,13 +1,8 @@
 import type { Schemas } from '../types/api';
 import type { operations } from '../types/api.generated';
+import type { DateRange } from './dateRange';
 
 export type AuditAction = Schemas['AuditAction'];
-
-/** Inclusive `YYYY-MM-DD` dates in the organisation's time zone. */
-export interface DateRange {
-  from: string;
-  to: string;
-}
 
 /** The selected filters, with the names that the screen shows for them. */
 export interface AuditFilter {

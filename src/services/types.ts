@@ -100,12 +100,14 @@ export interface Dialogs {
 export interface SharedFile {
   fileName: string;
   mimeType: string;
-  contentBase64: string;
+  content: Blob;
 }
 
 export interface Sharing {
   /** Opens the share sheet, and removes the file from the phone afterwards. */
   shareFile(file: SharedFile): Promise<void>;
+  /** Removes the files that remain because the app was killed during or soon after a share. */
+  deleteSharedFiles(): Promise<void>;
 }
 
 /** Each method rejects if the phone has no app for it. */

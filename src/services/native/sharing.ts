@@ -1,23 +1,63 @@
 import {
   CachesDirectoryPath,
+  exists,
+  mkdir,
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import { Platform } from 'react-native';
 import Share from 'react-native-share';
+import { v4 as createUuid } from 'uuid';
 import type { Sharing } from '../types';
 
+/** Private to the app, left out of backups, and inside the paths of react-native-share's FileProvider. */
+const SHARED_FILES_DIRECTORY = `${CachesDirectoryPath}/shared-files`;
+
+/**
+ * On iOS, `Share.open` resolves after the receiving app has finished with the file. On Android it can resolve
+ * as soon as the user picks an app, which reads the file later, and it can report that choice as a dismissal.
+ */
+const DELETION_DELAY_MS = Platform.OS === 'android' ? 5 * 60_000 : 0;
+
+/** React Native keeps a blob in native memory and encodes it there, off the JavaScript thread. */
+function readBase64(content: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => {
+      const dataUrl = String(reader.result);
+      resolve(dataUrl.slice(dataUrl.indexOf(',') + 1));
+    };
+    reader.onerror = () => reject(reader.error);
+    reader.readAsDataURL(content);
+  });
+}
+
+async function deleteDirectory(path: string): Promise<void> {
+  if (await exists(path)) {
+    await unlink(path);
+  }
+}
+
 export const nativeSharing: Sharing = {
-  async shareFile({ fileName, mimeType, contentBase64 }) {
-    const path = `${CachesDirectoryPath}/${fileName}`;
-    await writeFile(path, contentBase64, 'base64');
+  async shareFile({ fileName, mimeType, content }) {
+    const directory = `${SHARED_FILES_DIRECTORY}/${createUuid()}`;
+    const path = `${directory}/${fileName}`;
     try {
+      await mkdir(directory);
+      await writeFile(path, await readBase64(content), 'base64');
       await Share.open({
         url: `file://${path}`,
         type: mimeType,
         failOnCancel: false,
       });
     } finally {
-      await unlink(path);
+      // After a failed deletion, `deleteSharedFiles` tries again at the next start.
+      setTimeout(
+        () => deleteDirectory(directory).catch(() => undefined),
+        DELETION_DELAY_MS,
+      );
     }
   },
+
+  deleteSharedFiles: () => deleteDirectory(SHARED_FILES_DIRECTORY),
 };

@@ -41,7 +41,7 @@ export async function captureResult<Data>(
   }
 }
 
-/** For reads, and for writes that are never queued: account and password calls, and exports. */
+/** For reads, and for writes that are never queued: account and password calls. */
 export function sendRequest<Argument, Data>(
   call: ApiCall<Argument, Data>,
 ): QueryFunction<Argument, Data> {

@@ -2,18 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { Button } from '../../../components/Button';
-import { DateTimeField } from '../../../components/form/DateTimeField';
-import { Pill, PillGroup } from '../../../components/Pill';
-import type { DateRange } from '../../../domain/auditFilter';
-import { addDays, getLocalDate } from '../../../domain/time';
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
-import { useDateFormat } from '../../../hooks/useDateFormat';
-
-const PRESETS = [
-  { name: 'today', dayCount: 1 },
-  { name: 'week', dayCount: 7 },
-  { name: 'month', dayCount: 30 },
-] as const;
+import { DateRangeFields } from '../../../components/form/DateRangeFields';
+import { type DateRange, isRangeReversed } from '../../../domain/dateRange';
+import { useCurrentDate } from '../../../hooks/useCurrentDate';
 
 interface DateRangeSheetProps {
   value: DateRange | undefined;
@@ -27,9 +18,8 @@ export function DateRangeSheet({
   onClose,
 }: DateRangeSheetProps) {
   const { t } = useTranslation('audit');
-  const today = getLocalDate(useCurrentTime(), useDateFormat().timeZone);
+  const today = useCurrentDate();
   const [range, setRange] = useState(value ?? { from: today, to: today });
-  const isReversed = range.to < range.from;
 
   return (
     <BottomSheet
@@ -37,8 +27,8 @@ export function DateRangeSheet({
       onClose={onClose}
       actionBar={
         <Button
-          label={t('dates.apply')}
-          isDisabled={isReversed}
+          label={t('showEntries')}
+          isDisabled={isRangeReversed(range)}
           onPress={() => {
             onSelect(range);
             onClose();
@@ -46,31 +36,10 @@ export function DateRangeSheet({
         />
       }
     >
-      <PillGroup>
-        {PRESETS.map(({ name, dayCount }) => {
-          const from = addDays(today, 1 - dayCount);
-          return (
-            <Pill
-              key={name}
-              label={t(`dates.${name}`)}
-              isSelected={range.from === from && range.to === today}
-              onPress={() => setRange({ from, to: today })}
-            />
-          );
-        })}
-      </PillGroup>
-      <DateTimeField
-        mode="date"
-        label={t('dates.from')}
-        value={range.from}
-        onChange={from => setRange({ ...range, from })}
-      />
-      <DateTimeField
-        mode="date"
-        label={t('dates.to')}
-        value={range.to}
-        errorMessage={isReversed ? t('errors.audit_range_reversed') : undefined}
-        onChange={to => setRange({ ...range, to })}
+      <DateRangeFields
+        presets={['today', 'last7Days', 'last30Days']}
+        value={range}
+        onChange={setRange}
       />
     </BottomSheet>
   );
