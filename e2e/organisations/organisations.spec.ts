@@ -12,7 +12,7 @@ import {
 
 const EMPTY_TITLES_BY_TAB = {
   Schedule: 'No visits on this day',
-  Patients: 'No patients yet',
+  Patients: 'No active patients',
 };
 const EMPTY_TITLES_BY_MENU_ENTRY = {
   QaQueue: 'No charts to review',

@@ -199,14 +199,15 @@ export function createSyncEngine(services: SyncServices) {
     try {
       const update = await fetchAgenda(scope);
       await runInScope(async () => {
-        await cache.storeAgenda(update);
         const { organisation } = update.agenda;
+        // The role goes first: a stored agenda can refetch queries that only the previous role may make.
         if (
           JSON.stringify(organisation) !==
           JSON.stringify(requireSession().organisation)
         ) {
           await session.updateSession(uid, { organisation });
         }
+        await cache.storeAgenda(update);
         updateStatus({ agendaFailure: null });
       });
     } catch (error) {

@@ -81,6 +81,7 @@ function clearQueriesOnScopeChange(
   const getScopeKey = () =>
     JSON.stringify([
       engine.api.getCurrentScope(),
+      engine.session.getValue()?.organisation?.role,
       engine.status.getValue().isAccessDenied,
     ]);
   let scopeKey = getScopeKey();

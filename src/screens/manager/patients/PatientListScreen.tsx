@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FilterChips } from '../../../components/FilterChips';
+import { IconButton } from '../../../components/IconButton';
 import { ListScreen } from '../../../components/ListScreen';
 import { PatientCard } from '../../../components/patients/PatientCard';
 import { PatientSearchList } from '../../../components/patients/PatientSearchList';
@@ -29,7 +31,10 @@ export function PatientListScreen() {
   );
 
   return (
-    <ListScreen title={t('list.title')} addAction={addAction}>
+    <ListScreen
+      title={t('list.title')}
+      headerAccessory={<IconButton icon={UserPlus} {...addAction} />}
+    >
       <PatientSearchList
         status={status}
         emptyAction={status === 'discharged' ? undefined : addAction}
