@@ -1,16 +1,17 @@
-/** Builds users, an organisation, patients and visits on a real test server. */
-import { randomUUID } from 'node:crypto';
+/** Builds users, an organisation, patients and visits on a real test server or the in-memory API. */
 import createClient from 'openapi-fetch';
 import type { TypedClient } from '../../src/api/apiClient';
 import type { Patient, Role, Schemas, Visit } from '../../src/types/api';
 import type { paths } from '../../src/types/api.generated';
-import { runSql } from '../stack/database';
 import type { TestServer } from '../stack/testServer';
+import {
+  type ApiServer,
+  insertMembership,
+  insertUser,
+  TEST_PASSWORD,
+} from './testAccounts';
 
-export const TEST_PASSWORD = 'porchnote-demo';
-/** `TEST_PASSWORD` with Argon2's lowest cost, so that sign-in is fast. */
-const TEST_PASSWORD_HASH =
-  '$argon2id$v=19$m=64,t=1,p=1$6V3rHSPEuHeO0XpvzXmvNQ$Z9FOcrxHPFrNh7qeL3gPQ0z/9FdmpHiCwtDQTrcVoLQ';
+export { TEST_PASSWORD };
 
 export const HOME_POSITION = { lat: 41.7637, lng: -72.6851 };
 export const SIGNATURE_PATH =
@@ -42,7 +43,7 @@ export function formatTimeFromNow(minuteCount: number): string {
 }
 
 async function signInUser(
-  { apiUrl }: TestServer,
+  { apiUrl }: ApiServer,
   email: string,
   orgId?: string,
 ): Promise<TestUser> {
@@ -61,37 +62,29 @@ async function signInUser(
 
 /** Creates a user with `TEST_PASSWORD` and no membership. */
 export async function createTestUser(
-  server: TestServer,
+  server: ApiServer,
   displayName: string,
 ): Promise<TestUser> {
-  const uid = randomUUID();
-  const email = `user-${uid.slice(0, 13)}@example.com`;
-  await runSql(
-    server.databaseUrl,
-    `INSERT INTO users (uid, email, display_name, password_hash, language, is_alert_email_enabled, created_at)
-     VALUES ($1, $2, $3, $4, 'en', true, now())`,
-    [uid, email, displayName, TEST_PASSWORD_HASH],
-  );
-  return signInUser(server, email);
+  return signInUser(server, await insertUser(server, displayName));
 }
 
-export class TestAgency {
+export class TestAgency<Server extends ApiServer = TestServer> {
   admin!: TestUser;
   manager!: TestUser;
   caregiver!: TestUser;
   serviceTypeId!: string;
 
   private constructor(
-    readonly server: TestServer,
+    readonly server: Server,
     readonly id: string,
     readonly name: string,
   ) {}
 
-  static async create(
-    server: TestServer,
+  static async create<Server extends ApiServer>(
+    server: Server,
     name = 'Maple Home Care',
     timeZone = 'America/New_York',
-  ): Promise<TestAgency> {
+  ): Promise<TestAgency<Server>> {
     const founder = await createTestUser(server, 'Alice Moreau');
     const { id } = await requireData(
       founder.api.POST('/orgs', { body: { name, timeZone } }),
@@ -115,12 +108,7 @@ export class TestAgency {
       typeof userOrName === 'string'
         ? await createTestUser(this.server, userOrName)
         : userOrName;
-    await runSql(
-      this.server.databaseUrl,
-      `INSERT INTO memberships (id, org_id, uid, email, role, status, created_at)
-       VALUES ($1, $2, $3, $4, $5, 'active', now())`,
-      [randomUUID(), this.id, user.uid, user.email, role],
-    );
+    await insertMembership(this.server, this.id, user, role);
     return signInUser(this.server, user.email, this.id);
   }
 
