@@ -6,6 +6,7 @@ from sqlalchemy import Index, SmallInteger
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
+from porchnote.core.limits import MAX_VISIT_HOURS
 from porchnote.core.models import JsonObject, TenantModel, build_member_foreign_key, build_tenant_foreign_key
 from porchnote.visits.tasks import TaskItem
 
@@ -22,6 +23,11 @@ class VisitStatus(StrEnum):
 
 NOT_STARTED_STATUSES = (VisitStatus.SCHEDULED, VisitStatus.MISSED)
 OPEN_CHART_STATUSES = (VisitStatus.IN_PROGRESS, VisitStatus.RETURNED)
+
+# The predicate of `ix_visits_invalid_duration`. A query must repeat it without bound parameters.
+INVALID_DURATION_CONDITION = (
+    f"actual_end - actual_start NOT BETWEEN interval '0' AND interval '{MAX_VISIT_HOURS} hours'"
+)
 
 
 class VisitSeries(TenantModel):
@@ -83,6 +89,9 @@ class Visit(TenantModel):
             "scheduled_start",
             "id",
             postgresql_where="NOT (exception_codes <@ acknowledged_exception_codes)",
+        ),
+        Index(
+            "ix_visits_invalid_duration", "org_id", "actual_end", postgresql_where=INVALID_DURATION_CONDITION
         ),
         Index("ix_visits_qa_queue", "org_id", "submitted_at", "id", postgresql_where="status = 'submitted'"),
     )
