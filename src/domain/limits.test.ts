@@ -18,6 +18,7 @@ test.each([
   ['MAX_SHORT_TEXT_LENGTH', 'SignatureRequest', 'unableReason', 'maxLength'],
   ['MAX_NOTE_LENGTH', 'NoteRequest', 'text', 'maxLength'],
   ['MAX_NOTE_LENGTH', 'TaskResultRequest', 'note', 'maxLength'],
+  ['MAX_TIME_REPORT_LENGTH', 'TimeReportRequest', 'text', 'maxLength'],
   ['MAX_SIGNATURE_PATH_LENGTH', 'SignatureRequest', 'svgPath', 'maxLength'],
   ['MAX_PHOTOS_PER_NOTE', 'NoteRequest', 'photoIds', 'maxItems'],
 ])('%s is the limit of %s.%s', (limitName, schemaName, fieldName, keyword) => {

@@ -37,6 +37,7 @@ export type OperationTime = Omit<
 export type OperationContent =
   | VisitOperationContent
   | { kind: 'task_completion'; taskId: string; body: OperationTime }
+  | { kind: 'time_report'; body: Schemas['TimeReportRequest'] }
   /** A form that was sent at once and got no answer. */
   | { kind: 'form_submission'; method: string; path: string; body: unknown };
 
@@ -92,6 +93,9 @@ export function getOperationRoute(operation: Operation): {
   }
   if (operation.kind === 'task_completion') {
     return { method: 'POST', path: `/tasks/${operation.taskId}/complete` };
+  }
+  if (operation.kind === 'time_report') {
+    return { method: 'POST', path: '/time-reports' };
   }
   const visitPath = `/visits/${operation.visitId}`;
   switch (operation.kind) {

@@ -1,7 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { DAYS_PER_WEEK, SERIES_HORIZON_WEEKS } from '../../domain/schedule';
@@ -9,9 +8,6 @@ import { addDays } from '../../domain/time';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { useWeekDates } from '../../hooks/useWeekDates';
-import { useServices } from '../../services/ServicesContext';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsContentHidden } from '../../store/lock/lockSlice';
 import { colours, radii, sizes, spacing } from '../../theme/tokens';
 import { Button } from '../Button';
 import { Icon } from '../Icon';
@@ -19,6 +15,7 @@ import { IconButton } from '../IconButton';
 import { Notice } from '../Notice';
 import { Touchable } from '../Touchable';
 import { Typography } from '../Typography';
+import { GoToDateButton } from './GoToDateButton';
 
 export const FULL_DAY_FORMAT: Intl.DateTimeFormatOptions = {
   weekday: 'long',
@@ -91,42 +88,23 @@ export function WeekStrip({
 }
 
 function MonthButton({ selectedDate, onSelect }: WeekStripProps) {
-  const { t } = useTranslation(['schedule', 'common']);
-  const { DatePicker } = useServices();
   const { formatCalendarDate } = useDateFormat();
-  const isContentHidden = useAppSelector(selectIsContentHidden);
-  const [isOpen, setIsOpen] = useState(false);
   const monthText = formatCalendarDate(selectedDate, {
     month: 'short',
     year: 'numeric',
   });
   return (
-    <>
-      <Touchable
-        aria-label={`${t('week.goToDate')}: ${monthText}`}
-        onPress={() => setIsOpen(true)}
-        style={styles.month}
-      >
-        <Typography variant="heading" style={styles.monthText}>
-          {monthText}
-        </Typography>
-        <Icon source={ChevronDown} />
-      </Touchable>
-      {isOpen && !isContentHidden && (
-        <DatePicker
-          mode="date"
-          title={t('week.goToDate')}
-          value={selectedDate}
-          confirmLabel={t('common:actions.done')}
-          cancelLabel={t('common:actions.cancel')}
-          onCancel={() => setIsOpen(false)}
-          onConfirm={localDate => {
-            setIsOpen(false);
-            onSelect(localDate);
-          }}
-        />
-      )}
-    </>
+    <GoToDateButton
+      selectedDate={selectedDate}
+      valueText={monthText}
+      onSelect={onSelect}
+      style={styles.month}
+    >
+      <Typography variant="heading" style={styles.monthText}>
+        {monthText}
+      </Typography>
+      <Icon source={ChevronDown} />
+    </GoToDateButton>
   );
 }
 

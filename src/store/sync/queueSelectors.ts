@@ -58,6 +58,14 @@ export function selectHasQueuedClockOut(
   );
 }
 
+export function selectHasUnsentClockEvent(state: RootState): boolean {
+  return listQueueEntries(selectQueueGroups(state)).some(
+    ({ operation }) =>
+      operation.kind === 'clock_event' &&
+      operation.orgId === selectOrganisation(state)?.id,
+  );
+}
+
 export function selectHasNoteDraft(state: RootState, visitId: string): boolean {
   return hasNoteContent(
     state.sync.drafts[getNoteDraftName(visitId)] as NoteDraft | undefined,
