@@ -9,6 +9,7 @@ from porchnote.charting.router import router as charting_router
 from porchnote.dashboard.router import router as dashboard_router
 from porchnote.diagnosis_codes.router import router as diagnosis_codes_router
 from porchnote.exports.router import router as exports_router
+from porchnote.exports.state.router import router as state_exports_router
 from porchnote.health import router as health_router
 from porchnote.notifications.router import router as notifications_router
 from porchnote.organisations.router import router as organisations_router
@@ -42,4 +43,5 @@ ROUTERS = (
     adjustments_router,
     timesheets_router,
     exports_router,
+    state_exports_router,
 )

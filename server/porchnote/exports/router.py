@@ -2,7 +2,6 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-import porchnote.exports.state.models  # noqa: F401
 from porchnote.auth.dependencies import AdminContext
 from porchnote.core.pagination import PageQuery
 from porchnote.core.schemas import Page

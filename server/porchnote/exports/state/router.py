@@ -1,0 +1,26 @@
+from typing import Annotated
+
+from fastapi import APIRouter, Query, Response
+
+from porchnote.auth.dependencies import ManagerContext
+from porchnote.core.downloads import MediaType, describe_download
+from porchnote.exports.state import check, service
+from porchnote.exports.state.schemas import (
+    CheckStateExportRequest,
+    CreateStateExportRequest,
+    StateExportCheckResponse,
+)
+
+router = APIRouter(prefix="/state-exports", tags=["state exports"])
+
+
+@router.post("/check")
+async def check_state_export(
+    body: CheckStateExportRequest, context: ManagerContext, cursor: Annotated[int, Query(ge=0)] = 0
+) -> StateExportCheckResponse:
+    return await check.check_state_export(context, body, start_index=cursor)
+
+
+@router.post("", **describe_download(MediaType.CSV, MediaType.ZIP))
+async def export_state_data(body: CreateStateExportRequest, context: ManagerContext) -> Response:
+    return await service.export_state_data(context, body)
