@@ -4,9 +4,9 @@ from uuid import uuid4
 
 import pytest
 from sqlalchemy import text
-from tests.support.downloads import parse_csv
 
 from tests.support.adjustments import adjust_visit
+from tests.support.downloads import parse_csv
 from tests.support.qa import resubmit_chart, return_chart
 from tests.support.server import parse_success
 from tests.support.state_exports import (
@@ -35,9 +35,7 @@ async def changed_visit(agency, clock):
 @asynccontextmanager
 async def pause_export(agency, runtime):
     """Start a CSV export, and hold it between its check and its file until the block ends."""
-    is_waiting = text(
-        "SELECT count(*) > 0 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))"
-    )
+    is_waiting = text("SELECT count(*) > 0 FROM pg_locks WHERE pg_backend_pid() = ANY(pg_blocking_pids(pid))")
     async with runtime.create_session() as session:
         await session.execute(text("LOCK TABLE service_types"))
         export_task = asyncio.create_task(request_export(agency, "csv"))
