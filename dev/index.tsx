@@ -14,7 +14,9 @@ const config = {
   deviceName: 'Browser preview',
   languageTag: navigator.language,
 };
-const device = new FakeDevice(createBrowserStorage());
+const storagePrefix =
+  new URLSearchParams(window.location.search).get('storagePrefix') ?? '';
+const device = new FakeDevice(createBrowserStorage(storagePrefix));
 const push = new FakePush(createWebSocketPushGateway(config.apiBaseUrl));
 
 const services: AppServices = {

@@ -16,7 +16,7 @@ export default defineConfig(({ mode }) => ({
   build: {
     minify: false,
     reportCompressedSize: false,
-    rolldownOptions: { input: 'dev/phone.html' },
+    rolldownOptions: { input: `${import.meta.dirname}/phone.html` },
   },
   server: {
     host: '127.0.0.1',

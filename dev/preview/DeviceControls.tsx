@@ -1,15 +1,13 @@
 import { useSyncExternalStore } from 'react';
-import type { DeviceSettings, FakeDevice } from '../services/FakeDevice';
+import type { FakeDevice } from '../services/FakeDevice';
+import { PositionSelect } from './PositionSelect';
 
-const LOCATIONS: Record<string, DeviceSettings['location']> = {
-  "At the first patient's home": { lat: 41.7637, lng: -72.6851 },
-  '2 km away': { lat: 41.7817, lng: -72.6851 },
-  'Permission denied': 'denied',
-  'Permission denied permanently': 'blocked',
-  'Location turned off': 'unavailable',
-};
+interface DeviceControlsProps {
+  device: FakeDevice;
+  onErase(): void;
+}
 
-export function DeviceControls({ device }: { device: FakeDevice }) {
+export function DeviceControls({ device, onErase }: DeviceControlsProps) {
   const settings = useSyncExternalStore(
     device.settings.subscribe,
     device.settings.getValue,
@@ -21,38 +19,34 @@ export function DeviceControls({ device }: { device: FakeDevice }) {
   return (
     <fieldset>
       <legend>Phone</legend>
-      <label>
-        <input
-          type="checkbox"
-          checked={settings.isAirplaneMode}
-          onChange={event =>
-            device.updateSettings({ isAirplaneMode: event.target.checked })
-          }
-        />{' '}
-        Airplane mode
-      </label>
-      <label>
-        <input
-          type="checkbox"
-          onChange={event => device.activityChanges.emit(!event.target.checked)}
-        />{' '}
-        App in the background
-      </label>
-      <label>
-        Position{' '}
-        <select
-          value={JSON.stringify(settings.location)}
-          onChange={event =>
-            device.updateSettings({ location: JSON.parse(event.target.value) })
-          }
-        >
-          {Object.entries(LOCATIONS).map(([label, location]) => (
-            <option key={label} value={JSON.stringify(location)}>
-              {label}
-            </option>
-          ))}
-        </select>
-      </label>
+      <PositionSelect
+        value={settings.location}
+        onChange={location => device.updateSettings({ location })}
+      />
+      <div className="columns">
+        <label>
+          <input
+            type="checkbox"
+            checked={settings.isAirplaneMode}
+            onChange={event =>
+              device.updateSettings({ isAirplaneMode: event.target.checked })
+            }
+          />
+          Airplane mode
+        </label>
+        <label>
+          <input
+            type="checkbox"
+            onChange={event =>
+              device.activityChanges.emit(!event.target.checked)
+            }
+          />
+          In background
+        </label>
+      </div>
+      <button type="button" onClick={onErase}>
+        Erase this phone
+      </button>
       {sharedFiles.map(({ fileName, mimeType, contentBase64 }, index) => (
         <a
           key={index}

@@ -12,15 +12,17 @@ export function PushControls({ push }: { push: FakePush }) {
   return (
     <fieldset>
       <legend>Test push messages</legend>
-      {Object.entries(TEST_MESSAGES).map(([label, type]) => (
-        <button
-          key={type}
-          type="button"
-          onClick={() => push.emitTestNotification(type)}
-        >
-          {label}
-        </button>
-      ))}
+      <div className="columns">
+        {Object.entries(TEST_MESSAGES).map(([label, type]) => (
+          <button
+            key={type}
+            type="button"
+            onClick={() => push.emitTestNotification(type)}
+          >
+            {label}
+          </button>
+        ))}
+      </div>
     </fieldset>
   );
 }

@@ -16,11 +16,15 @@ export function createMemoryStorage(): KeyValueStorage {
   };
 }
 
-export function createBrowserStorage(): KeyValueStorage {
+/** Each `keyPrefix` is the storage of a separate phone. */
+export function createBrowserStorage(keyPrefix: string): KeyValueStorage {
   return {
-    getItem: key => localStorage.getItem(key),
-    setItem: (key, value) => localStorage.setItem(key, value),
-    removeItem: key => localStorage.removeItem(key),
-    listKeys: () => Object.keys(localStorage),
+    getItem: key => localStorage.getItem(keyPrefix + key),
+    setItem: (key, value) => localStorage.setItem(keyPrefix + key, value),
+    removeItem: key => localStorage.removeItem(keyPrefix + key),
+    listKeys: () =>
+      Object.keys(localStorage)
+        .filter(key => key.startsWith(keyPrefix))
+        .map(key => key.slice(keyPrefix.length)),
   };
 }

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { existsSync } from 'node:fs';
-import { connect } from 'node:net';
+import { connect, createServer } from 'node:net';
 import { delimiter, join } from 'node:path';
 import { buildDatabaseUrl, runSql } from './database';
 import { SERVER_CLI_PATH } from './processes';
@@ -8,7 +8,7 @@ import { REDIS_URL } from './serverEnvironment';
 
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-function exitWithMessage(message: string): never {
+export function exitWithMessage(message: string): never {
   console.error(message);
   process.exit(1);
 }
@@ -27,13 +27,27 @@ export async function checkPrerequisites(): Promise<void> {
       ),
   );
   const { hostname, port } = new URL(REDIS_URL);
-  const socket = connect(Number(port || 6379), hostname);
+  const redisPort = Number(port || 6379);
+  const socket = connect(redisPort, hostname);
   await once(socket, 'connect').catch(() =>
     exitWithMessage(
-      `Redis is not available at ${hostname}:${port}. Start it, or set REDIS_URL.`,
+      `Redis is not available at ${hostname}:${redisPort}. Start it, or set REDIS_URL.`,
     ),
   );
   socket.destroy();
+}
+
+export async function checkPortIsFree(
+  port: number,
+  serviceName: string,
+): Promise<void> {
+  const server = createServer().listen(port, '127.0.0.1');
+  await once(server, 'listening').catch(() =>
+    exitWithMessage(
+      `Port ${port}, which ${serviceName} needs, is in use. Stop the process that listens on it.`,
+    ),
+  );
+  await once(server.close(), 'close');
 }
 
 export function findChromiumPath(): string {

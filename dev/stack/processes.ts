@@ -57,6 +57,13 @@ export async function findFreePort(): Promise<number> {
   return port;
 }
 
+export function isUrlAvailable(url: string): Promise<boolean> {
+  return fetch(url).then(
+    response => response.ok,
+    () => false,
+  );
+}
+
 /** Waits until `child` answers 2xx at `url`. */
 export async function waitForUrl(
   url: string,
@@ -64,7 +71,7 @@ export async function waitForUrl(
 ): Promise<void> {
   const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
   while (Date.now() < deadlineMs && child.exitCode === null) {
-    if ((await fetch(url).catch(() => undefined))?.ok) {
+    if (await isUrlAvailable(url)) {
       return;
     }
     await waitForMs(100);

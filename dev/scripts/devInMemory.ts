@@ -1,0 +1,20 @@
+/** `npm run dev:in-memory`: Metro and the preview on the in-memory API. */
+import { loadDemoData } from '../in-memory-api/loadDemoData';
+import { startInMemoryServer } from '../in-memory-api/startInMemoryServer';
+import { API_PORT, checkPorts, runDevProcesses } from './devProcesses';
+
+async function main(): Promise<void> {
+  await checkPorts();
+  const { server, stopServer } = await startInMemoryServer({
+    port: API_PORT,
+    onUnknownRoute: message => console.warn(`[api] ${message}`),
+  });
+  loadDemoData(server.database, process.env.DEMO_TIME_ZONE);
+  console.log(
+    `[api] The in-memory API covers the caregiver's flow. Most manager screens need "npm run dev".`,
+  );
+  await runDevProcesses([]);
+  await stopServer();
+}
+
+main();
