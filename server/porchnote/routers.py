@@ -5,6 +5,7 @@ from porchnote.adjustments.router import router as adjustments_router
 from porchnote.agency_tasks.router import router as agency_tasks_router
 from porchnote.audit.router import router as audit_router
 from porchnote.auth.router import router as auth_router
+from porchnote.chart_pdf.router import router as chart_pdf_router
 from porchnote.charting.router import router as charting_router
 from porchnote.dashboard.router import router as dashboard_router
 from porchnote.diagnosis_codes.router import router as diagnosis_codes_router
@@ -40,6 +41,7 @@ ROUTERS = (
     agency_tasks_router,
     notifications_router,
     dashboard_router,
+    chart_pdf_router,
     adjustments_router,
     timesheets_router,
     exports_router,

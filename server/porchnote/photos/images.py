@@ -37,7 +37,7 @@ def _convert_image(file: BinaryIO) -> dict[PhotoSize, bytes]:
         raise RuleError(
             "photo_invalid", f"File is not a complete image: accepted_formats={','.join(ACCEPTED_FORMATS)}"
         ) from None
-    return {size: _encode_jpeg(image, edge_pixels) for size, edge_pixels in MAX_EDGE_PIXELS.items()}
+    return {size: encode_jpeg(image, edge_pixels) for size, edge_pixels in MAX_EDGE_PIXELS.items()}
 
 
 def _decode_image(file: BinaryIO) -> Image.Image:
@@ -55,7 +55,7 @@ def _decode_image(file: BinaryIO) -> Image.Image:
     return image
 
 
-def _encode_jpeg(image: Image.Image, edge_pixels: int) -> bytes:
+def encode_jpeg(image: Image.Image, edge_pixels: int) -> bytes:
     resized = image.copy()
     resized.thumbnail((edge_pixels, edge_pixels))
     output = BytesIO()
