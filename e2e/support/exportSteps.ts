@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import { openPatientProfile } from './patientSteps';
 import type { Phone } from './Phone';
 
 const EXPORT_TIMEOUT_MS = 30_000;
@@ -24,4 +25,25 @@ export async function captureSharedFile(
     initialCount
   ]!;
   return { ...file, content: Buffer.from(contentBase64, 'base64') };
+}
+
+/** Starts on a chart's QA review. */
+export function openVisitChartExport(phone: Phone) {
+  return phone.tapButton(phone.t('chartPdf:title'));
+}
+
+/** Starts on a screen with the tab bar. */
+export async function openPatientChartExport(
+  phone: Phone,
+  patientName: string,
+) {
+  await openPatientProfile(phone, { name: patientName });
+  await phone.tapButton(phone.t('patients:profile.exportCharts'));
+}
+
+/** Starts on the chart export screen. */
+export function exportChartPdf(phone: Phone): Promise<ExportedFile> {
+  return captureSharedFile(phone, () =>
+    phone.tapButton(phone.t('chartPdf:export')),
+  );
 }

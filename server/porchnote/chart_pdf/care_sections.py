@@ -31,17 +31,26 @@ def build_task_section(content: ChartContent) -> list[Flowable]:
         )
         for task in content.tasks
     ]
-    return build_section("Tasks", build_table({"Task": 0.24, "Type": 0.09, "Result": 0.13, "Note": 0.54}, rows))
+    return build_section(
+        "Tasks", build_table({"Task": 0.24, "Type": 0.09, "Result": 0.13, "Note": 0.54}, rows)
+    )
 
 
 def build_diagnosis_section(content: ChartContent) -> list[Flowable]:
-    rows = [_build_clinical_row(diagnosis, diagnosis.code, diagnosis.description) for diagnosis in content.diagnoses]
-    return build_section("Diagnoses", build_table({"ICD-10-CM": 0.13, "Description": 0.67, "Status": 0.2}, rows))
+    rows = [
+        _build_clinical_row(diagnosis, diagnosis.code, diagnosis.description)
+        for diagnosis in content.diagnoses
+    ]
+    return build_section(
+        "Diagnoses", build_table({"ICD-10-CM": 0.13, "Description": 0.67, "Status": 0.2}, rows)
+    )
 
 
 def build_medication_section(content: ChartContent) -> list[Flowable]:
     rows = [
-        _build_clinical_row(medication, medication.name, medication.dose, medication.route, medication.frequency)
+        _build_clinical_row(
+            medication, medication.name, medication.dose, medication.route, medication.frequency
+        )
         for medication in content.medications
     ]
     columns = {"Medication": 0.28, "Dose": 0.15, "Route": 0.15, "Frequency": 0.22, "Status": 0.2}
@@ -55,7 +64,9 @@ def _build_clinical_row(record: DiagnosisContent | MedicationContent, *values: s
     ]
 
 
-def build_note_section(visit: VisitResponse, content: ChartContent, document: ChartDocument) -> list[Flowable]:
+def build_note_section(
+    visit: VisitResponse, content: ChartContent, document: ChartDocument
+) -> list[Flowable]:
     return build_section("Notes", _build_notes(content.notes, visit, document))
 
 
@@ -64,7 +75,9 @@ def build_unsigned_note_section(
 ) -> list[Flowable]:
     """Show addenda, conflict notes and notes on a returned chart, which the snapshot does not contain."""
     snapshot_note_ids = {note.id for note in content.notes}
-    notes = [note for note in visit.notes if note.id not in snapshot_note_ids and (note.text or note.photo_ids)]
+    notes = [
+        note for note in visit.notes if note.id not in snapshot_note_ids and (note.text or note.photo_ids)
+    ]
     if not notes:
         return []
     return build_section("Notes outside the submitted chart", _build_notes(notes, visit, document))
@@ -83,7 +96,9 @@ def _build_notes(notes: list[NoteResponse], visit: VisitResponse, document: Char
             CondPageBreak(_MIN_NOTE_HEIGHT),
             HRFlowable("100%", 0.5, color=RULE_COLOUR, spaceBefore=7 if flowables else 0, spaceAfter=5),
             build_paragraph(title, STRONG),
-            build_paragraph(f"{note.author_name} · {format_instant(note.created_at, document.time_zone)}", CAPTION),
+            build_paragraph(
+                f"{note.author_name} · {format_instant(note.created_at, document.time_zone)}", CAPTION
+            ),
             build_paragraph(note.text, is_struck_through=note.is_entered_in_error),
             *_build_photos(note, visit, document.photo_paths),
         ]
@@ -106,7 +121,9 @@ def _build_photos(note: NoteResponse, visit: VisitResponse, photo_paths: dict[UU
     return flowables
 
 
-def build_signature_section(visit: VisitResponse, content: ChartContent, time_zone: ZoneInfo) -> list[Flowable]:
+def build_signature_section(
+    visit: VisitResponse, content: ChartContent, time_zone: ZoneInfo
+) -> list[Flowable]:
     signatures = {signature.signer: signature for signature in content.signatures}
     cells = [
         [*build_field(label, name), *_build_signature(signatures.get(signer), visit, time_zone)]
@@ -118,10 +135,14 @@ def build_signature_section(visit: VisitResponse, content: ChartContent, time_zo
     return [KeepTogether([build_paragraph("Signatures", HEADING), build_grid([cells])])]
 
 
-def _build_signature(signature: SignatureResponse | None, visit: VisitResponse, time_zone: ZoneInfo) -> list[Flowable]:
+def _build_signature(
+    signature: SignatureResponse | None, visit: VisitResponse, time_zone: ZoneInfo
+) -> list[Flowable]:
     if signature is None:
         return [build_paragraph("No signature was collected in the app.")]
-    caption = f"{'Signed' if signature.svg_path else 'Recorded'} {format_instant(signature.signed_at, time_zone)}"
+    caption = (
+        f"{'Signed' if signature.svg_path else 'Recorded'} {format_instant(signature.signed_at, time_zone)}"
+    )
     if signature.submission_number < visit.submission_count:
         caption += f"\nApplies to submission {signature.submission_number}, not to later changes."
     mark = (

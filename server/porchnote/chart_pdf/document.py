@@ -106,15 +106,25 @@ class _ChartTemplate(BaseDocTemplate):
 def render_document(document: ChartDocument, file: IO[bytes]) -> None:
     flowables: list[Flowable] = []
     if document.date_range:
-        flowables += [_PartStart("List of visits"), *build_index_pages(document, document.date_range), PageBreak()]
+        flowables += [
+            _PartStart("List of visits"),
+            *build_index_pages(document, document.date_range),
+            PageBreak(),
+        ]
     for record in document.records:
         if record.content:
             title = f"Visit of {format_instant(record.start, document.time_zone)}"
-            flowables += [_PartStart(title), *build_chart_pages(document, record, record.content), PageBreak()]
+            flowables += [
+                _PartStart(title),
+                *build_chart_pages(document, record, record.content),
+                PageBreak(),
+            ]
     _ChartTemplate(document, file).build(flowables, canvasmaker=_NumberedCanvas)
 
 
-def _draw_text(canvas: Canvas, text: str, style: ParagraphStyle, top: float, width: float = CONTENT_WIDTH) -> None:
+def _draw_text(
+    canvas: Canvas, text: str, style: ParagraphStyle, top: float, width: float = CONTENT_WIDTH
+) -> None:
     paragraph = build_paragraph(text, style)
     _, height = paragraph.wrapOn(canvas, width, PAGE_HEIGHT)
     paragraph.drawOn(canvas, PAGE_MARGIN, top - height)

@@ -48,7 +48,7 @@ def build_table(column_shares: dict[str, float], rows: Sequence[Sequence[str | C
     return [table]
 
 
-def build_grid(rows: Sequence[Sequence[Cell]]) -> Table:
+def build_grid(rows: Sequence[list[list[Flowable]]]) -> Table:
     """Return bordered cells of equal width."""
     column_count = len(rows[0])
     style: list[Any] = [

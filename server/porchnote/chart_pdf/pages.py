@@ -37,7 +37,12 @@ def build_index_pages(document: ChartDocument, date_range: DateRange) -> list[Fl
         ),
     ]
     rows = [
-        (_describe_times(visit, time_zone), visit.caregiver_name, visit.service_type_name, _describe_outcome(visit))
+        (
+            _describe_times(visit, time_zone),
+            visit.caregiver_name,
+            visit.service_type_name,
+            _describe_outcome(visit),
+        )
         for visit in visits
     ]
     columns = {"Date and time": 0.32, "Caregiver": 0.22, "Service": 0.18, "Status": 0.28}

@@ -32,7 +32,9 @@ def _generate_review_events(record: VisitRecord) -> Iterator[_ReviewEvent]:
         description = f"Submission {submission.number}{', incomplete' if submission.is_incomplete else ''}"
         yield _ReviewEvent(submission.submitted_at, submission.submitted_by_name, description)
         comments = [
-            _ReviewEvent(comment.created_at, comment.author_name, _describe_comment(comment.section, comment.text))
+            _ReviewEvent(
+                comment.created_at, comment.author_name, _describe_comment(comment.section, comment.text)
+            )
             for comment in record.visit.qa_comments
             if comment.submission_number == submission.number
         ]
@@ -40,7 +42,8 @@ def _generate_review_events(record: VisitRecord) -> Iterator[_ReviewEvent]:
             _ReviewEvent(
                 decision.created_at,
                 decision.reviewer_name,
-                format_enum(decision.outcome) + (" (the reviewer's own chart)" if decision.is_own_chart else ""),
+                format_enum(decision.outcome)
+                + (" (the reviewer's own chart)" if decision.is_own_chart else ""),
             )
             for decision in record.decisions
             if decision.submission_number == submission.number

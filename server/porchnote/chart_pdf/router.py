@@ -36,7 +36,9 @@ async def export_patient_charts(
     context: ManagerContext,
     includes_photos: IncludesPhotosQuery = False,
 ) -> Response:
-    return await service.export_patient_charts(context, patient_id, date_range, includes_photos=includes_photos)
+    return await service.export_patient_charts(
+        context, patient_id, date_range, includes_photos=includes_photos
+    )
 
 
 @router.get("/patients/{patient_id}/chart-pdf/summary")

@@ -51,10 +51,14 @@ _ADJUSTMENT_LABELS = {
 
 def build_patient_field(label: str, header: DocumentHeader) -> list[Flowable]:
     medicaid_text = header.medicaid_id and f"Medicaid ID {header.medicaid_id}"
-    return build_field(label, header.patient_name, join_parts(f"Born {format_date(header.dob)}", medicaid_text))
+    return build_field(
+        label, header.patient_name, join_parts(f"Born {format_date(header.dob)}", medicaid_text)
+    )
 
 
-def build_elements_section(record: VisitRecord, header: DocumentHeader, time_zone: ZoneInfo) -> list[Flowable]:
+def build_elements_section(
+    record: VisitRecord, header: DocumentHeader, time_zone: ZoneInfo
+) -> list[Flowable]:
     visit = record.visit
     service_codes = " ".join([record.procedure_code, *record.modifiers])
     service_date = format_date(record.start.astimezone(time_zone))
@@ -151,7 +155,9 @@ def build_adjustment_section(visit: VisitResponse, time_zone: ZoneInfo) -> list[
         )
         for adjustment in visit.adjustments
     ]
-    return build_section("Adjustments", build_table({"Change": 0.36, "Reason": 0.36, "Attested by": 0.28}, rows))
+    return build_section(
+        "Adjustments", build_table({"Change": 0.36, "Reason": 0.36, "Attested by": 0.28}, rows)
+    )
 
 
 def _describe_changes(adjustment: VisitAdjustmentResponse, time_zone: ZoneInfo) -> str:
@@ -164,6 +170,8 @@ def _describe_changes(adjustment: VisitAdjustmentResponse, time_zone: ZoneInfo) 
         if new != previous
     ]
     if adjustment.new_service_type_name != adjustment.previous_service_type_name:
-        lines.append(f"Service: {adjustment.new_service_type_name}\n(was: {adjustment.previous_service_type_name})")
+        lines.append(
+            f"Service: {adjustment.new_service_type_name}\n(was: {adjustment.previous_service_type_name})"
+        )
     lines += [f"Acknowledged: {_EXCEPTION_LABELS[code]}" for code in adjustment.acknowledged_exception_codes]
     return join_parts(*lines)

@@ -39,7 +39,9 @@ async def test_medication_is_shown_as_it_stood_at_submission(agency, open_chart)
     parse_success(await open_chart.send_operation("PUT", path, MEDICATION))
     await submit_open_chart(open_chart)
     changed_medication = MEDICATION | {"dose": "850 mg", "version": 1}
-    parse_success(await agency.manager.put(f"/patients/{open_chart.visit['patientId']}/{path}", json=changed_medication))
+    parse_success(
+        await agency.manager.put(f"/patients/{open_chart.visit['patientId']}/{path}", json=changed_medication)
+    )
 
     assert "Metformin 500 mg Oral Twice daily Active" in await export_visit_text(agency, open_chart.visit_id)
 
@@ -55,7 +57,12 @@ async def test_diagnosis_entered_in_error_is_marked(agency, open_chart):
 async def test_both_signatures_are_drawn(agency, submitted_visit):
     pdf = parse_pdf(await export_visit_pdf(agency, submitted_visit["id"]))
 
-    curves = [operands for page in pdf.pages for operands, operator in page.get_contents().operations if operator == b"c"]
+    curves = [
+        operands
+        for page in pdf.pages
+        for operands, operator in page.get_contents().operations
+        if operator == b"c"
+    ]
 
     # The cubic form of "M40 200 Q90 40 140 180".
     assert curves == [pytest.approx([73.33, 93.33, 106.67, 86.67, 140, 180], abs=0.01)] * 2
@@ -111,7 +118,9 @@ async def test_distant_clock_in_shows_an_open_exception(agency, scheduled_chart)
 
 
 async def test_correction_is_shown_beside_the_original_time(agency, clock, submitted_visit):
-    await adjust_visit(agency, submitted_visit["id"], "correction", actualStart=clock.format_time(minutes=-75))
+    await adjust_visit(
+        agency, submitted_visit["id"], "correction", actualStart=clock.format_time(minutes=-75)
+    )
 
     text = await export_visit_text(agency, submitted_visit["id"])
 

@@ -53,4 +53,6 @@ async def test_error_names_the_photo_limit(agency, open_chart, monkeypatch):
 
     response = await export_visit_pdf(agency, open_chart.visit_id, includesPhotos=True)
 
-    assert response.json()["details"]["fields"] == [{"field": "includesPhotos", "code": "chart_pdf_photo_limit", "limit": 1}]
+    assert response.json()["details"]["fields"] == [
+        {"field": "includesPhotos", "code": "chart_pdf_photo_limit", "limit": 1}
+    ]

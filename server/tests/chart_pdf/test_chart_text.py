@@ -70,4 +70,6 @@ async def test_every_page_has_the_agency_patient_visit_and_page_number(agency, o
 def test_night_shift_across_a_dst_change_names_both_zones():
     start, end = datetime.fromisoformat("2027-03-14T03:00Z"), datetime.fromisoformat("2027-03-14T10:00Z")
 
-    assert format_period(start, end, ZoneInfo("America/New_York")) == "10:00 PM EST to Mar 14, 2027, 6:00 AM EDT"
+    assert (
+        format_period(start, end, ZoneInfo("America/New_York")) == "10:00 PM EST to Mar 14, 2027, 6:00 AM EDT"
+    )

@@ -39,7 +39,9 @@ async def test_charts_follow_the_visit_list_in_time_order(agency, patient_id):
 async def test_chart_of_another_patient_is_left_out(agency, patient_id, submitted_visit):
     await work_visit(agency, patient_id)
 
-    assert list_bookmarks(await export_patient_pdf(agency, patient_id))[1:] == ["Visit of Jan 12, 2027, 11:00 AM EST"]
+    assert list_bookmarks(await export_patient_pdf(agency, patient_id))[1:] == [
+        "Visit of Jan 12, 2027, 11:00 AM EST"
+    ]
 
 
 async def test_range_ends_at_midnight_in_the_time_zone_of_the_agency(agency, clock, patient_id):
@@ -87,7 +89,9 @@ async def test_error_names_the_visit_limit(agency, patient_id, monkeypatch):
 
     response = await export_patient_pdf(agency, patient_id)
 
-    assert response.json()["details"]["fields"] == [{"field": "to", "code": "chart_pdf_visit_limit", "limit": 1}]
+    assert response.json()["details"]["fields"] == [
+        {"field": "to", "code": "chart_pdf_visit_limit", "limit": 1}
+    ]
 
 
 async def test_summary_counts_visits_charts_and_unapproved_charts(agency, patient_id):
@@ -95,6 +99,8 @@ async def test_summary_counts_visits_charts_and_unapproved_charts(agency, patien
     await work_visit(agency, patient_id)
     await cancel_visit(agency, await agency.create_visit(patientId=patient_id))
 
-    summary = parse_success(await agency.manager.get(f"/patients/{patient_id}/chart-pdf/summary", params=JANUARY))
+    summary = parse_success(
+        await agency.manager.get(f"/patients/{patient_id}/chart-pdf/summary", params=JANUARY)
+    )
 
     assert summary == {"visitCount": 3, "chartCount": 2, "unapprovedChartCount": 1, "maxVisitCount": 200}

@@ -49,7 +49,7 @@ export function DateRangeFields({
         label={t('dateRange.to')}
         value={value.to}
         errorMessage={
-          isRangeReversed(value) ? t('dateRange.reversed') : undefined
+          isRangeReversed(value) ? t('errors.date_range_reversed') : undefined
         }
         onChange={to => onChange({ ...value, to })}
       />

@@ -2,6 +2,7 @@ import account from './account.json';
 import alerts from './alerts.json';
 import audit from './audit.json';
 import charting from './charting.json';
+import chartPdf from './chartPdf.json';
 import clinical from './clinical.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
@@ -21,6 +22,7 @@ export const spanishResources = {
   alerts,
   audit,
   charting,
+  chartPdf,
   clinical,
   common,
   dashboard,

@@ -10,6 +10,8 @@ from tests.guards.factories.values import generate_email
 from tests.guards.factories.visits import get_service_type_id
 from tests.guards.route import Access, Route
 
+AUDIT_FILTER = {"uid": get_owner_uid, "patientId": create_patient}
+
 ROUTES = [
     Route("GET /orgs", Access.SIGNED_IN),
     Route(
@@ -68,5 +70,6 @@ ROUTES = [
         audit_action="invitation_resent",
         path={"membership_id": create_invitation},
     ),
-    Route("GET /audit", Access.ADMIN, query={"uid": get_owner_uid, "patientId": create_patient}),
+    Route("GET /audit", Access.ADMIN, query=AUDIT_FILTER),
+    Route("GET /audit/export", Access.ADMIN, audit_action="audit_log_exported", query=AUDIT_FILTER),
 ]

@@ -15,7 +15,7 @@ import { QaHistorySection } from './QaHistorySection';
 import { ReviewNotices } from './ReviewNotices';
 
 export function QaReviewScreen({ route, navigation }: ScreenProps<'QaReview'>) {
-  const { t } = useTranslation('qa');
+  const { t } = useTranslation(['qa', 'chartPdf']);
   const { visitId } = route.params;
   const query = useGetChartReviewQuery(visitId);
   const [commentSection, setCommentSection] = useState<CommentableSection>();
@@ -41,6 +41,10 @@ export function QaReviewScreen({ route, navigation }: ScreenProps<'QaReview'>) {
                 onPress={() =>
                   navigation.navigate('VisitVerification', { visitId })
                 }
+              />
+              <ListRow
+                title={t('chartPdf:title')}
+                onPress={() => navigation.navigate('ChartExport', { visitId })}
               />
             </VisitIdentityCard>
             <QaCommentList

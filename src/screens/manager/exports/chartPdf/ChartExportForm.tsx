@@ -16,7 +16,13 @@ interface ChartExportFormProps<Subject> {
   isDisabled?: boolean;
 }
 
-export function ChartExportForm<Subject>({ query, children, fileExport, onExport, isDisabled }: ChartExportFormProps<Subject>) {
+export function ChartExportForm<Subject>({
+  query,
+  children,
+  fileExport,
+  onExport,
+  isDisabled,
+}: ChartExportFormProps<Subject>) {
   const { t } = useTranslation('chartPdf');
   const [includesPhotos, setIncludesPhotos] = useState(false);
 
@@ -30,7 +36,12 @@ export function ChartExportForm<Subject>({ query, children, fileExport, onExport
       title={t('title')}
       actionBar={
         query.currentData !== undefined && (
-          <ExportButton label={t('export')} fileExport={fileExport} isDisabled={isDisabled} onPress={() => onExport(includesPhotos)} />
+          <ExportButton
+            label={t('export')}
+            fileExport={fileExport}
+            isDisabled={isDisabled}
+            onPress={() => onExport(includesPhotos)}
+          />
         )
       }
     >
@@ -38,7 +49,13 @@ export function ChartExportForm<Subject>({ query, children, fileExport, onExport
         {subject => (
           <>
             {children(subject)}
-            <OptionRow role="checkbox" label={t('includePhotos')} detail={t('includePhotosDetail')} isSelected={includesPhotos} onPress={togglePhotos} />
+            <OptionRow
+              role="checkbox"
+              label={t('includePhotos')}
+              detail={t('includePhotosDetail')}
+              isSelected={includesPhotos}
+              onPress={togglePhotos}
+            />
             <Typography variant="caption">{t('contents')}</Typography>
             <Typography variant="caption">{t('privacy')}</Typography>
           </>

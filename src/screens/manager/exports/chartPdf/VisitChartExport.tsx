@@ -23,13 +23,23 @@ export function VisitChartExport({ visitId }: { visitId: string }) {
   }
 
   return (
-    <ChartExportForm query={query} fileExport={fileExport} onExport={exportChart}>
+    <ChartExportForm
+      query={query}
+      fileExport={fileExport}
+      onExport={exportChart}
+    >
       {visit => (
         <>
           <VisitIdentityCard visit={visit} showsExceptions>
-            <InfoRow icon={Calendar} label={t('exceptions:times.start')} value={formatDateTime(visit.actualStart ?? visit.scheduledStart)} />
+            <InfoRow
+              icon={Calendar}
+              label={t('exceptions:times.start')}
+              value={formatDateTime(visit.actualStart ?? visit.scheduledStart)}
+            />
           </VisitIdentityCard>
-          {visit.status !== 'approved' && <Notice tone="warning" message={t('unapprovedChart')} />}
+          {visit.status !== 'approved' && (
+            <Notice tone="warning" message={t('unapprovedChart')} />
+          )}
         </>
       )}
     </ChartExportForm>
