@@ -3,17 +3,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   KeyboardAvoidingView,
-  Modal,
   Pressable,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useAppSelector } from '../store/hooks';
-import { selectIsContentHidden } from '../store/lock/lockSlice';
 import { colours, radii, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { ModalLayer } from './modal/ModalLayer';
 import { Toast } from './Toast';
 import { Typography } from './Typography';
 
@@ -37,19 +35,9 @@ export function BottomSheet({
 }: BottomSheetProps) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
-  // A `Modal` has its own native window, which would cover the unlock screen and the app's `Toast`.
-  const isContentHidden = useAppSelector(selectIsContentHidden);
 
   return (
-    <Modal
-      aria-label={title}
-      visible={!isContentHidden}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      onRequestClose={onClose}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
@@ -90,9 +78,10 @@ export function BottomSheet({
           )}
           {actionBar ? <View style={styles.content}>{actionBar}</View> : null}
         </View>
+        {/* The modal's native window covers the app's own toast. */}
         <Toast />
       </KeyboardAvoidingView>
-    </Modal>
+    </ModalLayer>
   );
 }
 

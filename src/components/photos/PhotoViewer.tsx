@@ -3,14 +3,13 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
-import { Image, Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoUriQuery } from '../../store/api/photosApi';
-import { useAppSelector } from '../../store/hooks';
-import { selectIsContentHidden } from '../../store/lock/lockSlice';
 import { colours, spacing } from '../../theme/tokens';
 import { IconButton } from '../IconButton';
 import { ErrorState, LoadingState } from '../LoadStates';
+import { ModalLayer } from '../modal/ModalLayer';
 import { Typography } from '../Typography';
 import type { ChartPhoto } from './PhotoTile';
 
@@ -71,19 +70,10 @@ export function PhotoViewer({
 }: PhotoViewerProps) {
   const { t } = useTranslation(['sync', 'common']);
   const { top, bottom } = useSafeAreaInsets();
-  // A `Modal` has its own native window, which would cover the unlock screen.
-  const isContentHidden = useAppSelector(selectIsContentHidden);
   const title = t('photos.position', { number: index + 1, total: photoCount });
 
   return (
-    <Modal
-      animationType="fade"
-      aria-label={title}
-      navigationBarTranslucent
-      onRequestClose={onClose}
-      statusBarTranslucent
-      visible={!isContentHidden}
-    >
+    <ModalLayer label={title} onClose={onClose}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <View style={styles.bar}>
           <IconButton
@@ -123,7 +113,7 @@ export function PhotoViewer({
           </View>
         )}
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }
 

@@ -1,6 +1,7 @@
-import { type PropsWithChildren, useEffect } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { LaunchView } from '../../../components/LaunchView';
+import { ScreenCoverProvider } from '../../../components/modal/ScreenCover';
 import { useServices } from '../../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { recordActivity } from '../../../store/lock/idleThunks';
@@ -44,10 +45,24 @@ export function LockGate({ children }: PropsWithChildren) {
     Keyboard.dismiss();
     const subscription = BackHandler.addEventListener(
       'hardwareBackPress',
-      () => true,
+      () => {
+        // The navigator would otherwise close the hidden screen.
+        BackHandler.exitApp();
+        return true;
+      },
     );
     return () => subscription.remove();
   }, [isLocked]);
+
+  function renderCover(): ReactNode {
+    if (!user || !isContentHidden) {
+      return null;
+    }
+    if (status === 'locked') {
+      return <UnlockScreen user={user} />;
+    }
+    return status === 'offeringPin' ? <PinOfferScreen /> : <LaunchView />;
+  }
 
   // Both events bubble through the React tree, so they also arrive from inside a `Modal`.
   const handleActivity = () => dispatch(recordActivity());
@@ -58,26 +73,13 @@ export function LockGate({ children }: PropsWithChildren) {
       onPointerDown={handleActivity}
       style={styles.container}
     >
-      <View
-        aria-hidden={isContentHidden}
-        collapsable={false}
-        style={[styles.container, isLocked && styles.hidden]}
-      >
+      <ScreenCoverProvider cover={renderCover()}>
         {(wasEverUnlocked || !user) && children}
-      </View>
-      {user && isContentHidden && (
-        <View style={StyleSheet.absoluteFill}>
-          {status === 'locked' && <UnlockScreen user={user} />}
-          {status === 'offeringPin' && <PinOfferScreen />}
-          {status === 'unlocked' && <LaunchView />}
-        </View>
-      )}
+      </ScreenCoverProvider>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
-  // `display: 'none'` would discard the native views, and their scroll positions with them.
-  hidden: { opacity: 0, pointerEvents: 'none' },
 });
