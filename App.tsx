@@ -1,4 +1,4 @@
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import { StatusBar } from 'react-native';
 import {
   initialWindowMetrics,
@@ -9,6 +9,7 @@ import { LanguageProvider } from './src/components/account/LanguageProvider';
 import { Toast } from './src/components/Toast';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { LockGate } from './src/screens/auth/lock/LockGate';
+import { ErrorBoundary } from './src/screens/common/startup/ErrorBoundary';
 import { StartupGate } from './src/screens/common/startup/StartupGate';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { AppServices } from './src/services/types';
@@ -17,9 +18,29 @@ import { startIdleMonitor } from './src/store/lock/idleThunks';
 import { createSyncEngine } from './src/sync/syncEngine';
 import { startSyncTriggers } from './src/sync/syncTriggers';
 
+interface AppRuntime {
+  engine: ReturnType<typeof createSyncEngine>;
+  store: ReturnType<typeof createStore>;
+}
+
+const runtimes = new WeakMap<AppServices, AppRuntime>();
+
+/**
+ * Android mounts `App` again in the same process when it recreates the activity, as after a change
+ * of text size. A second engine would write to the same files as the first.
+ */
+function getRuntime(services: AppServices): AppRuntime {
+  let runtime = runtimes.get(services);
+  if (!runtime) {
+    const engine = createSyncEngine(services);
+    runtime = { engine, store: createStore({ services, engine }) };
+    runtimes.set(services, runtime);
+  }
+  return runtime;
+}
+
 export function App({ services }: { services: AppServices }) {
-  const [engine] = useState(() => createSyncEngine(services));
-  const [store] = useState(() => createStore({ services, engine }));
+  const { engine, store } = getRuntime(services);
 
   useEffect(() => startSyncTriggers(engine, services), [engine, services]);
   useEffect(() => store.dispatch(startIdleMonitor()), [store]);
@@ -35,12 +56,14 @@ export function App({ services }: { services: AppServices }) {
         <LanguageProvider>
           <SafeAreaProvider initialMetrics={initialWindowMetrics}>
             <StatusBar barStyle="dark-content" />
-            <StartupGate>
-              <LockGate>
-                <RootNavigator />
-                <Toast />
-              </LockGate>
-            </StartupGate>
+            <ErrorBoundary crashReporter={services.crashReporter}>
+              <StartupGate>
+                <LockGate>
+                  <RootNavigator />
+                  <Toast />
+                </LockGate>
+              </StartupGate>
+            </ErrorBoundary>
           </SafeAreaProvider>
         </LanguageProvider>
       </Provider>
