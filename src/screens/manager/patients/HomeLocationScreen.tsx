@@ -152,7 +152,10 @@ function HomeLocationForm({
           label={t('homeLocation.coordinates')}
           hint={
             coordinates
-              ? t('homeLocation.parsed', { ...coordinates })
+              ? t('homeLocation.parsed', {
+                  latitude: coordinates.lat,
+                  longitude: coordinates.lng,
+                })
               : t('homeLocation.coordinatesHint')
           }
           maxLength={MAX_LINK_LENGTH}
