@@ -1,9 +1,8 @@
+const { SETTING_NAMES } = require('./buildSettings');
+
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    [
-      'transform-inline-environment-variables',
-      { include: ['PORCHNOTE_API_URL', 'PORCHNOTE_SENTRY_DSN'] },
-    ],
+    ['transform-inline-environment-variables', { include: SETTING_NAMES }],
   ],
 };
