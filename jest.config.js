@@ -4,6 +4,7 @@ const ES_MODULE_PACKAGES = [
   '@react-navigation',
   '@noble',
   '@reduxjs',
+  '@sentry',
   'immer',
   'lucide-react-native',
   'react-redux',
