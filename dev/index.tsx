@@ -6,6 +6,7 @@ import { createWebSocketPushGateway } from '../src/services/webSocketPushGateway
 import { canvasCamera } from './preview/canvasCamera';
 import { FakeDatePicker } from './services/FakeDatePicker';
 import { FakeDevice } from './services/FakeDevice';
+import { FakeMapView } from './services/FakeMapView';
 import { FakePush } from './services/FakePush';
 import { createBrowserStorage } from './services/keyValueStorage';
 
@@ -30,12 +31,13 @@ const services: AppServices = {
       window.confirm(`${title}\n\n${message}`),
   },
   DatePicker: FakeDatePicker,
-  MapView: null,
+  MapView: FakeMapView,
 };
 
 services.connectivity.subscribe(isConnected => push.setConnected(isConnected));
 
 window.porchnotePreview = { device, push };
-createRoot(document.getElementById('root')!).render(
-  <App services={services} />,
-);
+// An error that the app's boundary catches must still fail a browser test.
+createRoot(document.getElementById('root')!, {
+  onCaughtError: error => reportError(error),
+}).render(<App services={services} />);

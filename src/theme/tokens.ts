@@ -19,6 +19,7 @@ export const colours = {
   errorTint: '#FFF1F0',
   info: '#1D5FB8',
   infoTint: '#E8F1FD',
+  mapOverlay: 'rgba(82, 102, 116, 0.18)',
   scrim: 'rgba(26, 29, 31, 0.45)',
   transparent: 'transparent',
 } as const;
