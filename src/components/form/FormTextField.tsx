@@ -17,6 +17,8 @@ interface FormTextFieldProps<Values extends FieldValues> extends Omit<
   name: Path<Values>;
   /** The field that the return key moves to. */
   nextField?: Path<Values>;
+  /** Accepts an empty value, without labelling the field as optional. */
+  allowsBlank?: boolean;
   /** Returns an error message for a non-blank value that is not acceptable. */
   validate?(value: string): string | undefined;
 }
@@ -26,6 +28,7 @@ export function FormTextField<Values extends FieldValues>({
   form,
   name,
   nextField,
+  allowsBlank,
   validate,
   maxLength = MAX_NAME_LENGTH,
   ...fieldProps
@@ -34,7 +37,7 @@ export function FormTextField<Values extends FieldValues>({
 
   function validateText(value: string): string | undefined {
     if (!value.trim()) {
-      return fieldProps.isOptional ? undefined : getCodeMessage('required');
+      return fieldProps.isOptional || allowsBlank ? undefined : getCodeMessage('required');
     }
     const errorCode = findTextErrorCode(value, maxLength);
     return errorCode ? getCodeMessage(errorCode, maxLength) : validate?.(value);

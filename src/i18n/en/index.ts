@@ -8,11 +8,13 @@ import common from './common.json';
 import dashboard from './dashboard.json';
 import exceptions from './exceptions.json';
 import dataExports from './exports.json';
+import exportSettings from './exportSettings.json';
 import organisation from './organisation.json';
 import patients from './patients.json';
 import qa from './qa.json';
 import referrals from './referrals.json';
 import schedule from './schedule.json';
+import stateExport from './stateExport.json';
 import sync from './sync.json';
 import tasks from './tasks.json';
 import timesheets from './timesheets.json';
@@ -28,11 +30,13 @@ export const englishResources = {
   dashboard,
   exceptions,
   exports: dataExports,
+  exportSettings,
   organisation,
   patients,
   qa,
   referrals,
   schedule,
+  stateExport,
   sync,
   tasks,
   timesheets,

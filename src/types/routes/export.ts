@@ -1,6 +1,9 @@
+import type { Schemas } from '../api';
+
 export type ExportRouteParams = {
   ChartExport: { visitId: string } | { patientId: string };
   StateExport: undefined;
+  StateExportCheck: { fileFormat: Schemas['StateExportFormat']; startDate: string; endDate: string };
   ExportSettings: undefined;
   AgencyIdentifiers: undefined;
   WorkerProfileList: undefined;
@@ -9,4 +12,5 @@ export type ExportRouteParams = {
   PatientCoverage: { patientId: string };
   TaskStateCodes: undefined;
   ReasonCodeList: undefined;
+  ReasonCodeForm: { reasonCodeId: string } | { category: Schemas['ReasonCategory'] };
 };

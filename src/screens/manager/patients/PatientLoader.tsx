@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { QueryStatus } from '../../../components/QueryView';
-import { Screen } from '../../../components/Screen';
+import { QueryScreen } from '../../../components/QueryScreen';
 import { useGetPatientQuery } from '../../../store/api/patientsApi';
 import type { Patient } from '../../../types/api';
 
@@ -17,11 +16,5 @@ export function PatientLoader({
   children,
 }: PatientLoaderProps) {
   const query = useGetPatientQuery(patientId);
-  return query.currentData ? (
-    children(query.currentData)
-  ) : (
-    <Screen title={title}>
-      <QueryStatus query={query} />
-    </Screen>
-  );
+  return <QueryScreen query={query} title={title}>{children}</QueryScreen>;
 }
