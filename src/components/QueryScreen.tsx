@@ -9,7 +9,11 @@ interface QueryScreenProps<Data> {
 }
 
 /** Shows the loading and error states under `title` until `children` can render its own screen. */
-export function QueryScreen<Data>({ query, title, children }: QueryScreenProps<Data>) {
+export function QueryScreen<Data>({
+  query,
+  title,
+  children,
+}: QueryScreenProps<Data>) {
   return query.currentData ? (
     children(query.currentData)
   ) : (

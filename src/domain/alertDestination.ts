@@ -1,12 +1,5 @@
 import type { PushNotification } from '../services/push';
-import type { RootRouteParams, TabRouteParams } from '../types/routes';
-
-export type AlertDestination = {
-  [Name in keyof RootRouteParams]: {
-    name: Name;
-    params: RootRouteParams[Name];
-  };
-}[keyof RootRouteParams];
+import type { RouteDestination, TabRouteParams } from '../types/routes';
 
 interface Recipient {
   isManager: boolean;
@@ -14,7 +7,7 @@ interface Recipient {
   isOwnVisit: boolean;
 }
 
-function buildTabDestination(screen: keyof TabRouteParams): AlertDestination {
+function buildTabDestination(screen: keyof TabRouteParams): RouteDestination {
   return { name: 'Tabs', params: { screen } };
 }
 
@@ -22,7 +15,7 @@ function buildTabDestination(screen: keyof TabRouteParams): AlertDestination {
 export function getAlertDestination(
   { type, subjectId }: Omit<PushNotification, 'id'>,
   { isManager, isOwnVisit }: Recipient,
-): AlertDestination | null {
+): RouteDestination | null {
   const params = { visitId: subjectId };
   switch (type) {
     case 'visit_assigned':

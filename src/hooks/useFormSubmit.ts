@@ -15,9 +15,15 @@ export function useFormSubmit<Values extends FieldValues>(
   const { getCodeMessage, getErrorMessage } = useErrorMessage();
   const [errorMessage, setErrorMessage] = useState<string>();
 
+  /** `path` can name a nested text field. An array's item, such as `taskCodes.0`, has no field of its own. */
+  function hasField(path: string): boolean {
+    const isText = typeof form.getValues(path as Path<Values>) === 'string';
+    return path in form.getValues() || (isText && !/\.\d/.test(path));
+  }
+
   function showError(error: unknown): void {
     const fieldErrors = (convertToFailure(error).details?.fields ?? []).filter(
-      ({ field }) => field in form.getValues(),
+      ({ field }) => hasField(field),
     );
     fieldErrors.forEach(({ field, code, limit }, index) =>
       form.setError(

@@ -37,7 +37,9 @@ export function FormTextField<Values extends FieldValues>({
 
   function validateText(value: string): string | undefined {
     if (!value.trim()) {
-      return fieldProps.isOptional || allowsBlank ? undefined : getCodeMessage('required');
+      return fieldProps.isOptional || allowsBlank
+        ? undefined
+        : getCodeMessage('required');
     }
     const errorCode = findTextErrorCode(value, maxLength);
     return errorCode ? getCodeMessage(errorCode, maxLength) : validate?.(value);

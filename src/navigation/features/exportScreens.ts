@@ -13,6 +13,20 @@ import { StateExportScreen } from '../../screens/manager/exports/StateExportScre
 import type { FeatureScreens } from '../types';
 
 export const exportScreens: FeatureScreens = {
-  manager: { ChartExport: ChartExportScreen, StateExport: StateExportScreen, StateExportCheck: StateExportCheckScreen },
-  admin: { AgencyIdentifiers: AgencyIdentifiersScreen, ExportSettings: ExportSettingsScreen, PatientCoverageList: PatientCoverageListScreen, PatientCoverage: PatientCoverageScreen, ReasonCodeForm: ReasonCodeFormScreen, ReasonCodeList: ReasonCodeListScreen, TaskStateCodes: TaskStateCodesScreen, WorkerProfileList: WorkerProfileListScreen, WorkerProfile: WorkerProfileScreen },
+  manager: {
+    ChartExport: ChartExportScreen,
+    StateExport: StateExportScreen,
+    StateExportCheck: StateExportCheckScreen,
+  },
+  admin: {
+    AgencyIdentifiers: AgencyIdentifiersScreen,
+    ExportSettings: ExportSettingsScreen,
+    PatientCoverageList: PatientCoverageListScreen,
+    PatientCoverage: PatientCoverageScreen,
+    ReasonCodeForm: ReasonCodeFormScreen,
+    ReasonCodeList: ReasonCodeListScreen,
+    TaskStateCodes: TaskStateCodesScreen,
+    WorkerProfileList: WorkerProfileListScreen,
+    WorkerProfile: WorkerProfileScreen,
+  },
 };

@@ -40,7 +40,11 @@ export const {
       ),
       invalidatesTags: ['ExportSettings'],
     }),
-    searchWorkerProfiles: build.infiniteQuery<Page<WorkerProfile>, RecordFilter, Cursor>({
+    searchWorkerProfiles: build.infiniteQuery<
+      Page<WorkerProfile>,
+      RecordFilter,
+      Cursor
+    >({
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: sendRequest((client, { queryArg, pageParam }) =>
         client.POST('/worker-profiles/search', {
@@ -58,14 +62,24 @@ export const {
     }),
     updateWorkerProfile: build.mutation<
       WriteResult<WorkerProfile>,
-      QueueableWrite & { uid: string; body: Schemas['UpdateWorkerProfileRequest'] }
+      QueueableWrite & {
+        uid: string;
+        body: Schemas['UpdateWorkerProfileRequest'];
+      }
     >({
       queryFn: sendOrQueueWrite((client, { uid, body }) =>
-        client.PATCH('/worker-profiles/{uid}', { params: { path: { uid } }, body }),
+        client.PATCH('/worker-profiles/{uid}', {
+          params: { path: { uid } },
+          body,
+        }),
       ),
       invalidatesTags: ['ExportSettings'],
     }),
-    searchPatientCoverages: build.infiniteQuery<Page<PatientCoverageSummary>, RecordFilter, Cursor>({
+    searchPatientCoverages: build.infiniteQuery<
+      Page<PatientCoverageSummary>,
+      RecordFilter,
+      Cursor
+    >({
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: sendRequest((client, { queryArg, pageParam }) =>
         client.POST('/patient-coverages/search', {
@@ -85,7 +99,10 @@ export const {
     }),
     updatePatientCoverage: build.mutation<
       WriteResult<PatientCoverage>,
-      QueueableWrite & { patientId: string; body: Schemas['UpdatePatientCoverageRequest'] }
+      QueueableWrite & {
+        patientId: string;
+        body: Schemas['UpdatePatientCoverageRequest'];
+      }
     >({
       queryFn: sendOrQueueWrite((client, { patientId, body }) =>
         client.PATCH('/patient-coverages/{patient_id}', {

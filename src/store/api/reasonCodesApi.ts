@@ -28,12 +28,17 @@ export const {
       WriteResult<ReasonCode>,
       QueueableWrite & { body: Schemas['CreateReasonCodeRequest'] }
     >({
-      queryFn: sendOrQueueWrite((client, { body }) => client.POST('/reason-codes', { body })),
+      queryFn: sendOrQueueWrite((client, { body }) =>
+        client.POST('/reason-codes', { body }),
+      ),
       invalidatesTags: ['ReasonCode'],
     }),
     updateReasonCode: build.mutation<
       WriteResult<ReasonCode>,
-      QueueableWrite & { reasonCodeId: string; body: Schemas['UpdateReasonCodeRequest'] }
+      QueueableWrite & {
+        reasonCodeId: string;
+        body: Schemas['UpdateReasonCodeRequest'];
+      }
     >({
       queryFn: sendOrQueueWrite((client, { reasonCodeId, body }) =>
         client.PATCH('/reason-codes/{reason_code_id}', {

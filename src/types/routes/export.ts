@@ -3,7 +3,11 @@ import type { Schemas } from '../api';
 export type ExportRouteParams = {
   ChartExport: { visitId: string } | { patientId: string };
   StateExport: undefined;
-  StateExportCheck: { fileFormat: Schemas['StateExportFormat']; startDate: string; endDate: string };
+  StateExportCheck: {
+    fileFormat: Schemas['StateExportFormat'];
+    startDate: string;
+    endDate: string;
+  };
   ExportSettings: undefined;
   AgencyIdentifiers: undefined;
   WorkerProfileList: undefined;
@@ -12,5 +16,6 @@ export type ExportRouteParams = {
   PatientCoverage: { patientId: string };
   TaskStateCodes: undefined;
   ReasonCodeList: undefined;
-  ReasonCodeForm: { reasonCodeId: string } | { category: Schemas['ReasonCategory'] };
+  ReasonCodeForm:
+    { reasonCodeId: string } | { category: Schemas['ReasonCategory'] };
 };

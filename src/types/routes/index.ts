@@ -43,6 +43,13 @@ export type RootRouteParams = {
   TaskRouteParams &
   TimesheetRouteParams;
 
+export type RouteDestination = {
+  [Name in keyof RootRouteParams]: {
+    name: Name;
+    params: RootRouteParams[Name];
+  };
+}[keyof RootRouteParams];
+
 export type ScreenProps<Name extends keyof RootRouteParams> =
   NativeStackScreenProps<RootRouteParams, Name>;
 

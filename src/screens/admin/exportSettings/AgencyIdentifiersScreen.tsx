@@ -6,7 +6,10 @@ import {
   useGetExportSettingsQuery,
   useUpdateExportSettingsMutation,
 } from '../../../store/api/exportSettingsApi';
-import { IDENTIFIER_FIELD_PROPS, SettingsFormScreen } from './SettingsFormScreen';
+import {
+  IDENTIFIER_FIELD_PROPS,
+  SettingsFormScreen,
+} from './SettingsFormScreen';
 
 export function AgencyIdentifiersScreen() {
   const { t } = useTranslation('exportSettings');
@@ -30,12 +33,40 @@ export function AgencyIdentifiersScreen() {
           {form => (
             <>
               <FormSection title={t('sections.state')}>
-                <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="providerId" nextField="defaultPayerId" label={t('fields.providerId')} hint={t('hints.providerId')} />
-                <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="defaultPayerId" nextField="defaultPayerProgram" label={t('fields.defaultPayerId')} hint={t('hints.defaultPayerId')} />
-                <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="defaultPayerProgram" nextField="adpCompanyCode" label={t('fields.defaultPayerProgram')} hint={t('hints.defaultPayerProgram')} />
+                <FormTextField
+                  {...IDENTIFIER_FIELD_PROPS}
+                  form={form}
+                  name="providerId"
+                  nextField="defaultPayerId"
+                  label={t('fields.providerId')}
+                  hint={t('hints.providerId')}
+                />
+                <FormTextField
+                  {...IDENTIFIER_FIELD_PROPS}
+                  form={form}
+                  name="defaultPayerId"
+                  nextField="defaultPayerProgram"
+                  label={t('fields.defaultPayerId')}
+                  hint={t('hints.defaultPayerId')}
+                />
+                <FormTextField
+                  {...IDENTIFIER_FIELD_PROPS}
+                  form={form}
+                  name="defaultPayerProgram"
+                  nextField="adpCompanyCode"
+                  label={t('fields.defaultPayerProgram')}
+                  hint={t('hints.defaultPayerProgram')}
+                />
               </FormSection>
               <FormSection title={t('sections.payroll')}>
-                <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="adpCompanyCode" enterKeyHint="done" label={t('fields.adpCompanyCode')} hint={t('hints.adpCompanyCode')} />
+                <FormTextField
+                  {...IDENTIFIER_FIELD_PROPS}
+                  form={form}
+                  name="adpCompanyCode"
+                  enterKeyHint="done"
+                  label={t('fields.adpCompanyCode')}
+                  hint={t('hints.adpCompanyCode')}
+                />
               </FormSection>
             </>
           )}

@@ -27,7 +27,9 @@ const SECTIONS = [
   },
 ] as const;
 
-export function ExportSettingsScreen({ navigation }: ScreenProps<'ExportSettings'>) {
+export function ExportSettingsScreen({
+  navigation,
+}: ScreenProps<'ExportSettings'>) {
   const { t } = useTranslation(['exportSettings', 'common']);
   return (
     <Screen title={t('common:menu.ExportSettings')} subtitle={t('subtitle')}>

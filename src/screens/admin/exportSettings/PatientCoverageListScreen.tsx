@@ -12,7 +12,9 @@ import {
 import type { ScreenProps } from '../../../types/routes';
 import { useRecordFilter } from './useRecordFilter';
 
-export function PatientCoverageListScreen({ navigation }: ScreenProps<'PatientCoverageList'>) {
+export function PatientCoverageListScreen({
+  navigation,
+}: ScreenProps<'PatientCoverageList'>) {
   const { t } = useTranslation('exportSettings');
   const { filter, header } = useRecordFilter(t('patients.search'));
   const query = useSearchPatientCoveragesInfiniteQuery(filter);
@@ -22,9 +24,17 @@ export function PatientCoverageListScreen({ navigation }: ScreenProps<'PatientCo
       <PagedList
         query={query}
         header={header}
-        emptyState={{ icon: UserSearch, title: t('patients.emptyTitle'), message: t('patients.emptyMessage') }}
+        emptyState={{
+          icon: UserSearch,
+          title: t('patients.emptyTitle'),
+          message: t('patients.emptyMessage'),
+        }}
         renderItem={coverage => (
-          <Card onPress={() => navigation.navigate('PatientCoverage', { patientId: coverage.id })}>
+          <Card
+            onPress={() =>
+              navigation.navigate('PatientCoverage', { patientId: coverage.id })
+            }
+          >
             <CoverageRow coverage={coverage} />
           </Card>
         )}
@@ -35,7 +45,8 @@ export function PatientCoverageListScreen({ navigation }: ScreenProps<'PatientCo
 
 function CoverageRow({ coverage }: { coverage: PatientCoverageSummary }) {
   const { t } = useTranslation('exportSettings');
-  const { name, hasMedicaidId, effectivePayerId, effectivePayerProgram } = coverage;
+  const { name, hasMedicaidId, effectivePayerId, effectivePayerProgram } =
+    coverage;
   if (coverage.isPrivatePay) {
     return <PersonRow name={name} detail={t('patients.privatePay')} />;
   }
@@ -44,13 +55,19 @@ function CoverageRow({ coverage }: { coverage: PatientCoverageSummary }) {
   const details = [
     coverage.status === 'discharged' && t('patients.discharged'),
     !hasMedicaidId && t('patients.noMedicaidId'),
-    hasPayer ? `${effectivePayerId} / ${effectivePayerProgram}` : t('patients.noPayer'),
+    hasPayer
+      ? `${effectivePayerId} / ${effectivePayerProgram}`
+      : t('patients.noPayer'),
   ];
   return (
     <PersonRow
       name={name}
       detail={details.filter(Boolean).join(' · ')}
-      chip={!(hasMedicaidId && hasPayer) && <StatusChip tone="warning" label={t('incomplete')} />}
+      chip={
+        !(hasMedicaidId && hasPayer) && (
+          <StatusChip tone="warning" label={t('incomplete')} />
+        )
+      }
     />
   );
 }

@@ -10,9 +10,14 @@ import {
   useUpdatePatientCoverageMutation,
 } from '../../../store/api/exportSettingsApi';
 import type { ScreenProps } from '../../../types/routes';
-import { IDENTIFIER_FIELD_PROPS, SettingsFormScreen } from './SettingsFormScreen';
+import {
+  IDENTIFIER_FIELD_PROPS,
+  SettingsFormScreen,
+} from './SettingsFormScreen';
 
-export function PatientCoverageScreen({ route }: ScreenProps<'PatientCoverage'>) {
+export function PatientCoverageScreen({
+  route,
+}: ScreenProps<'PatientCoverage'>) {
   const { patientId } = route.params;
   const { t } = useTranslation('exportSettings');
   const query = useGetPatientCoverageQuery(patientId);
@@ -32,7 +37,11 @@ export function PatientCoverageScreen({ route }: ScreenProps<'PatientCoverage'>)
             isPrivatePay: coverage.isPrivatePay,
           }}
           onSave={body =>
-            updateCoverage({ patientId, body, description: `${title}: ${coverage.name}` }).unwrap()
+            updateCoverage({
+              patientId,
+              body,
+              description: `${title}: ${coverage.name}`,
+            }).unwrap()
           }
         >
           {form => <CoverageFields form={form} />}
@@ -52,18 +61,43 @@ interface CoverageValues {
 function CoverageFields({ form }: { form: UseFormReturn<CoverageValues> }) {
   const { t } = useTranslation('exportSettings');
   const settings = useGetExportSettingsQuery().currentData;
-  const isPrivatePayField = useController({ control: form.control, name: 'isPrivatePay' }).field;
+  const isPrivatePayField = useController({
+    control: form.control,
+    name: 'isPrivatePay',
+  }).field;
 
-  function getDefaultHint(value: string | null | undefined): string | undefined {
+  function getDefaultHint(
+    value: string | null | undefined,
+  ): string | undefined {
     return value ? t('hints.agencyDefault', { value }) : undefined;
   }
 
   return (
     <>
       <FormSection title={t('sections.medicaid')}>
-        <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="medicaidId" nextField="payerId" label={t('fields.medicaidId')} />
-        <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="payerId" nextField="payerProgram" label={t('fields.payerId')} hint={getDefaultHint(settings?.defaultPayerId)} />
-        <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="payerProgram" enterKeyHint="done" label={t('fields.payerProgram')} hint={getDefaultHint(settings?.defaultPayerProgram)} />
+        <FormTextField
+          {...IDENTIFIER_FIELD_PROPS}
+          form={form}
+          name="medicaidId"
+          nextField="payerId"
+          label={t('fields.medicaidId')}
+        />
+        <FormTextField
+          {...IDENTIFIER_FIELD_PROPS}
+          form={form}
+          name="payerId"
+          nextField="payerProgram"
+          label={t('fields.payerId')}
+          hint={getDefaultHint(settings?.defaultPayerId)}
+        />
+        <FormTextField
+          {...IDENTIFIER_FIELD_PROPS}
+          form={form}
+          name="payerProgram"
+          enterKeyHint="done"
+          label={t('fields.payerProgram')}
+          hint={getDefaultHint(settings?.defaultPayerProgram)}
+        />
       </FormSection>
       <OptionRow
         role="checkbox"

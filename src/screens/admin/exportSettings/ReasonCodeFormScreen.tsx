@@ -12,7 +12,10 @@ import {
   useUpdateReasonCodeMutation,
 } from '../../../store/api/reasonCodesApi';
 import type { ScreenProps } from '../../../types/routes';
-import { IDENTIFIER_FIELD_PROPS, SettingsFormScreen } from './SettingsFormScreen';
+import {
+  IDENTIFIER_FIELD_PROPS,
+  SettingsFormScreen,
+} from './SettingsFormScreen';
 
 const NEW_REASON_VALUES = { name: '', stateCode: '', isActive: true };
 
@@ -48,7 +51,9 @@ function EditReasonForm({ reasonCodeId }: { reasonCodeId: string }) {
   const getReasonName = useReasonName();
   const [updateReasonCode] = useUpdateReasonCodeMutation();
   const query = useListReasonCodesQuery();
-  const currentData = query.currentData?.items.find(({ id }) => id === reasonCodeId);
+  const currentData = query.currentData?.items.find(
+    ({ id }) => id === reasonCodeId,
+  );
 
   return (
     <QueryScreen query={{ ...query, currentData }} title={t('reasons.edit')}>
@@ -64,7 +69,9 @@ function EditReasonForm({ reasonCodeId }: { reasonCodeId: string }) {
             updateReasonCode({
               reasonCodeId,
               body,
-              description: t('reasons.description', { name: getReasonName(reason) }),
+              description: t('reasons.description', {
+                name: getReasonName(reason),
+              }),
             }).unwrap()
           }
         >
@@ -76,7 +83,11 @@ function EditReasonForm({ reasonCodeId }: { reasonCodeId: string }) {
                 label={t('reasons.retire')}
                 detail={t('reasons.retireDetail')}
                 isSelected={!form.watch('isActive')}
-                onPress={() => form.setValue('isActive', !form.getValues('isActive'), { shouldDirty: true })}
+                onPress={() =>
+                  form.setValue('isActive', !form.getValues('isActive'), {
+                    shouldDirty: true,
+                  })
+                }
               />
             </>
           )}
@@ -94,8 +105,20 @@ function ReasonFields({ form, category }: ReasonFieldsProps) {
   const { t } = useTranslation('exportSettings');
   return (
     <FormSection title={t(`reasons.categories.${category}`)}>
-      <FormTextField form={form} name="name" nextField="stateCode" label={t('fields.reasonName')} />
-      <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="stateCode" enterKeyHint="done" label={t('fields.stateCode')} hint={t('hints.stateCode')} />
+      <FormTextField
+        form={form}
+        name="name"
+        nextField="stateCode"
+        label={t('fields.reasonName')}
+      />
+      <FormTextField
+        {...IDENTIFIER_FIELD_PROPS}
+        form={form}
+        name="stateCode"
+        enterKeyHint="done"
+        label={t('fields.stateCode')}
+        hint={t('hints.stateCode')}
+      />
     </FormSection>
   );
 }

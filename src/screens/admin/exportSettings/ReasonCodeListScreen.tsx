@@ -7,12 +7,17 @@ import { ListRow } from '../../../components/ListRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { StatusChip } from '../../../components/StatusChip';
-import { type ReasonCode, useListReasonCodesQuery } from '../../../store/api/reasonCodesApi';
+import {
+  type ReasonCode,
+  useListReasonCodesQuery,
+} from '../../../store/api/reasonCodesApi';
 import type { ScreenProps } from '../../../types/routes';
 
 const CATEGORIES: ReasonCode['category'][] = ['edit', 'missed_visit'];
 
-export function ReasonCodeListScreen({ navigation }: ScreenProps<'ReasonCodeList'>) {
+export function ReasonCodeListScreen({
+  navigation,
+}: ScreenProps<'ReasonCodeList'>) {
   const { t } = useTranslation('exportSettings');
   const getReasonName = useReasonName();
   const query = useListReasonCodesQuery();
@@ -22,7 +27,10 @@ export function ReasonCodeListScreen({ navigation }: ScreenProps<'ReasonCodeList
       <QueryView query={query}>
         {({ items }) =>
           CATEGORIES.map(category => (
-            <FormSection key={category} title={t(`reasons.categories.${category}`)}>
+            <FormSection
+              key={category}
+              title={t(`reasons.categories.${category}`)}
+            >
               {items
                 .filter(reason => reason.category === category)
                 .map(reason => (
@@ -31,7 +39,11 @@ export function ReasonCodeListScreen({ navigation }: ScreenProps<'ReasonCodeList
                     title={getReasonName(reason)}
                     detail={reason.isActive ? undefined : t('reasons.retired')}
                     accessory={<StateCodeChip reason={reason} />}
-                    onPress={() => navigation.navigate('ReasonCodeForm', { reasonCodeId: reason.id })}
+                    onPress={() =>
+                      navigation.navigate('ReasonCodeForm', {
+                        reasonCodeId: reason.id,
+                      })
+                    }
                   />
                 ))}
               <Button
@@ -39,7 +51,9 @@ export function ReasonCodeListScreen({ navigation }: ScreenProps<'ReasonCodeList
                 icon={Plus}
                 label={t('reasons.add')}
                 accessibilityLabel={`${t('reasons.add')}: ${t(`reasons.categories.${category}`)}`}
-                onPress={() => navigation.navigate('ReasonCodeForm', { category })}
+                onPress={() =>
+                  navigation.navigate('ReasonCodeForm', { category })
+                }
               />
             </FormSection>
           ))
@@ -56,6 +70,9 @@ function StateCodeChip({ reason }: { reason: ReasonCode }) {
     return <StatusChip label={reason.stateCode} />;
   }
   return (
-    reason.isActive && reason.category === 'edit' && <StatusChip tone="warning" label={t('reasons.noCode')} />
+    reason.isActive &&
+    reason.category === 'edit' && (
+      <StatusChip tone="warning" label={t('reasons.noCode')} />
+    )
   );
 }

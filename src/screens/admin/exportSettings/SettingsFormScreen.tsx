@@ -35,14 +35,23 @@ export function SettingsFormScreen<Values extends FieldValues>({
   const { t } = useTranslation(['exportSettings', 'common']);
   const navigation = useNavigation();
   const showWriteResult = useWriteFeedback();
-  const form = useForm<Values>({ values: savedValues, resetOptions: { keepDirtyValues: true } });
+  const form = useForm<Values>({
+    values: savedValues,
+    resetOptions: { keepDirtyValues: true },
+  });
   const isEdited = Object.keys(form.formState.dirtyFields).length > 0;
   const disableGuard = useUnsavedChangesGuard(isEdited);
-  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(form, async values => {
-    showWriteResult(await onSave(pickChangedValues(savedValues, values)), t('saved'));
-    disableGuard();
-    navigation.goBack();
-  });
+  const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
+    form,
+    async values => {
+      showWriteResult(
+        await onSave(pickChangedValues(savedValues, values)),
+        t('saved'),
+      );
+      disableGuard();
+      navigation.goBack();
+    },
+  );
 
   return (
     <Screen

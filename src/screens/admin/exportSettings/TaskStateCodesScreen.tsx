@@ -13,7 +13,10 @@ import {
 } from '../../../store/api/exportSettingsApi';
 import { spacing } from '../../../theme/tokens';
 import type { TaskCode } from '../../../types/api';
-import { IDENTIFIER_FIELD_PROPS, SettingsFormScreen } from './SettingsFormScreen';
+import {
+  IDENTIFIER_FIELD_PROPS,
+  SettingsFormScreen,
+} from './SettingsFormScreen';
 
 const CATEGORIES = ['ADL', 'IADL'] as const;
 
@@ -27,7 +30,9 @@ export function TaskStateCodesScreen() {
   );
 }
 
-function getNextFieldName(code: TaskCode): `taskStateCodes.${string}` | undefined {
+function getNextFieldName(
+  code: TaskCode,
+): `taskStateCodes.${string}` | undefined {
   const nextCode = TASK_CODES[TASK_CODES.indexOf(code) + 1];
   return nextCode && `taskStateCodes.${nextCode}`;
 }
@@ -45,7 +50,12 @@ function TaskStateCodesForm({ settings }: { settings: ExportSettings }) {
       savedValues={{ taskStateCodes: savedCodes }}
       onSave={({ taskStateCodes = savedCodes }) =>
         updateSettings({
-          body: { taskStateCodes: pickChangedValues(savedCodes, taskStateCodes) as Record<string, string> },
+          body: {
+            taskStateCodes: pickChangedValues(
+              savedCodes,
+              taskStateCodes,
+            ) as Record<string, string>,
+          },
           description: t('tasks.title'),
         }).unwrap()
       }
@@ -54,9 +64,14 @@ function TaskStateCodesForm({ settings }: { settings: ExportSettings }) {
         <>
           <Notice message={t('tasks.explanation')} />
           {CATEGORIES.map(category => (
-            <FormSection key={category} title={t(`common:taskCategories.${category}`)}>
+            <FormSection
+              key={category}
+              title={t(`common:taskCategories.${category}`)}
+            >
               <View style={styles.grid}>
-                {TASK_CODES.filter(code => TASK_CATEGORIES[code] === category).map(code => (
+                {TASK_CODES.filter(
+                  code => TASK_CATEGORIES[code] === category,
+                ).map(code => (
                   <View key={code} style={styles.cell}>
                     <FormTextField
                       {...IDENTIFIER_FIELD_PROPS}

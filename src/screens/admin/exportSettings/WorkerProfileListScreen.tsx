@@ -12,7 +12,9 @@ import {
 import type { ScreenProps } from '../../../types/routes';
 import { useRecordFilter } from './useRecordFilter';
 
-export function WorkerProfileListScreen({ navigation }: ScreenProps<'WorkerProfileList'>) {
+export function WorkerProfileListScreen({
+  navigation,
+}: ScreenProps<'WorkerProfileList'>) {
   const { t } = useTranslation('exportSettings');
   const { filter, header } = useRecordFilter(t('workers.search'));
   const query = useSearchWorkerProfilesInfiniteQuery(filter);
@@ -22,10 +24,18 @@ export function WorkerProfileListScreen({ navigation }: ScreenProps<'WorkerProfi
       <PagedList
         query={query}
         header={header}
-        emptyState={{ icon: UserSearch, title: t('workers.emptyTitle'), message: t('workers.emptyMessage') }}
+        emptyState={{
+          icon: UserSearch,
+          title: t('workers.emptyTitle'),
+          message: t('workers.emptyMessage'),
+        }}
         getItemKey={({ uid }) => uid}
         renderItem={profile => (
-          <Card onPress={() => navigation.navigate('WorkerProfile', { uid: profile.uid })}>
+          <Card
+            onPress={() =>
+              navigation.navigate('WorkerProfile', { uid: profile.uid })
+            }
+          >
             <WorkerRow profile={profile} />
           </Card>
         )}
@@ -42,13 +52,19 @@ function WorkerRow({ profile }: { profile: WorkerProfile }) {
     profile.status === 'deactivated' && t('organisation:status.deactivated'),
     !hasLegalName && t('workers.noLegalName'),
     stateId ? t('workers.stateId', { stateId }) : t('workers.noStateId'),
-    payrollNumber ? t('workers.payrollNumber', { payrollNumber }) : t('workers.noPayrollNumber'),
+    payrollNumber
+      ? t('workers.payrollNumber', { payrollNumber })
+      : t('workers.noPayrollNumber'),
   ];
   return (
     <PersonRow
       name={profile.displayName}
       detail={details.filter(Boolean).join(' · ')}
-      chip={!(hasLegalName && stateId && payrollNumber) && <StatusChip tone="warning" label={t('incomplete')} />}
+      chip={
+        !(hasLegalName && stateId && payrollNumber) && (
+          <StatusChip tone="warning" label={t('incomplete')} />
+        )
+      }
     />
   );
 }

@@ -10,9 +10,15 @@ import {
   useUpdateWorkerProfileMutation,
 } from '../../../store/api/exportSettingsApi';
 import type { ScreenProps } from '../../../types/routes';
-import { IDENTIFIER_FIELD_PROPS, SettingsFormScreen } from './SettingsFormScreen';
+import {
+  IDENTIFIER_FIELD_PROPS,
+  SettingsFormScreen,
+} from './SettingsFormScreen';
 
-const NAME_FIELD_PROPS = { ...IDENTIFIER_FIELD_PROPS, autoCapitalize: 'words' } as const;
+const NAME_FIELD_PROPS = {
+  ...IDENTIFIER_FIELD_PROPS,
+  autoCapitalize: 'words',
+} as const;
 
 export function WorkerProfileScreen({ route }: ScreenProps<'WorkerProfile'>) {
   const { uid } = route.params;
@@ -34,10 +40,16 @@ export function WorkerProfileScreen({ route }: ScreenProps<'WorkerProfile'>) {
             payrollNumber: profile.payrollNumber ?? '',
           }}
           onSave={body =>
-            updateProfile({ uid, body, description: `${title}: ${profile.displayName}` }).unwrap()
+            updateProfile({
+              uid,
+              body,
+              description: `${title}: ${profile.displayName}`,
+            }).unwrap()
           }
         >
-          {form => <WorkerFields form={form} displayName={profile.displayName} />}
+          {form => (
+            <WorkerFields form={form} displayName={profile.displayName} />
+          )}
         </SettingsFormScreen>
       )}
     </QueryScreen>
@@ -45,13 +57,20 @@ export function WorkerProfileScreen({ route }: ScreenProps<'WorkerProfile'>) {
 }
 
 interface WorkerFieldsProps {
-  form: UseFormReturn<Record<'legalFirstName' | 'legalLastName' | 'stateId' | 'payrollNumber', string>>;
+  form: UseFormReturn<
+    Record<
+      'legalFirstName' | 'legalLastName' | 'stateId' | 'payrollNumber',
+      string
+    >
+  >;
   displayName: string;
 }
 
 function WorkerFields({ form, displayName }: WorkerFieldsProps) {
   const { t } = useTranslation('exportSettings');
-  const hasLegalName = form.watch(['legalFirstName', 'legalLastName']).some(Boolean);
+  const hasLegalName = form
+    .watch(['legalFirstName', 'legalLastName'])
+    .some(Boolean);
 
   function copyDisplayName(): void {
     const { firstName, lastName } = splitDisplayName(displayName);
@@ -62,15 +81,45 @@ function WorkerFields({ form, displayName }: WorkerFieldsProps) {
   return (
     <>
       <FormSection title={t('sections.legalName')}>
-        <FormTextField {...NAME_FIELD_PROPS} form={form} name="legalFirstName" nextField="legalLastName" label={t('fields.legalFirstName')} />
-        <FormTextField {...NAME_FIELD_PROPS} form={form} name="legalLastName" nextField="stateId" label={t('fields.legalLastName')} />
+        <FormTextField
+          {...NAME_FIELD_PROPS}
+          form={form}
+          name="legalFirstName"
+          nextField="legalLastName"
+          label={t('fields.legalFirstName')}
+        />
+        <FormTextField
+          {...NAME_FIELD_PROPS}
+          form={form}
+          name="legalLastName"
+          nextField="stateId"
+          label={t('fields.legalLastName')}
+        />
         {!hasLegalName && (
-          <Button variant="secondary" label={t('workers.copyName')} onPress={copyDisplayName} />
+          <Button
+            variant="secondary"
+            label={t('workers.copyName')}
+            onPress={copyDisplayName}
+          />
         )}
       </FormSection>
       <FormSection title={t('sections.identifiers')}>
-        <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="stateId" nextField="payrollNumber" label={t('fields.stateId')} hint={t('hints.stateId')} />
-        <FormTextField {...IDENTIFIER_FIELD_PROPS} form={form} name="payrollNumber" enterKeyHint="done" label={t('fields.payrollNumber')} hint={t('hints.payrollNumber')} />
+        <FormTextField
+          {...IDENTIFIER_FIELD_PROPS}
+          form={form}
+          name="stateId"
+          nextField="payrollNumber"
+          label={t('fields.stateId')}
+          hint={t('hints.stateId')}
+        />
+        <FormTextField
+          {...IDENTIFIER_FIELD_PROPS}
+          form={form}
+          name="payrollNumber"
+          enterKeyHint="done"
+          label={t('fields.payrollNumber')}
+          hint={t('hints.payrollNumber')}
+        />
       </FormSection>
     </>
   );

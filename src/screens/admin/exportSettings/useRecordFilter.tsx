@@ -15,7 +15,11 @@ export function useRecordFilter(searchLabel: string) {
     filter: { query, isIncomplete },
     header: (
       <>
-        <SearchField label={searchLabel} value={searchText} onChange={setSearchText} />
+        <SearchField
+          label={searchLabel}
+          value={searchText}
+          onChange={setSearchText}
+        />
         <FilterChips
           options={[
             { value: false, label: t('filters.all') },

@@ -17,7 +17,10 @@ interface RejectedRecordCardProps {
 }
 
 /** Lists why a record would be rejected. Each reason opens its fix, or else the card says whom to ask. */
-export function RejectedRecordCard({ record, adminNames }: RejectedRecordCardProps) {
+export function RejectedRecordCard({
+  record,
+  adminNames,
+}: RejectedRecordCardProps) {
   const { t } = useTranslation('stateExport');
   const navigation = useNavigation();
   const { formatDateTime } = useDateFormat();
@@ -36,7 +39,10 @@ export function RejectedRecordCard({ record, adminNames }: RejectedRecordCardPro
           {record.visitStart && ` · ${formatDateTime(record.visitStart)}`}
         </Typography>
         <Typography variant="heading">
-          {getReasonName({ name: record.name, defaultKey: record.defaultReasonKey ?? null })}
+          {getReasonName({
+            name: record.name,
+            defaultKey: record.defaultReasonKey ?? null,
+          })}
         </Typography>
       </View>
       <Divider />
@@ -46,12 +52,20 @@ export function RejectedRecordCard({ record, adminNames }: RejectedRecordCardPro
             key={code}
             title={t(`rejections.${code}.title`)}
             detail={t(`rejections.${code}.fix`)}
-            onPress={() => navigation.dispatch(CommonActions.navigate(route.name, route.params))}
+            onPress={() =>
+              navigation.dispatch(
+                CommonActions.navigate(route.name, route.params),
+              )
+            }
           />
         ) : (
           <View key={code} accessible>
-            <Typography variant="bodyStrong">{t(`rejections.${code}.title`)}</Typography>
-            <Typography variant="caption">{t('askAdmin', { names: adminNames.join(', ') })}</Typography>
+            <Typography variant="bodyStrong">
+              {t(`rejections.${code}.title`)}
+            </Typography>
+            <Typography variant="caption">
+              {t('askAdmin', { names: adminNames.join(', ') })}
+            </Typography>
           </View>
         ),
       )}

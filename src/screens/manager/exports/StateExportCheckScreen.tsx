@@ -16,17 +16,23 @@ import type { ScreenProps } from '../../../types/routes';
 import { RejectedRecordCard } from './RejectedRecordCard';
 import { StateExportSummary } from './StateExportSummary';
 
-export function StateExportCheckScreen({ route }: ScreenProps<'StateExportCheck'>) {
+export function StateExportCheckScreen({
+  route,
+}: ScreenProps<'StateExportCheck'>) {
   const { fileFormat, startDate, endDate } = route.params;
   const { t } = useTranslation(['stateExport', 'common']);
   const dispatch = useAppDispatch();
   const { dialogs } = useServices();
   const { formatCalendarDate } = useDateFormat();
   // Sandata replaces a visit that it receives again. A reader of a CSV file could bill it twice.
-  const [includesChangedVisits, setIncludesChangedVisits] = useState(fileFormat === 'sandata');
+  const [includesChangedVisits, setIncludesChangedVisits] = useState(
+    fileFormat === 'sandata',
+  );
   const request = { fileFormat, startDate, endDate, includesChangedVisits };
   const query = useCheckStateExportInfiniteQuery(request);
-  const fileExport = useFileExport(() => dispatch(baseApi.util.invalidateTags(['ExportSettings'])));
+  const fileExport = useFileExport(() =>
+    dispatch(baseApi.util.invalidateTags(['ExportSettings'])),
+  );
   const summary = query.currentData?.pages[0]?.summary;
   const readyCount = summary?.visitCounts.ready ?? 0;
   const rejectedCount = summary?.visitCounts.rejected ?? 0;
@@ -43,7 +49,9 @@ export function StateExportCheckScreen({ route }: ScreenProps<'StateExportCheck'
   const [exportVisits] = useAsyncAction(async () => {
     if (rejectedCount === 0 || (await confirmOmission())) {
       const body = { ...request, maxRejectedVisitCount: rejectedCount };
-      await fileExport.exportFile(client => client.POST('/state-exports', { body }));
+      await fileExport.exportFile(client =>
+        client.POST('/state-exports', { body }),
+      );
     }
   });
 
@@ -69,16 +77,32 @@ export function StateExportCheckScreen({ route }: ScreenProps<'StateExportCheck'
             <StateExportSummary
               summary={summary}
               includesChangedVisits={includesChangedVisits}
-              onToggleChangedVisits={() => setIncludesChangedVisits(!includesChangedVisits)}
+              onToggleChangedVisits={() =>
+                setIncludesChangedVisits(!includesChangedVisits)
+              }
             />
           )
         }
         emptyState={
           readyCount > 0
-            ? { icon: CircleCheck, tone: 'success', title: t('check.passedTitle'), message: t('check.passedMessage') }
-            : { icon: CalendarSearch, title: t('check.emptyTitle'), message: t('check.emptyMessage') }
+            ? {
+                icon: CircleCheck,
+                tone: 'success',
+                title: t('check.passedTitle'),
+                message: t('check.passedMessage'),
+              }
+            : {
+                icon: CalendarSearch,
+                title: t('check.emptyTitle'),
+                message: t('check.emptyMessage'),
+              }
         }
-        renderItem={record => <RejectedRecordCard record={record} adminNames={summary?.adminNames ?? []} />}
+        renderItem={record => (
+          <RejectedRecordCard
+            record={record}
+            adminNames={summary?.adminNames ?? []}
+          />
+        )}
       />
     </ListScreen>
   );

@@ -7,7 +7,10 @@ import { OptionRow } from '../../../components/OptionRow';
 import { Screen } from '../../../components/Screen';
 import { Typography } from '../../../components/Typography';
 import { getPresetRange, isRangeReversed } from '../../../domain/dateRange';
-import { isExportRangeTooLong, MAX_EXPORT_RANGE_DAYS } from '../../../domain/stateExport';
+import {
+  isExportRangeTooLong,
+  MAX_EXPORT_RANGE_DAYS,
+} from '../../../domain/stateExport';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/routes';
@@ -28,13 +31,21 @@ export function StateExportScreen({ navigation }: ScreenProps<'StateExport'>) {
     <Screen
       title={t('common:menu.StateExport')}
       subtitle={t('common:step', { current: 1, total: 2 })}
-      errorMessage={isTooLong ? t('errors.export_range_too_long', { limit: MAX_EXPORT_RANGE_DAYS }) : undefined}
+      errorMessage={
+        isTooLong
+          ? t('errors.export_range_too_long', { limit: MAX_EXPORT_RANGE_DAYS })
+          : undefined
+      }
       actionBar={
         <Button
           label={t('options.submit')}
           isDisabled={isTooLong || isRangeReversed(range)}
           onPress={() =>
-            navigation.navigate('StateExportCheck', { fileFormat, startDate: range.from, endDate: range.to })
+            navigation.navigate('StateExportCheck', {
+              fileFormat,
+              startDate: range.from,
+              endDate: range.to,
+            })
           }
         />
       }
@@ -49,7 +60,9 @@ export function StateExportScreen({ navigation }: ScreenProps<'StateExport'>) {
             onPress={() => setFileFormat(value)}
           />
         ))}
-        {fileFormat === 'sandata' && <Typography variant="caption">{t('options.notCertified')}</Typography>}
+        {fileFormat === 'sandata' && (
+          <Typography variant="caption">{t('options.notCertified')}</Typography>
+        )}
       </FormSection>
       <FormSection title={t('options.dates')}>
         <DateRangeFields presets={PRESETS} value={range} onChange={setRange} />

@@ -15,7 +15,12 @@ import { selectRole } from '../../../store/session/sessionSlice';
 import { spacing } from '../../../theme/tokens';
 import type { Schemas } from '../../../types/api';
 
-const DETAIL_COUNT_NAMES = ['privatePay', 'inProgress', 'exported', 'changed'] as const;
+const DETAIL_COUNT_NAMES = [
+  'privatePay',
+  'inProgress',
+  'exported',
+  'changed',
+] as const;
 
 interface SummaryProps {
   summary: Schemas['StateExportSummary'];
@@ -40,26 +45,45 @@ export function StateExportSummary({
     <View style={styles.summary}>
       {ready + rejected > 0 && (
         <CountGrid>
-          <CountCard icon={CircleCheck} tone={ready > 0 ? 'success' : 'neutral'} figure={ready} label={t('summary.ready', { count: ready })} />
-          <CountCard icon={CircleAlert} tone={rejected > 0 ? 'error' : 'neutral'} figure={rejected} label={t('summary.rejected', { count: rejected })} />
+          <CountCard
+            icon={CircleCheck}
+            tone={ready > 0 ? 'success' : 'neutral'}
+            figure={ready}
+            label={t('summary.ready', { count: ready })}
+          />
+          <CountCard
+            icon={CircleAlert}
+            tone={rejected > 0 ? 'error' : 'neutral'}
+            figure={rejected}
+            label={t('summary.rejected', { count: rejected })}
+          />
         </CountGrid>
       )}
       {summary.otherDateVisitCount > 0 && (
         <OptionRow
           role="checkbox"
-          label={t('summary.includeChanged', { count: summary.otherDateVisitCount })}
-          detail={t('summary.includeChangedDetail', { count: summary.otherDateVisitCount })}
+          label={t('summary.includeChanged', {
+            count: summary.otherDateVisitCount,
+          })}
+          detail={t('summary.includeChangedDetail', {
+            count: summary.otherDateVisitCount,
+          })}
           isSelected={includesChangedVisits}
           onPress={onToggleChangedVisits}
         />
       )}
       <SummaryDetails summary={summary} />
-      {summary.unmappedTaskCodes.length > 0 && <UnmappedTasksNotice summary={summary} />}
+      {summary.unmappedTaskCodes.length > 0 && (
+        <UnmappedTasksNotice summary={summary} />
+      )}
       {openException > 0 && (
         <Notice
           tone="warning"
           message={t('summary.openException', { count: openException })}
-          action={{ label: t('summary.openExceptionAction'), onPress: () => navigation.navigate('ExceptionList') }}
+          action={{
+            label: t('summary.openExceptionAction'),
+            onPress: () => navigation.navigate('ExceptionList'),
+          }}
         />
       )}
       {summary.rejectedRecordCount > 0 && (
@@ -71,7 +95,9 @@ export function StateExportSummary({
   );
 }
 
-function SummaryDetails({ summary: { visitCounts, lastExport } }: SummaryProps) {
+function SummaryDetails({
+  summary: { visitCounts, lastExport },
+}: SummaryProps) {
   const { t } = useTranslation('stateExport');
   const { formatCalendarDate, formatDateTime } = useDateFormat();
   const countNames = DETAIL_COUNT_NAMES.filter(name => visitCounts[name] > 0);
@@ -82,14 +108,24 @@ function SummaryDetails({ summary: { visitCounts, lastExport } }: SummaryProps) 
   return (
     <Card>
       {countNames.map(name => (
-        <InfoRow key={name} label={t(`summary.${name}`)} value={t('visitCount', { count: visitCounts[name] })} />
+        <InfoRow
+          key={name}
+          label={t(`summary.${name}`)}
+          value={t('visitCount', { count: visitCounts[name] })}
+        />
       ))}
       {lastExport && (
         <InfoRow
-          label={t('summary.lastExport', { name: lastExport.authorName, time: formatDateTime(lastExport.createdAt) })}
+          label={t('summary.lastExport', {
+            name: lastExport.authorName,
+            time: formatDateTime(lastExport.createdAt),
+          })}
           value={`${formatCalendarDate(lastExport.startDate)} – ${formatCalendarDate(lastExport.endDate)} · ${
             lastExport.rejectedVisitCount > 0
-              ? t('partialVisitCount', { exported: lastExport.visitCount, total: lastExport.visitCount + lastExport.rejectedVisitCount })
+              ? t('partialVisitCount', {
+                  exported: lastExport.visitCount,
+                  total: lastExport.visitCount + lastExport.rejectedVisitCount,
+                })
               : t('visitCount', { count: lastExport.visitCount })
           }`}
         />
@@ -102,17 +138,25 @@ function UnmappedTasksNotice({ summary }: SummaryProps) {
   const { t } = useTranslation(['stateExport', 'common']);
   const navigation = useNavigation();
   const isAdmin = useAppSelector(selectRole) === 'admin';
-  const tasks = summary.unmappedTaskCodes.map(code => t(`common:taskCodes.${code}`)).join(', ');
+  const tasks = summary.unmappedTaskCodes
+    .map(code => t(`common:taskCodes.${code}`))
+    .join(', ');
   const message = t('summary.unmappedTasks', { tasks });
 
   return isAdmin ? (
     <Notice
       tone="warning"
       message={message}
-      action={{ label: t('summary.unmappedTasksAction'), onPress: () => navigation.navigate('TaskStateCodes') }}
+      action={{
+        label: t('summary.unmappedTasksAction'),
+        onPress: () => navigation.navigate('TaskStateCodes'),
+      }}
     />
   ) : (
-    <Notice tone="warning" message={`${message} ${t('askAdmin', { names: summary.adminNames.join(', ') })}`} />
+    <Notice
+      tone="warning"
+      message={`${message} ${t('askAdmin', { names: summary.adminNames.join(', ') })}`}
+    />
   );
 }
 

@@ -16,5 +16,9 @@ export function PatientLoader({
   children,
 }: PatientLoaderProps) {
   const query = useGetPatientQuery(patientId);
-  return <QueryScreen query={query} title={title}>{children}</QueryScreen>;
+  return (
+    <QueryScreen query={query} title={title}>
+      {children}
+    </QueryScreen>
+  );
 }
