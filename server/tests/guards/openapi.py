@@ -46,6 +46,27 @@ def list_route_inputs(route_name):
     return list(dict.fromkeys(inputs))
 
 
+def returns_file(route_name):
+    return any(media_type != "application/json" for media_type in _get_reply_content(route_name))
+
+
+def list_reply_schema_names(route_name):
+    """Return the name of every schema in a successful reply, at any depth."""
+    names = set()
+    pending_schemas = [content.get("schema", {}) for content in _get_reply_content(route_name).values()]
+    while pending_schemas:
+        for schema in iterate_schemas(pending_schemas.pop()):
+            if "properties" in schema and schema["title"] not in names:
+                names.add(schema["title"])
+                pending_schemas += schema["properties"].values()
+    return names
+
+
+def _get_reply_content(route_name):
+    responses = OPERATIONS[route_name]["responses"]
+    return next(responses[status] for status in responses if status.startswith("2")).get("content", {})
+
+
 def _build_input(location, name, input_schema):
     formats = [schema.get("format", schema.get("type")) for schema in iterate_schemas(input_schema)]
     return RouteInput(location, name, tuple(filter(None, formats)))

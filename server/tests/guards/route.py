@@ -42,5 +42,13 @@ class Route:
         return (getattr(self, location) or {}).get(name)
 
     @property
+    def method(self):
+        return self.name.split()[0]
+
+    @property
+    def is_write(self):
+        return self.method != "GET" and self.audit_action is not None
+
+    @property
     def requires_membership(self):
         return self.access not in (Access.PUBLIC, Access.SIGNED_IN)
