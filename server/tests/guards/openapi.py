@@ -2,9 +2,9 @@
 
 from dataclasses import dataclass
 
-from porchnote.main import create_app
+from porchnote.openapi import build_openapi_document
 
-_DOCUMENT = create_app().openapi()
+_DOCUMENT = build_openapi_document()
 
 OPERATIONS = {
     f"{method.upper()} {path}": operation

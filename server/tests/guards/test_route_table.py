@@ -1,6 +1,7 @@
 import pytest
 
 from tests.guards.openapi import OPERATIONS, list_route_inputs
+from tests.guards.route import Access
 from tests.guards.routes import ROUTES
 
 
@@ -21,3 +22,9 @@ def test_entries_send_every_id_that_the_route_accepts(route_name):
     ]
 
     assert missing_names == []
+
+
+def test_document_requires_a_token_for_all_but_the_public_routes():
+    documented_names = {name for name, operation in OPERATIONS.items() if "security" not in operation}
+
+    assert documented_names == {route.name for route in ROUTES if route.access is Access.PUBLIC}
