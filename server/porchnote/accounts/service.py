@@ -45,6 +45,7 @@ async def list_auth_sessions(context: UserContext, page: PageRequest) -> Page[Au
         page,
         schema=AuthSessionResponse,
         sort_columns=[AuthSession.created_at, AuthSession.id],
+        is_global_table=True,
         is_descending=True,
     )
 

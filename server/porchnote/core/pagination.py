@@ -38,15 +38,18 @@ async def fetch_page(
     schema: type[SchemaT],
     sort_columns: Sequence[SQLColumnExpression[Any]],
     is_descending: bool = False,
+    is_global_table: bool = False,
 ) -> Page[SchemaT]:
     """Return one page of `statement`, whose column labels are the fields of `schema`.
 
-    `sort_columns` are non-null columns of one table, and the last one is its id.
+    `sort_columns` are non-null columns of one table, and the last one is its id. Row-level security does
+    not restrict the cursor of a global table, so with `is_global_table` it must be a row of `statement`.
     """
     id_column = sort_columns[-1]
     if page.cursor:
         sort_key = tuple_(*sort_columns)
-        cursor_key = select(*sort_columns).where(id_column == page.cursor).correlate(None).scalar_subquery()
+        cursor_rows = statement.with_only_columns(*sort_columns) if is_global_table else select(*sort_columns)
+        cursor_key = cursor_rows.where(id_column == page.cursor).correlate(None).scalar_subquery()
         statement = statement.where(sort_key < cursor_key if is_descending else sort_key > cursor_key)
     ordering = [column.desc() if is_descending else column.asc() for column in sort_columns]
     statement = statement.add_columns(id_column.label("cursor")).order_by(*ordering).limit(page.limit + 1)

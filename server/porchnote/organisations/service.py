@@ -43,6 +43,7 @@ async def list_organisations(context: UserContext, page: PageRequest) -> Page[Or
         page,
         schema=OrganisationResponse,
         sort_columns=(Organisation.name, Organisation.id),
+        is_global_table=True,
     )
 
 

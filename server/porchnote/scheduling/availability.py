@@ -62,6 +62,7 @@ async def search_caregivers(
         page,
         schema=CaregiverAvailabilityResponse,
         sort_columns=(fold_text(User.display_name), User.uid),
+        is_global_table=True,
     )
 
 

@@ -1,0 +1,39 @@
+"""A cursor that names a stranger's row must not reveal where that row sorts."""
+
+from uuid import uuid4
+
+import pytest
+
+from tests.guards.openapi import OPERATIONS, list_route_inputs
+from tests.guards.routes import ROUTES
+from tests.support.server import create_user_client, parse_success
+
+PAGED_ROUTES = [
+    route
+    for route in ROUTES
+    if route.name in OPERATIONS
+    and any(route_input.name == "cursor" for route_input in list_route_inputs(route.name))
+]
+
+
+@pytest.fixture(scope="module")
+async def global_row_ids(app, session_clock):
+    """A user, session, organisation and membership, each of which sorts before those of a scenario."""
+    session_clock.advance_time(days=1)
+    stranger = await create_user_client(app, "Aaron Aaronson")
+    organisation = parse_success(await stranger.post("/orgs", json={"name": "AAA Care", "timeZone": "UTC"}))
+    stranger.headers["X-Org-Id"] = organisation["id"]
+    (membership,) = parse_success(await stranger.get("/staff"))["items"]
+    (session,) = parse_success(await stranger.get("/me/sessions"))["items"]
+    return [stranger.uid, session["id"], organisation["id"], membership["id"]]
+
+
+@pytest.mark.parametrize("route", PAGED_ROUTES, ids=str)
+async def test_foreign_or_unknown_cursor_gives_an_empty_page(shared_scenario, global_row_ids, route):
+    request = await shared_scenario.build_request(route)
+    client = shared_scenario.get_allowed_client(route)
+
+    for cursor in [*global_row_ids, uuid4()]:
+        response = await request.replace_value("query", "cursor", cursor).send_as(client)
+
+        assert parse_success(response)["items"] == []
