@@ -15,7 +15,7 @@ def _select_service_type_name(service_type_id: Expression) -> ScalarSelect[str]:
     return statement.correlate_except(ServiceType).scalar_subquery()
 
 
-VISIT_ADJUSTMENTS = build_json_array(
+SELECT_VISIT_ADJUSTMENTS = (
     select(
         build_json_object(
             VisitAdjustmentResponse,
@@ -28,3 +28,4 @@ VISIT_ADJUSTMENTS = build_json_array(
     .where(VisitAdjustment.visit_id == Visit.id)
     .order_by(VisitAdjustment.sequence)
 )
+VISIT_ADJUSTMENTS = build_json_array(SELECT_VISIT_ADJUSTMENTS)

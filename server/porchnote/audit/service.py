@@ -8,6 +8,7 @@ from sqlalchemy import select
 from porchnote.audit.models import AuditAction, AuditEntry
 from porchnote.core.context import BaseContext, TenantContext
 from porchnote.core.models import TenantModel
+from porchnote.core.records import get_record
 from porchnote.organisations.models import Membership, MembershipStatus, Organisation
 from porchnote.organisations.tenancy import set_current_org_id
 from porchnote.patients.models import Patient
@@ -37,6 +38,15 @@ def record_audit_entry(
     context: TenantContext, action: AuditAction, record: AuditedRecord, changed_fields: Sequence[str] = ()
 ) -> None:
     context.session.add(build_audit_entry(context, action, record, changed_fields))
+    context.audit_actions.append(action)
+
+
+async def ensure_read_is_audited(
+    context: TenantContext, action: AuditAction, model: type[TenantModel], record_id: UUID
+) -> None:
+    """Record `action` unless the request has an entry. A write that changes nothing is a read."""
+    if not context.audit_actions:
+        record_audit_entry(context, action, await get_record(context, model, record_id))
 
 
 async def record_account_audit_entry(

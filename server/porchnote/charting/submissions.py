@@ -71,6 +71,7 @@ async def submit_chart(context: RequestContext, visit: Visit, *, is_incomplete: 
     transition_visit(visit, VisitStatus.SUBMITTED)
     visit.submission_count += 1
     visit.submitted_at = context.now
+    record_audit_entry(context, AuditAction.CHART_SUBMITTED, visit)
     content = (await build_chart_content(context, visit)).model_dump(mode="json")
     context.session.add(
         ChartSubmission(
@@ -85,7 +86,6 @@ async def submit_chart(context: RequestContext, visit: Visit, *, is_incomplete: 
             submitted_at=context.now,
         )
     )
-    record_audit_entry(context, AuditAction.CHART_SUBMITTED, visit)
 
 
 async def build_chart_content(context: RequestContext, visit: Visit) -> ChartContent:

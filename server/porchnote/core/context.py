@@ -45,6 +45,7 @@ class TenantContext(BaseContext):
     uid: UUID | None
     time_zone: str
     geofence_meters: int
+    audit_actions: list[str] = field(default_factory=list)
 
 
 @dataclass(frozen=True, kw_only=True)

@@ -4,6 +4,8 @@ from uuid import UUID
 
 from sqlalchemy import Text, bindparam, cast, select
 
+from porchnote.audit.models import AuditAction
+from porchnote.audit.service import ensure_read_is_audited
 from porchnote.auth.models import select_display_name
 from porchnote.charting.models import Note
 from porchnote.core.context import TenantContext
@@ -55,6 +57,7 @@ _SELECT_PATIENT = select(cast(PATIENT_DOCUMENT, Text)).where(Patient.id == bindp
 
 
 async def get_patient_detail(context: TenantContext, patient_id: UUID) -> PatientResponse:
-    """Return an existing patient. The caller has checked access."""
+    """Audit the read and return the patient. The caller has checked access."""
+    await ensure_read_is_audited(context, AuditAction.PATIENT_VIEWED, Patient, patient_id)
     result = await context.session.execute(_SELECT_PATIENT, {"patient_id": patient_id})
     return PatientResponse.model_validate_json(result.scalar_one())

@@ -6,6 +6,8 @@ from uuid import UUID
 
 from sqlalchemy import Select, and_, select
 
+from porchnote.audit.models import AuditAction
+from porchnote.audit.service import record_audit_entry
 from porchnote.auth.models import select_display_name
 from porchnote.core.context import TenantContext
 from porchnote.core.errors import RuleError
@@ -22,7 +24,7 @@ from porchnote.visits.models import Visit
 async def list_clock_in_positions(
     context: TenantContext, patient_id: UUID, page: PageRequest
 ) -> Page[ClockInPositionResponse]:
-    await get_record(context, Patient, patient_id)
+    record_audit_entry(context, AuditAction.PATIENT_VIEWED, await get_record(context, Patient, patient_id))
     return await fetch_page(
         context.session,
         _select_usable_positions(patient_id),

@@ -3,12 +3,11 @@ from uuid import UUID
 from sqlalchemy import func
 
 from porchnote.audit.models import AuditAction
-from porchnote.audit.service import record_audit_entry
+from porchnote.audit.service import ensure_read_is_audited
 from porchnote.auth.models import select_display_name
 from porchnote.core.context import TenantContext
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
-from porchnote.core.records import get_record
 from porchnote.core.schemas import Page
 from porchnote.core.text_search import build_search_filter
 from porchnote.patients.models import Patient
@@ -43,14 +42,9 @@ async def search_referrals(
     )
 
 
-async def read_referral(context: TenantContext, referral_id: UUID) -> ReferralResponse:
-    """Check access, audit the read and return the referral."""
-    record_audit_entry(context, AuditAction.REFERRAL_VIEWED, await get_record(context, Referral, referral_id))
-    return await get_referral_detail(context, referral_id)
-
-
 async def get_referral_detail(context: TenantContext, referral_id: UUID) -> ReferralResponse:
-    """Return an existing referral. The caller has checked access."""
+    """Audit the read and return the referral, or raise the access error."""
+    await ensure_read_is_audited(context, AuditAction.REFERRAL_VIEWED, Referral, referral_id)
     result = await context.session.execute(_SELECT_REFERRALS.where(Referral.id == referral_id))
     referral = ReferralResponse(**result.one()._asdict(), matching_patients=[])
     if referral.status is ReferralStatus.NEW:

@@ -43,7 +43,7 @@ async def create_referral(body: CreateReferralRequest, context: ManagerContext) 
 
 @router.get("/{referral_id}")
 async def get_referral(referral_id: UUID, context: ManagerContext) -> ReferralResponse:
-    return await queries.read_referral(context, referral_id)
+    return await queries.get_referral_detail(context, referral_id)
 
 
 @router.post("/{referral_id}/accept")

@@ -71,7 +71,7 @@ async def list_visits(
         statement = statement.where(Visit.patient_id == filters.patient_id)
     if filters.statuses:
         statement = statement.where(Visit.status.in_(filters.statuses))
-    return await fetch_page(
+    visits = await fetch_page(
         context.session,
         statement,
         page,
@@ -79,6 +79,10 @@ async def list_visits(
         sort_columns=(Visit.scheduled_start, Visit.id),
         is_descending=filters.order == "newest_first",
     )
+    for visit in visits.items:
+        if not context.is_manager and visit.caregiver_uid != context.uid:
+            visit.evv_exceptions = []
+    return visits
 
 
 async def search_overlapping_visits(
@@ -149,4 +153,5 @@ async def list_inactive_assignees(
         page,
         schema=InactiveAssigneeResponse,
         sort_columns=(User.display_name, User.uid),
+        is_global_table=True,
     )

@@ -16,19 +16,19 @@ from porchnote.core.local_time import get_day_start, get_local_date
 from porchnote.core.projection import Expression, build_json_array, build_json_object
 from porchnote.organisations.models import Membership, Organisation
 from porchnote.organisations.schemas import OrganisationResponse
+from porchnote.patients.access import CAREGIVER_ACCESS_PERIOD
 from porchnote.patients.documents import PATIENT_DOCUMENT
 from porchnote.patients.models import Patient
-from porchnote.visits.documents import VISIT_DOCUMENT
+from porchnote.visits.documents import CALLER_UID, CAREGIVER_VISIT_DOCUMENT
 from porchnote.visits.models import OPEN_CHART_STATUSES, Visit, VisitStatus
 from porchnote.visits.schemas import AgendaResponse
 
 AGENDA_DAY_COUNT = 3
 
-_CALLER_UID = bindparam("caller_uid", type_=Uuid)
 _CALLER_ORG_ID = bindparam("caller_org_id", type_=Uuid)
 
 _IS_AGENDA_VISIT = and_(
-    Visit.caregiver_uid == _CALLER_UID,
+    Visit.caregiver_uid == CALLER_UID,
     Visit.status != VisitStatus.CANCELLED,
     or_(
         and_(
@@ -36,7 +36,8 @@ _IS_AGENDA_VISIT = and_(
             Visit.scheduled_start < bindparam("range_end"),
             Visit.scheduled_end > bindparam("range_start"),
         ),
-        Visit.actual_end > bindparam("range_start"),
+        # `actual_end` comes from the phone's clock, so it must not extend the access period.
+        and_(Visit.actual_end > bindparam("range_start"), Visit.scheduled_end >= bindparam("access_start")),
         *(Visit.status == status for status in OPEN_CHART_STATUSES),
     ),
 )
@@ -48,7 +49,7 @@ _OPEN_TASKS = (
             AgencyTaskResponse, AgencyTask, assignee_name=select_display_name(AgencyTask.assignee_uid)
         )
     )
-    .where(AgencyTask.assignee_uid == _CALLER_UID, AgencyTask.status == AgencyTaskStatus.OPEN)
+    .where(AgencyTask.assignee_uid == CALLER_UID, AgencyTask.status == AgencyTaskStatus.OPEN)
     .order_by(AgencyTask.due_at)
 )
 
@@ -59,7 +60,7 @@ _AGENDA_DOCUMENT = build_json_object(
         OrganisationResponse, Organisation, role=Membership.role, status=Membership.status
     ),
     visits=build_json_array(
-        select(VISIT_DOCUMENT).where(_IS_AGENDA_VISIT).order_by(Visit.scheduled_start, Visit.id)
+        select(CAREGIVER_VISIT_DOCUMENT).where(_IS_AGENDA_VISIT).order_by(Visit.scheduled_start, Visit.id)
     ),
     patients=build_json_array(select(PATIENT_DOCUMENT).where(_IS_AGENDA_PATIENT)),
     tasks=build_json_array(_OPEN_TASKS),
@@ -70,7 +71,7 @@ _AGENDA_DOCUMENT = build_json_object(
 _AUDIT_VALUES: dict[str, Expression] = {
     "id": cast(func.md5(bindparam("download_key", type_=Text) + cast(Patient.id, Text)), Uuid),
     "org_id": _CALLER_ORG_ID,
-    "uid": _CALLER_UID,
+    "uid": CALLER_UID,
     "action": literal(AuditAction.PATIENT_DOWNLOADED.value),
     "entity": literal(Patient.__name__),
     "entity_id": Patient.id,
@@ -88,7 +89,7 @@ _INSERT_AUDIT_ENTRIES = (
 _SELECT_AGENDA = CompiledStatement(
     select(cast(_AGENDA_DOCUMENT, Text))
     .join_from(Organisation, Membership)
-    .where(Organisation.id == _CALLER_ORG_ID, Membership.uid == _CALLER_UID)
+    .where(Organisation.id == _CALLER_ORG_ID, Membership.uid == CALLER_UID)
     .add_cte(_INSERT_AUDIT_ENTRIES.cte())
 )
 
@@ -104,6 +105,7 @@ async def read_agenda_json(context: RequestContext) -> str:
         caller_device=context.device,
         now=context.now,
         download_key=f"{context.auth_session_id}/{today}/",
+        access_start=context.now - CAREGIVER_ACCESS_PERIOD,
         range_start=range_start,
         range_end=get_day_start(today + timedelta(days=AGENDA_DAY_COUNT), context.time_zone),
         earliest_start=range_start - timedelta(hours=MAX_VISIT_HOURS),

@@ -43,7 +43,12 @@ ROUTES = [
         audit_action="patient_readmitted",
         path={"patient_id": create_discharged_patient},
     ),
-    Route("GET /patients/{patient_id}/clock-in-positions", Access.MANAGER, path=PATIENT_PATH),
+    Route(
+        "GET /patients/{patient_id}/clock-in-positions",
+        Access.MANAGER,
+        audit_action="patient_viewed",
+        path=PATIENT_PATH,
+    ),
     Route(
         "POST /patients/{patient_id}/adopt-clock-in-position",
         Access.MANAGER,
