@@ -92,6 +92,6 @@ async def _fetch_staff_page(
         select(_STAFF).where(_STAFF.c.org_id == context.org_id, *conditions),
         page,
         schema=schema,
-        # With `org_id` first, a cursor from another organisation reveals nothing about that member's name.
-        sort_columns=(_STAFF.c.org_id, _STAFF.c.sort_name, _STAFF.c.id),
+        sort_columns=(_STAFF.c.sort_name, _STAFF.c.id),
+        is_global_table=True,
     )
