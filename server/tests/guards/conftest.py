@@ -18,6 +18,12 @@ async def shared_scenario(app, session_clock):
     return Scenario(await Agency.create(app, session_clock))
 
 
+@pytest.fixture
+async def route_scenario(app, clock, shared_scenario, route):
+    """A scenario in which `route` may succeed: a new one if the route writes."""
+    return Scenario(await Agency.create(app, clock)) if route.audit_action else shared_scenario
+
+
 @pytest.fixture(scope="session")
 async def owner_connection(settings):
     """A connection as the schema owner, to which row-level security does not apply."""

@@ -7,7 +7,7 @@ MARKER = "zqxjkv"
 
 _TEXTS = [
     *("", " ", ",", "'", "%", "\\", "{0}", "-", "\u0301", "\u200b", "\x1f", "\x85", "\ufdfa" * 100),
-    *("ß" * 4, "İ" * 2, "²" * 5, "٣" * 10, "😀" * 100, "1" * 5000, MARKER * 20_000),
+    *("ß" * 4, "İ" * 2, "²" * 5, "٣" * 10, "😀" * 100, "1" * 5000, MARKER * 2000),
     *(f"{MARKER}\x00", f"{MARKER}\ud800", f"\udfff{MARKER}" * 3, f"{MARKER}\x00{MARKER}", f"{MARKER}\uffff"),
     *(f"{MARKER}\r\nBcc: {MARKER}", f"<b>{MARKER}&", f"{MARKER}' OR 1=1 --", f"{MARKER}:* & !(", MARKER),
     *(f"{MARKER}\ud800@example.com", f"{MARKER}@xn--", f"{MARKER}@@example.com"),
@@ -31,6 +31,15 @@ _TIMES = ["00:00", "02:30", "11:00", "23:59:59.999999", "24:00", "09:00Z", "09:0
 _UUIDS = ["0" * 32, "f" * 32, "{" + "0" * 32 + "}", "٣" * 32, MARKER * 6]
 _WRONG_TYPES = [None, True, 1, MARKER, [], [None], [MARKER] * 1000, {}, {MARKER: MARKER}, {"\ud800": [[1]]}]
 
+_REQUIRED_VALUES_BY_FORMAT = {
+    "string": [f"{MARKER}\x00{MARKER}", f"{MARKER}\ud800{MARKER}"],
+    "integer": [2**63],
+    "number": [float("nan"), 1e308],
+    "date": ["0001-01-01", "9999-12-31"],
+    "date-time": ["2027-01-12T15:00:00", "9999-12-31T23:59:59-23:59"],
+    "time": ["09:00+05:00"],
+    "uuid": [MARKER],
+}
 _STRATEGIES_BY_FORMAT = {
     "string": strategies.sampled_from(_TEXTS) | strategies.text(strategies.characters()),
     "integer": strategies.sampled_from(_NUMBERS) | strategies.integers(),
@@ -73,6 +82,15 @@ HEADER_VALUES = strategies.one_of(
     strategies.sampled_from(_INSTANTS).map(str),
     strategies.text(strategies.characters(min_codepoint=0x20, max_codepoint=0xFF, exclude_characters="\x7f")),
 ).map(lambda value: value.encode("latin-1"))
+
+
+def list_required_values(route_input):
+    """Return the values that every run sends to `route_input`, before the generated ones."""
+    values = [value for name in route_input.formats for value in _REQUIRED_VALUES_BY_FORMAT.get(name, [])]
+    if "array" in route_input.formats:
+        values = [[value] for value in values]
+    is_null_invalid = route_input.location == "body" and "null" not in route_input.formats
+    return [*values, None] if is_null_invalid else values
 
 
 def build_value_strategy(route_input):

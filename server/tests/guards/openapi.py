@@ -33,7 +33,8 @@ def iterate_schemas(schema):
         yield from iterate_schemas(alternative)
 
 
-def list_route_inputs(route_name):
+def list_route_inputs(route_name, body=None):
+    """If the request body is a tagged union, `body` selects one of its members."""
     operation = OPERATIONS[route_name]
     inputs = [
         _build_input(parameter["in"], parameter["name"], parameter["schema"])
@@ -42,7 +43,9 @@ def list_route_inputs(route_name):
     ]
     json_content = operation.get("requestBody", {}).get("content", {}).get("application/json", {})
     for schema in iterate_schemas(json_content.get("schema", {})):
-        inputs += [_build_input("body", *item) for item in schema.get("properties", {}).items()]
+        properties = schema.get("properties", {})
+        if all(properties.get(name, {}).get("const", value) == value for name, value in (body or {}).items()):
+            inputs += [_build_input("body", *item) for item in properties.items()]
     return list(dict.fromkeys(inputs))
 
 

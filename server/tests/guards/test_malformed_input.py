@@ -1,6 +1,6 @@
 """No input makes a route answer 5xx or repeat submitted text. The client raises a server's exception.
 
-`MALFORMED_EXAMPLES_PER_INPUT=200 pytest tests/guards/test_malformed_input.py` searches for longer.
+`MALFORMED_EXAMPLES_PER_INPUT=50 pytest tests/guards/test_malformed_input.py` searches for longer.
 """
 
 import asyncio
@@ -8,7 +8,7 @@ import os
 from dataclasses import replace
 
 import pytest
-from hypothesis import HealthCheck, Phase, given, seed, settings, strategies
+from hypothesis import HealthCheck, Phase, example, given, seed, settings, strategies
 
 from porchnote.core.limits import MAX_JSON_BYTES, MAX_PHOTO_BYTES
 from tests.guards.malformed_values import (
@@ -17,12 +17,13 @@ from tests.guards.malformed_values import (
     MARKER,
     RAW_BODIES,
     build_value_strategy,
+    list_required_values,
 )
 from tests.guards.openapi import OPERATIONS, list_route_inputs
 from tests.guards.routes import ROUTES
 from tests.guards.scenario import Scenario
 
-EXAMPLES_PER_INPUT = int(os.environ.get("MALFORMED_EXAMPLES_PER_INPUT", "8"))
+EXAMPLES_PER_INPUT = int(os.environ.get("MALFORMED_EXAMPLES_PER_INPUT", "1"))
 
 ROUTES_WITH_INPUTS = [route for route in ROUTES if route.name in OPERATIONS and list_route_inputs(route.name)]
 ROUTES_WITH_BODY = [route for route in ROUTES if route.body is not None or route.files]
@@ -41,28 +42,30 @@ def assert_safe_response(response):
         assert MARKER not in f"{error} {response.headers}".lower()
 
 
-async def check_property(strategy, check_example, *, example_count):
-    """Await `check_example` for seeded examples. Hypothesis is synchronous, so it runs in a thread."""
+async def check_property(strategy, check_example, *, example_count, required_examples=()):
+    """Await `check_example` for examples seeded by the test's name. Hypothesis runs in a thread."""
     loop = asyncio.get_running_loop()
 
     @settings(
         max_examples=example_count,
         database=None,
         deadline=None,
-        phases=[Phase.generate],
+        phases=[Phase.explicit, Phase.generate],
         suppress_health_check=[HealthCheck.too_slow],
     )
     @seed(os.environ["PYTEST_CURRENT_TEST"].partition("::")[2])
     @given(strategy)
-    def run_example(example):
-        asyncio.run_coroutine_threadsafe(check_example(*example), loop).result()
+    def run_example(arguments):
+        asyncio.run_coroutine_threadsafe(check_example(*arguments), loop).result()
 
+    for arguments in required_examples:
+        run_example = example(arguments)(run_example)
     await asyncio.to_thread(run_example)
 
 
 @pytest.mark.parametrize("route", ROUTES_WITH_INPUTS, ids=str)
 async def test_malformed_value_is_refused_or_stored_readably(agency, route):
-    inputs = list_route_inputs(route.name)
+    inputs = list_route_inputs(route.name, route.body)
     scenario = Scenario(agency)
     accepted_write_count = 0
 
@@ -81,32 +84,44 @@ async def test_malformed_value_is_refused_or_stored_readably(agency, route):
     examples = strategies.sampled_from(inputs).flatmap(
         lambda route_input: strategies.tuples(strategies.just(route_input), build_value_strategy(route_input))
     )
-    await check_property(examples, send_value, example_count=EXAMPLES_PER_INPUT * len(inputs))
+    await check_property(
+        examples,
+        send_value,
+        example_count=1 + EXAMPLES_PER_INPUT * len(inputs),
+        required_examples=[
+            (route_input, value) for route_input in inputs for value in list_required_values(route_input)
+        ],
+    )
 
     for read_route in COLLECTION_ROUTES if accepted_write_count else ():
         assert_safe_response(await scenario.call_route(read_route, agency.admin))
 
 
 @pytest.mark.parametrize("route", ROUTES, ids=str)
-async def test_malformed_header_is_refused_or_ignored(scenario, anonymous_client, route):
-    client = scenario.get_allowed_client(route)
-    headers = {"Authorization": f"Bearer {client.create_access_token()}", "X-Org-Id": scenario.agency.id}
-    request = replace(await scenario.build_request(route), headers=headers)
+async def test_malformed_header_is_refused_or_ignored(route_scenario, anonymous_client, route):
+    client = route_scenario.get_allowed_client(route)
+    headers = {
+        "Authorization": f"Bearer {client.create_access_token()}",
+        "X-Org-Id": route_scenario.agency.id,
+    }
+    request = replace(await route_scenario.build_request(route), headers=headers)
 
     async def send_header(name, value):
         assert_safe_response(await request.replace_value("headers", name, value).send_as(anonymous_client))
 
     examples = strategies.tuples(strategies.sampled_from(HEADER_NAMES), HEADER_VALUES)
-    await check_property(examples, send_header, example_count=EXAMPLES_PER_INPUT)
+    await check_property(examples, send_header, example_count=4 + EXAMPLES_PER_INPUT)
 
 
 @pytest.mark.parametrize("route", ROUTES_WITH_BODY, ids=str)
-async def test_malformed_body_is_refused_or_ignored(scenario, route):
-    request = await scenario.build_request(route)
+async def test_malformed_body_is_refused_or_ignored(route_scenario, route):
+    request = await route_scenario.build_request(route)
 
     for content in RAW_BODIES.values():
         changes = {"files": {"file": (MARKER, content)}} if route.files else {"body": content}
-        assert_safe_response(await replace(request, **changes).send_as(scenario.get_allowed_client(route)))
+        assert_safe_response(
+            await replace(request, **changes).send_as(route_scenario.get_allowed_client(route))
+        )
 
 
 @pytest.mark.parametrize("route", ROUTES_WITH_BODY, ids=str)

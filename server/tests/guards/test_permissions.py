@@ -56,12 +56,6 @@ async def signed_out_admin(shared_scenario):
     return client
 
 
-@pytest.fixture
-async def route_scenario(app, clock, shared_scenario, route):
-    """A scenario in which `route` may succeed: a new one if the route writes."""
-    return Scenario(await Agency.create(app, clock)) if route.audit_action else shared_scenario
-
-
 @pytest.mark.parametrize("route", PRIVATE_ROUTES, ids=str)
 async def test_request_without_a_token_gets_401(shared_scenario, anonymous_client, route):
     response = await shared_scenario.call_route(route, anonymous_client)
