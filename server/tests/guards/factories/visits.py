@@ -53,6 +53,11 @@ async def get_reason_code_id(scenario):
     return (await get_reason_code(scenario.agency))["id"]
 
 
+async def create_reason_code(scenario):
+    body = {"category": "edit", "name": f"Reason {uuid4().hex}"}
+    return parse_success(await scenario.agency.admin.post("/reason-codes", json=body))["id"]
+
+
 async def create_scheduled_visit(scenario):
     return (await _schedule_chart(scenario)).visit_id
 

@@ -6,6 +6,7 @@ from tests.guards.factories.visits import (
     create_cancelled_visit,
     create_conflict_note,
     create_open_visit,
+    create_reason_code,
     create_submitted_visit,
     get_reason_code_id,
     get_service_type_id,
@@ -67,7 +68,7 @@ ROUTES = [
         "PATCH /reason-codes/{reason_code_id}",
         Access.ADMIN,
         audit_action="reason_code_updated",
-        path={"reason_code_id": get_reason_code_id},
+        path={"reason_code_id": create_reason_code},
         body={"stateCode": "208"},
     ),
 ]
