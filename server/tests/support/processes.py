@@ -21,6 +21,13 @@ def is_port_open(port):
         return client.connect_ex(("127.0.0.1", port)) == 0
 
 
+def run_command(*command, **options):
+    """Return the output of `command`, which must succeed. `options` are those of `subprocess.run`."""
+    result = subprocess.run(command, stdout=subprocess.PIPE, stderr=subprocess.STDOUT, text=True, **options)
+    assert result.returncode == 0, result.stdout
+    return result.stdout
+
+
 async def wait_until(predicate, description):
     deadline = time.monotonic() + TIMEOUT_SECONDS
     while not predicate():
