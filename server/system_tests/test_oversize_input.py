@@ -60,7 +60,7 @@ def measure_request(installation, record_property):
 
 
 async def stream_body(client, method, path, headers, prefix):
-    """Send `BODY_MEGABYTES` until the server answers, and return the status. httpx would send it all first."""
+    """Send `BODY_MEGABYTES` until the server answers, and return the status. httpx would send it all."""
     reader, writer = await asyncio.open_connection(client.base_url.host, client.base_url.port)
     header_lines = "".join(f"{name}: {value}\r\n" for name, value in {**client.headers, **headers}.items())
     writer.write(f"{method} {path} HTTP/1.1\r\nHost: test\r\n{header_lines}\r\n".encode())

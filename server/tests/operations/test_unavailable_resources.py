@@ -1,3 +1,4 @@
+import asyncio
 import os
 import tempfile
 from contextlib import asynccontextmanager
@@ -9,8 +10,12 @@ from sqlalchemy import func, select, text
 from porchnote.auth.dependencies import PublicContext
 from porchnote.core import database
 from porchnote.core.compiled_statement import CompiledStatement
+from porchnote.core.database import POOL_SIZE
 from porchnote.main import create_app
+from porchnote.photos import service as photo_service
+from porchnote.photos.router import MAX_CONCURRENT_UPLOADS
 from porchnote.photos.storage import PhotoSize, get_photo_path, write_photo_files
+from tests.support.processes import wait_until
 from tests.support.server import ApiClient
 from tests.support.smtp import reserve_closed_port
 
@@ -30,6 +35,10 @@ async def open_client(settings, use_session=None):
 
     async with app.router.lifespan_context(app):
         yield ApiClient(app)
+
+
+async def upload_file(chart, content):
+    return await chart.client.put(f"/visits/{chart.visit_id}/photos/{uuid4()}", files={"file": content})
 
 
 def get_status_and_code(response):
@@ -89,11 +98,29 @@ async def test_connection_closed_while_idle_fails_no_request(settings):
 async def test_upload_that_cannot_be_spooled_answers_503(open_chart, monkeypatch, tmp_path):
     monkeypatch.setattr(tempfile, "tempdir", str(tmp_path / "missing"))
 
-    response = await open_chart.client.put(
-        f"/visits/{open_chart.visit_id}/photos/{uuid4()}", files={"file": os.urandom(2 * 1024 * 1024)}
-    )
+    response = await upload_file(open_chart, os.urandom(2 * 1024 * 1024))
 
     assert get_status_and_code(response) == (503, "storage_unavailable")
+
+
+async def test_uploads_waiting_for_the_decoder_do_not_block_charting(open_chart, monkeypatch):
+    waiting_files = []
+    is_decoder_free = asyncio.Event()
+
+    async def wait_for_decoder(file):
+        waiting_files.append(file)
+        await is_decoder_free.wait()
+        return {}
+
+    monkeypatch.setattr(photo_service, "convert_image", wait_for_decoder)
+    uploads = asyncio.gather(*(upload_file(open_chart, b"photo") for _ in range(2 * POOL_SIZE)))
+    await wait_until(lambda: len(waiting_files) >= MAX_CONCURRENT_UPLOADS, "the uploads")
+
+    response = await open_chart.create_note()
+
+    is_decoder_free.set()
+    await uploads
+    assert response.is_success
 
 
 async def test_failed_thumbnail_write_removes_the_full_size_file(settings):
