@@ -24,6 +24,7 @@ const DEVICE_LIBRARIES = [
   'react-native-get-random-values',
   'react-native-image-picker',
   'react-native-maps',
+  'react-native-permissions',
   'react-native-share',
 ].map(name => ({ name, message: 'Use AppServices.' }));
 
@@ -38,6 +39,16 @@ const ICON_ROOT = {
   message:
     'Import lucide-react-native/icons/<name>: the root import bundles every icon.',
 };
+
+/** luxon reads these with `formatToParts`, which Hermes gets wrong on iOS. */
+const DATE_PART_NAMES = [
+  'monthLong',
+  'monthShort',
+  'offsetNameLong',
+  'offsetNameShort',
+  'weekdayLong',
+  'weekdayShort',
+].map(property => ({ property, message: 'Use useDateFormat.' }));
 
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 
@@ -99,6 +110,8 @@ module.exports = {
         ],
         'no-restricted-properties': [
           'error',
+          ...DATE_PART_NAMES,
+          { property: 'formatRange', message: HERMES_MESSAGE },
           { property: 'toSorted', message: HERMES_MESSAGE },
           { property: 'toRelative', message: HERMES_MESSAGE },
           { object: 'Object', property: 'groupBy', message: HERMES_MESSAGE },

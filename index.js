@@ -5,9 +5,10 @@ import 'intl-pluralrules';
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
+import { PickerSheet } from './src/components/form/PickerSheet';
 import { createNativeServices } from './src/services/native/createNativeServices';
 
-const services = createNativeServices();
+const services = createNativeServices(PickerSheet);
 
 function PhoneApp() {
   return <App services={services} />;

@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 import type { PushGateway } from './push';
 
 export type Unsubscribe = () => void;
@@ -126,6 +126,15 @@ export interface DatePickerProps {
   cancelLabel: string;
   onConfirm(value: string): void;
   onCancel(): void;
+}
+
+/** A sheet around a picker that has no dialog of its own. */
+export interface PickerSheetProps {
+  title: string;
+  confirmLabel: string;
+  onConfirm(): void;
+  onCancel(): void;
+  children: ReactNode;
 }
 
 /** A map that fills its parent. */

@@ -1,31 +1,39 @@
+import { MainBundlePath } from '@dr.pogodin/react-native-fs';
 import NetInfo from '@react-native-community/netinfo';
-import { Alert, AppState, Linking, Platform } from 'react-native';
+import type { ComponentType } from 'react';
+import { AppState, Platform } from 'react-native';
 import EncryptedStorage from 'react-native-encrypted-storage';
-import type { AppServices } from '../types';
+import tileset from '../../../assets/map-tiles/tileset.json';
+import type { AppServices, PickerSheetProps } from '../types';
 import { createWebSocketPushGateway } from '../webSocketPushGateway';
-import { nativeCamera } from './camera';
+import { readAppConfig } from './appConfig';
+import { createNativeCamera } from './camera';
+import { createCrashReporter } from './crashReporter';
+import { nativeDialogs } from './dialogs';
+import { nativeExternalApps } from './externalApps';
 import { nativeFileStore } from './fileStore';
-import { nativeLocationProvider } from './locationProvider';
-import { NativeDatePicker } from './NativeDatePicker';
+import { createNativeLocationProvider } from './locationProvider';
+import { createNativeDatePicker } from './NativeDatePicker';
+import { createNativeMapView } from './NativeMapView';
 import { nativeSharing } from './sharing';
 
-export function createNativeServices(): AppServices {
-  const apiBaseUrl = process.env.PORCHNOTE_API_URL ?? 'http://localhost:8000';
+export function createNativeServices(
+  PickerSheet: ComponentType<PickerSheetProps>,
+): AppServices {
+  const crashReporter = createCrashReporter(process.env.PORCHNOTE_SENTRY_DSN);
+  const config = readAppConfig();
+  // NetInfo would poll a Google address. The app's own requests show whether the server is reachable.
   NetInfo.configure({
-    reachabilityUrl: `${apiBaseUrl}/health`,
-    reachabilityMethod: 'GET',
-    reachabilityTest: async response => response.ok,
+    reachabilityUrl: `${config.apiBaseUrl}/health`,
+    reachabilityShouldRun: () => false,
   });
+
   return {
-    config: {
-      apiBaseUrl,
-      deviceName: `${Platform.OS} ${Platform.Version}`,
-      languageTag: Intl.DateTimeFormat().resolvedOptions().locale,
-    },
+    config,
     fetch: (url, init) => fetch(url, init),
     clock: { getTimeMs: Date.now, getMonotonicTimeMs: () => performance.now() },
-    location: nativeLocationProvider,
-    camera: nativeCamera,
+    location: createNativeLocationProvider(),
+    camera: createNativeCamera(crashReporter),
     secureStorage: {
       getItem: async key => (await EncryptedStorage.getItem(key)) ?? null,
       setItem: (key, value) => EncryptedStorage.setItem(key, value),
@@ -46,49 +54,17 @@ export function createNativeServices(): AppServices {
         return () => subscription.remove();
       },
     },
-    push: createWebSocketPushGateway(apiBaseUrl),
-    crashReporter: { reportError: error => console.error(error) },
-    dialogs: {
-      requestConfirmation: ({
-        title,
-        message,
-        confirmLabel,
-        cancelLabel,
-        isDestructive,
-      }) =>
-        new Promise(resolve =>
-          Alert.alert(
-            title,
-            message,
-            [
-              {
-                text: cancelLabel,
-                style: 'cancel',
-                onPress: () => resolve(false),
-              },
-              {
-                text: confirmLabel,
-                style: isDestructive ? 'destructive' : 'default',
-                onPress: () => resolve(true),
-              },
-            ],
-            { cancelable: true, onDismiss: () => resolve(false) },
-          ),
-        ),
-    },
+    push: createWebSocketPushGateway(config.apiBaseUrl),
+    crashReporter,
+    dialogs: nativeDialogs,
     sharing: nativeSharing,
-    externalApps: {
-      openDirections: address =>
-        Linking.openURL(
-          `${Platform.OS === 'ios' ? 'maps://?daddr=' : 'geo:0,0?q='}${encodeURIComponent(address)}`,
-        ),
-      openDialer: phoneNumber =>
-        Linking.openURL(
-          `tel:${phoneNumber.replace('x', ',').replace(/[^\d+,]/g, '')}`,
-        ),
-      openSettings: () => Linking.openSettings(),
-    },
-    DatePicker: NativeDatePicker,
-    MapView: null,
+    externalApps: nativeExternalApps,
+    DatePicker: createNativeDatePicker(PickerSheet),
+    MapView: createNativeMapView({
+      tileset,
+      tileDirectory:
+        Platform.OS === 'ios' ? `${MainBundlePath}/map-tiles` : 'map-tiles',
+      hasGoogleMapsKey: !!process.env.PORCHNOTE_GOOGLE_MAPS_API_KEY,
+    }),
   };
 }
