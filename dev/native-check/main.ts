@@ -5,7 +5,8 @@ import {
   findAutolinkingErrors,
   listNativeLibraries,
 } from './autolinkingChecks';
-import { findDevelopmentModules } from './bundleChecks';
+import { findBundleErrors } from './bundleChecks';
+import { PROJECT_CHECKS } from './projectChecks';
 import {
   buildReleaseBundle,
   compileBytecode,
@@ -16,6 +17,9 @@ import {
   readAutolinkingConfig,
   runCodegen,
 } from './toolchain';
+
+/** Bundles are only inspected, so nothing connects to this address. */
+const API_URL = 'https://api.invalid';
 
 function reportResult(checkName: string, errors: string[] = []): void {
   console.log(`${errors.length === 0 ? 'PASS' : 'FAIL'} ${checkName}`);
@@ -30,9 +34,9 @@ async function checkReleaseBundle(
   outputDirectory: string,
 ): Promise<void> {
   const bundle = await buildReleaseBundle(platform, outputDirectory, {
-    PORCHNOTE_API_URL: 'https://api.invalid',
+    PORCHNOTE_API_URL: API_URL,
   });
-  reportResult(`${platform} release bundle`, findDevelopmentModules(bundle));
+  reportResult(`${platform} release bundle`, findBundleErrors(bundle, API_URL));
 
   const compilerPath = findHermesCompiler();
   if (compilerPath) {
@@ -45,7 +49,21 @@ async function checkReleaseBundle(
   }
 }
 
+async function checkCleartextRefusal(outputDirectory: string): Promise<void> {
+  const errors = await buildReleaseBundle('android', outputDirectory, {
+    PORCHNOTE_API_URL: 'http://api.invalid',
+  }).then(
+    () => ['Metro built a release with an http:// address'],
+    ({ message }: Error) =>
+      message.includes('needs an https:// address') ? [] : [message],
+  );
+  reportResult('release refuses a cleartext address', errors);
+}
+
 async function runChecks(): Promise<void> {
+  for (const [checkName, findErrors] of Object.entries(PROJECT_CHECKS)) {
+    reportResult(checkName, findErrors(process.cwd()));
+  }
   const outputDirectory = await mkdtemp(join(tmpdir(), 'porchnote-native-'));
   try {
     reportResult(
@@ -57,6 +75,7 @@ async function runChecks(): Promise<void> {
     );
     await runCodegen(outputDirectory);
     reportResult('codegen');
+    await checkCleartextRefusal(outputDirectory);
     for (const platform of PLATFORMS) {
       await checkReleaseBundle(platform, outputDirectory);
     }
