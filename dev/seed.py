@@ -3,6 +3,8 @@
 import asyncio
 import os
 
+import typer
+
 from dev.seeding.demo_database import seed_database
 from porchnote.core.logs import configure_logging
 from porchnote.core.runtime import get_utc_time
@@ -18,4 +20,4 @@ def main() -> None:
 
 
 if __name__ == "__main__":
-    main()
+    typer.run(main)

@@ -60,13 +60,15 @@ class Agency:
 async def ensure_agency(app: FastAPI, clock: SeedClock, demo: DemoAgency, time_zone: str) -> Agency:
     """Set `clock` to `HISTORY_PERIOD` before the current time first. `time_zone` is for a new agency."""
     founder = UserClient(app, demo.admin)
-    organisation = await founder.send_request(
-        "POST",
-        "/orgs",
-        {"name": demo.name, "timeZone": time_zone},
-        headers={"Idempotency-Key": str(derive_uuid(demo.name))},
+    organisation = await founder.write_once(
+        "POST", "/orgs", {"name": demo.name, "timeZone": "America/New_York"}
     )
-    clock.now = datetime.fromisoformat(organisation["createdAt"])
+    created_at = datetime.fromisoformat(organisation["createdAt"])
+    if created_at == clock.now:
+        # A replay needs the same body, so the request above cannot carry `time_zone`.
+        founder.org_id = organisation["id"]
+        organisation = await founder.send_request("PATCH", f"/orgs/{founder.org_id}", {"timeZone": time_zone})
+    clock.now = created_at
     agency = Agency(
         id=organisation["id"],
         demo=demo,

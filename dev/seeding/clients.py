@@ -60,7 +60,7 @@ class UserClient:
             response = await client.request(method, path, json=body, params=query, headers=headers)
         if not response.is_success:
             raise SeedRequestError(f"{method} {path} as {self.email} returned {response.text}")
-        return response.json()
+        return response.json() if response.content else None
 
     async def write_once(self, method: str, path: str, body: Json) -> Any:
         """Send a write that a later run replays: it then changes nothing and returns the current record."""

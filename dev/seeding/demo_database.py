@@ -10,7 +10,8 @@ from dev.seeding.agency import HISTORY_PERIOD, ensure_agency
 from dev.seeding.clients import SeedClock, SeedRequestError, ensure_users
 from dev.seeding.current_visits import schedule_current_visits
 from dev.seeding.demo_data import DEMO_AGENCIES, DemoAgency
-from dev.seeding.history import approve_old_charts, simulate_past_visits
+from dev.seeding.export_settings import ensure_export_settings
+from dev.seeding.history import approve_old_charts, confirm_old_travel, simulate_past_visits
 from porchnote.core.outbox import OutboxMessage
 from porchnote.core.runtime import Runtime
 from porchnote.core.settings import Settings
@@ -40,11 +41,13 @@ async def _seed_agency(
 ) -> None:
     clock.now = now - HISTORY_PERIOD
     agency = await ensure_agency(app, clock, demo, time_zone)
+    await ensure_export_settings(agency)
     clock.now = now
     await run_for_organisation(app.state.runtime, extend_visit_series, UUID(agency.id))
     await schedule_current_visits(agency, now)
     await simulate_past_visits(agency, now)
     await approve_old_charts(agency, now)
+    await confirm_old_travel(agency)
 
     clock.now = now - timedelta(days=1)
     for client in agency.clients_by_uid.values():

@@ -2,7 +2,7 @@
 
 from datetime import datetime, timedelta
 
-from dev.seeding.agency import Agency
+from dev.seeding.agency import HISTORY_PERIOD, Agency
 from dev.seeding.demo_data import Json, Scenario
 from dev.seeding.scenarios import OFFICE_DELAY, SIMULATIONS_BY_KIND
 from dev.seeding.simulated_visit import MAX_DELAY, SimulatedVisit
@@ -41,6 +41,15 @@ async def approve_old_charts(agency: Agency, now: datetime) -> None:
             simulation = SimulatedVisit(agency, visit)
             if simulation.scheduled_end + APPROVAL_DELAY <= now and visit["submissionCount"] == 1:
                 await simulation.send_manager_request("approve", {}, APPROVAL_DELAY)
+
+
+async def confirm_old_travel(agency: Agency) -> None:
+    """Confirm the travel time of the workweeks that had ended by the first run."""
+    agency.clock.now = agency.first_run_time
+    first_run_date = agency.first_run_time.astimezone(agency.time_zone).date()
+    for week_count in range(1, HISTORY_PERIOD // timedelta(weeks=1) + 1):
+        week_date = first_run_date - timedelta(weeks=week_count)
+        await agency.manager.write_once("POST", "/travel-confirmations", {"date": week_date.isoformat()})
 
 
 def _has_exception(visit: Json, *, is_acknowledged: bool) -> bool:

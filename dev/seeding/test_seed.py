@@ -78,3 +78,21 @@ async def test_history_has_one_visit_with_status(manager, status):
 @pytest.mark.parametrize(("path", "expected_count"), [("/patients", 6), ("/referrals", 3), ("/tasks", 4)])
 async def test_records_are_created_once(manager, path, expected_count):
     assert len(await manager.list_items(path)) == expected_count
+
+
+async def test_state_export_rejects_no_record(manager, now):
+    admin = UserClient(manager.app, "alice@example.com", manager.org_id)
+    period = {"startDate": str(now.date() - timedelta(days=28)), "endDate": str(now.date())}
+
+    check = await admin.send_request("POST", "/state-exports/check", {"fileFormat": "sandata", **period})
+
+    assert check["items"] == []
+    assert check["summary"]["visitCounts"]["ready"] > 0
+
+
+async def test_payroll_export_has_its_identifiers(manager, now):
+    last_week_date = str(now.date() - timedelta(weeks=1))
+
+    check = await manager.send_request("GET", "/payroll/check", query={"date": last_week_date})
+
+    assert (check["isCompanyCodeMissing"], check["missingPayrollNumbers"]) == (False, [])
