@@ -10,6 +10,9 @@ import { FakeMapView } from './services/FakeMapView';
 import { FakePush } from './services/FakePush';
 import { createBrowserStorage } from './services/keyValueStorage';
 
+/** Defined in vite.config.mts. The in-memory API has no WebSocket. */
+declare const __HAS_WEBSOCKET__: boolean;
+
 const config = {
   apiBaseUrl: `${window.location.origin}/api`,
   deviceName: 'Browser preview',
@@ -18,7 +21,9 @@ const config = {
 const storagePrefix =
   new URLSearchParams(window.location.search).get('storagePrefix') ?? '';
 const device = new FakeDevice(createBrowserStorage(storagePrefix));
-const push = new FakePush(createWebSocketPushGateway(config.apiBaseUrl));
+const push = new FakePush(
+  __HAS_WEBSOCKET__ ? createWebSocketPushGateway(config.apiBaseUrl) : undefined,
+);
 
 const services: AppServices = {
   ...device.createServices(config, (url, init) => fetch(url, init)),

@@ -7,12 +7,19 @@ export default defineConfig(({ mode }) => ({
   root: import.meta.dirname,
   cacheDir: '../.dev-data/vite',
   clearScreen: false,
-  define: { global: 'globalThis', __DEV__: String(mode === 'development') },
+  define: {
+    global: 'globalThis',
+    __HAS_WEBSOCKET__: String(process.env.PREVIEW_WEBSOCKET !== 'off'),
+    __DEV__: String(mode === 'development'),
+  },
   resolve: {
     alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
     extensions,
   },
-  optimizeDeps: { rolldownOptions: { resolve: { extensions } } },
+  optimizeDeps: {
+    entries: ['index.html', 'phone.html'],
+    rolldownOptions: { resolve: { extensions } },
+  },
   build: {
     minify: false,
     reportCompressedSize: false,

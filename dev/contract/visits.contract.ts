@@ -131,6 +131,24 @@ testOnBothServers(test => {
     );
   });
 
+  test('the dashboard has the late visits and those in progress', async agency => {
+    const lateVisit = await agency.createVisit({
+      scheduledStart: formatTimeFromNow(-20),
+    });
+    const startedVisit = await createVisitInProgress(agency);
+
+    const dashboard = await requireData(agency.manager.api.GET('/dashboard'));
+
+    assert.deepEqual(
+      dashboard.lateVisits.map(({ id }) => id),
+      [lateVisit.id],
+    );
+    assert.deepEqual(
+      dashboard.inProgressVisits.map(({ id }) => id),
+      [startedVisit.id],
+    );
+  });
+
   test('a pending task blocks the clock-out', async agency => {
     const visit = await createVisitInProgress(agency);
 

@@ -11,6 +11,7 @@ import { agencyTaskRoutes } from './routes/agencyTasks';
 import { auditRoutes } from './routes/audit';
 import { authRoutes } from './routes/auth';
 import { chartingRoutes } from './routes/charting';
+import { dashboardRoutes } from './routes/dashboard';
 import { notificationRoutes } from './routes/notifications';
 import { organisationRoutes } from './routes/organisations';
 import { patientRoutes } from './routes/patients';
@@ -24,6 +25,7 @@ const TENANT_ROUTES = [
   agencyTaskRoutes,
   auditRoutes,
   chartingRoutes,
+  dashboardRoutes,
   notificationRoutes,
   patientRoutes,
   photoRoutes,

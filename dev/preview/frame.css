@@ -39,6 +39,7 @@ h1 {
 
 fieldset {
   display: grid;
+  grid-template-columns: minmax(0, 1fr);
   gap: 10px;
   min-width: 0;
   margin: 0;

@@ -1,7 +1,12 @@
 /** `npm run dev`: prepares the development database and starts every process. */
 import { ensureDatabase } from '../stack/database';
 import { checkPrerequisites, exitWithMessage } from '../stack/prerequisites';
-import { PYTHON_PATH, runProcess, SERVER_CLI_PATH } from '../stack/processes';
+import {
+  PYTHON_PATH,
+  runProcess,
+  SERVER_CLI_PATH,
+  startProcess,
+} from '../stack/processes';
 import { buildServerEnvironment } from '../stack/serverEnvironment';
 import { startSmtpSink } from '../stack/smtpSink';
 import { API_PORT, checkPorts, runDevProcesses } from './devProcesses';
@@ -25,14 +30,14 @@ async function main(): Promise<void> {
   await runProcess(SERVER_CLI_PATH, ['migrate'], environment);
   await runProcess(PYTHON_PATH, ['-m', 'dev.seed'], environment);
 
-  await runDevProcesses([
-    {
-      name: 'api',
-      command: `${SERVER_CLI_PATH} serve --port ${API_PORT}`,
-      env: environment,
-    },
-    { name: 'worker', command: `${SERVER_CLI_PATH} worker`, env: environment },
-  ]);
+  await runDevProcesses({
+    API: startProcess(
+      SERVER_CLI_PATH,
+      ['serve', `--port=${API_PORT}`],
+      environment,
+    ),
+    worker: startProcess(SERVER_CLI_PATH, ['worker'], environment),
+  });
   stopSink();
 }
 

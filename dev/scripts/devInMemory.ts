@@ -7,13 +7,13 @@ async function main(): Promise<void> {
   await checkPorts();
   const { server, stopServer } = await startInMemoryServer({
     port: API_PORT,
-    onUnknownRoute: message => console.warn(`[api] ${message}`),
+    onUnknownRoute: console.warn,
   });
   loadDemoData(server.database, process.env.DEMO_TIME_ZONE);
   console.log(
-    `[api] The in-memory API covers the caregiver's flow. Most manager screens need "npm run dev".`,
+    `The in-memory API covers the caregiver's flow. Hours, scheduling, QA and exports need "npm run dev".`,
   );
-  await runDevProcesses([]);
+  await runDevProcesses({}, { PREVIEW_WEBSOCKET: 'off' });
   await stopServer();
 }
 

@@ -1,9 +1,18 @@
 /** What `npm run dev` and `npm run dev:in-memory` share. */
+import type { ChildProcess } from 'node:child_process';
 import { setTimeout as waitForMs } from 'node:timers/promises';
-import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
 import { DEMO_PASSWORD, TEST_LOGINS } from '../demo/demoData';
-import { checkPortIsFree, exitWithMessage } from '../stack/prerequisites';
-import { isUrlAvailable } from '../stack/processes';
+import { checkPortIsFree } from '../stack/prerequisites';
+import {
+  type Environment,
+  isUrlAvailable,
+  startProcess,
+  stopProcess,
+  VITE_PATH,
+} from '../stack/processes';
+
+const REACT_NATIVE_CLI_PATH = 'node_modules/.bin/react-native';
+const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
 export const API_PORT = 8000;
 const METRO_PORT = 8081;
@@ -12,18 +21,6 @@ const PREVIEW_PORT = 5173;
 const API_URL = `http://127.0.0.1:${API_PORT}`;
 const METRO_URL = `http://localhost:${METRO_PORT}`;
 const PREVIEW_URL = `http://127.0.0.1:${PREVIEW_PORT}`;
-
-const APP_COMMANDS = [
-  {
-    name: 'metro',
-    command: `react-native start --no-interactive --port ${METRO_PORT}`,
-  },
-  {
-    name: 'preview',
-    command: `vite --config dev/vite.config.mts --logLevel warn --port ${PREVIEW_PORT}`,
-    env: { PORCHNOTE_API_URL: API_URL },
-  },
-];
 
 export async function checkPorts(): Promise<void> {
   await checkPortIsFree(API_PORT, 'the API');
@@ -50,15 +47,50 @@ ${loginLines.join('\n')}
 `);
 }
 
-/** Runs Metro, the preview and `serverCommands` until Ctrl-C, or until one of them exits. */
+function startAppProcesses(
+  previewEnvironment: Environment,
+): Record<string, ChildProcess> {
+  return {
+    Metro: startProcess(
+      REACT_NATIVE_CLI_PATH,
+      ['start', '--no-interactive', `--port=${METRO_PORT}`],
+      {},
+    ),
+    preview: startProcess(
+      VITE_PATH,
+      [
+        '--config=dev/vite.config.mts',
+        '--logLevel=warn',
+        `--port=${PREVIEW_PORT}`,
+      ],
+      { PORCHNOTE_API_URL: API_URL, ...previewEnvironment },
+    ),
+  };
+}
+
+/** Starts Metro and the preview. Stops them and `serverProcesses` on a signal, or when one of them exits. */
 export async function runDevProcesses(
-  serverCommands: ConcurrentlyCommandInput[],
+  serverProcesses: Record<string, ChildProcess>,
+  previewEnvironment: Environment = {},
 ): Promise<void> {
-  const { result } = concurrently([...serverCommands, ...APP_COMMANDS], {
-    killOthersOn: ['failure', 'success'],
-  });
+  const processesByName = {
+    ...serverProcesses,
+    ...startAppProcesses(previewEnvironment),
+  };
   printAddressesWhenReady();
-  await result.catch(() =>
-    exitWithMessage('A development process exited; see its output above.'),
-  );
+  const exitedProcessName = await new Promise<string | null>(resolve => {
+    for (const signal of STOP_SIGNALS) {
+      process.on(signal, () => resolve(null));
+    }
+    for (const [name, child] of Object.entries(processesByName)) {
+      child.once('exit', () => resolve(name));
+    }
+  });
+  await Promise.all(Object.values(processesByName).map(stopProcess));
+  if (exitedProcessName) {
+    console.error(
+      `The ${exitedProcessName} process exited; see its output above.`,
+    );
+    process.exitCode = 1;
+  }
 }

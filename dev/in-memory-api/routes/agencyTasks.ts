@@ -29,7 +29,7 @@ export function addAgencyTask(
   return task;
 }
 
-function isTaskOverdue({ status, dueAt }: AgencyTask): boolean {
+export function isTaskOverdue({ status, dueAt }: AgencyTask): boolean {
   return status === 'open' && Date.parse(dueAt) < Date.now();
 }
 
