@@ -5,7 +5,7 @@ from uuid import UUID
 from sqlalchemy import func, select
 
 from porchnote.audit.models import AuditAction
-from porchnote.audit.service import record_audit_entry
+from porchnote.audit.service import ensure_read_is_audited, record_audit_entry
 from porchnote.core.context import TenantContext
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
@@ -53,14 +53,8 @@ async def search_patient_coverages(
 
 
 async def get_patient_coverage(context: TenantContext, patient_id: UUID) -> PatientCoverageResponse:
+    await ensure_read_is_audited(context, AuditAction.PATIENT_VIEWED, Patient, patient_id)
     return PatientCoverageResponse.model_validate(await get_record(context, Patient, patient_id))
-
-
-async def read_patient_coverage(context: TenantContext, patient_id: UUID) -> PatientCoverageResponse:
-    """Return the coverage, and audit the read."""
-    patient = await get_record(context, Patient, patient_id)
-    record_audit_entry(context, AuditAction.PATIENT_VIEWED, patient)
-    return PatientCoverageResponse.model_validate(patient)
 
 
 async def update_patient_coverage(

@@ -64,7 +64,7 @@ async def search_patient_coverages(
 
 @router.get("/patient-coverages/{patient_id}")
 async def get_patient_coverage(patient_id: UUID, context: AdminContext) -> PatientCoverageResponse:
-    return await patient_coverage.read_patient_coverage(context, patient_id)
+    return await patient_coverage.get_patient_coverage(context, patient_id)
 
 
 @router.patch("/patient-coverages/{patient_id}")

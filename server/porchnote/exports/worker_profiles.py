@@ -57,8 +57,8 @@ async def search_worker_profiles(
         statement,
         page,
         schema=WorkerProfileResponse,
-        # With `org_id` first, a cursor from another organisation reveals nothing about that member's name.
-        sort_columns=(_WORKERS.c.org_id, _WORKERS.c.sort_name, _WORKERS.c.id),
+        sort_columns=(_WORKERS.c.sort_name, _WORKERS.c.id),
+        is_global_table=True,
     )
 
 

@@ -43,8 +43,7 @@ async def create_patient(context: TenantContext, patient_id: UUID, body: CreateP
 
 async def read_patient(context: RequestContext, patient_id: UUID) -> PatientResponse:
     """Check access, audit the read and return the patient."""
-    patient = await get_readable_patient(context, patient_id)
-    record_audit_entry(context, AuditAction.PATIENT_VIEWED, patient)
+    await get_readable_patient(context, patient_id)
     return await get_patient_detail(context, patient_id)
 
 

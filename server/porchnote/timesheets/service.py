@@ -76,7 +76,8 @@ async def list_timesheets(context: RequestContext, week: PayPeriod, page: PageRe
         select(CAREGIVERS).where(CAREGIVERS.c.org_id == context.org_id, or_(*conditions)),
         page,
         schema=TimesheetCaregiver,
-        sort_columns=(CAREGIVERS.c.org_id, CAREGIVERS.c.sort_name, CAREGIVERS.c.id),
+        sort_columns=(CAREGIVERS.c.sort_name, CAREGIVERS.c.id),
+        is_global_table=True,
     )
     worked_times = await load_worked_time(context, week, [item.caregiver_uid for item in caregivers.items])
     return TimesheetPage(

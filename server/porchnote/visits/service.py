@@ -4,8 +4,6 @@ from uuid import UUID
 
 from sqlalchemy import select
 
-from porchnote.audit.models import AuditAction
-from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import RequestContext, TenantContext
 from porchnote.core.records import build_access_error, lock_record
 from porchnote.patients.access import build_patient_access_filter
@@ -33,6 +31,5 @@ async def get_readable_visit(context: RequestContext, visit_id: UUID) -> Visit:
 
 async def read_visit(context: RequestContext, visit_id: UUID) -> VisitResponse:
     """Check access, audit the read and return the visit with its chart."""
-    visit = await get_readable_visit(context, visit_id)
-    record_audit_entry(context, AuditAction.CHART_VIEWED, visit)
+    await get_readable_visit(context, visit_id)
     return await get_visit_detail(context, visit_id)

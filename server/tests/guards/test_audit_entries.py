@@ -10,6 +10,7 @@ from tests.guards.routes import ROUTES
 
 RECORD_SCHEMA_NAMES = {
     "PatientResponse",
+    "PatientCoverageResponse",
     "ReferralResponse",
     "ClinicalRevisionResponse",
     "ClockInPositionResponse",

@@ -37,3 +37,17 @@ async def test_foreign_or_unknown_cursor_gives_an_empty_page(shared_scenario, gl
         response = await request.replace_value("query", "cursor", cursor).send_as(client)
 
         assert parse_success(response)["items"] == []
+
+
+@pytest.mark.parametrize("route", PAGED_ROUTES, ids=str)
+async def test_own_cursor_gives_the_following_rows(shared_scenario, route):
+    request = await shared_scenario.build_request(route)
+    client = shared_scenario.get_allowed_client(route)
+    expected_items = parse_success(await request.replace_value("query", "limit", 2).send_as(client))["items"]
+
+    request = request.replace_value("query", "limit", 1)
+    pages = [parse_success(await request.send_as(client))]
+    if cursor := pages[0]["nextCursor"]:
+        pages.append(parse_success(await request.replace_value("query", "cursor", cursor).send_as(client)))
+
+    assert [item for page in pages for item in page["items"]] == expected_items
