@@ -3,8 +3,9 @@ from contextlib import asynccontextmanager
 from uuid import uuid4
 
 import pytest
-from sqlalchemy import text
+from sqlalchemy import text, update
 
+from porchnote.visits.models import Visit
 from tests.support.adjustments import adjust_visit
 from tests.support.downloads import parse_csv
 from tests.support.qa import resubmit_chart, return_chart
@@ -158,3 +159,16 @@ async def test_edit_during_an_export_does_not_reach_the_file(agency, runtime):
         await update_coverage(agency, visit["patientId"], medicaidId=None)
 
     assert [row["Medicaid ID"] for row in parse_csv(await export_task)] == ["M1"]
+
+
+async def test_visit_revised_during_its_export_counts_as_changed(agency, runtime):
+    await work_visit(agency)
+
+    async def revise_visit(context):
+        await context.session.execute(update(Visit).values(version=Visit.version + 1))
+
+    async with pause_export(agency, runtime) as export_task:
+        await agency.run_job(revise_visit)
+    await export_task
+
+    assert (await check_export(agency, "csv"))["summary"]["visitCounts"]["changed"] == 1
