@@ -7,9 +7,9 @@ shows that cost: values and results get no type conversion, and pending ORM chan
 from typing import Any
 
 import asyncpg
-from sqlalchemy import ClauseElement, bindparam
+from sqlalchemy import BindParameter, ClauseElement, bindparam
 from sqlalchemy.dialects.postgresql import Insert, insert
-from sqlalchemy.dialects.postgresql.asyncpg import PGDialect_asyncpg
+from sqlalchemy.dialects.postgresql.asyncpg import PGCompiler_asyncpg, PGDialect_asyncpg
 from sqlalchemy.ext.asyncio import AsyncSession
 
 from porchnote.core.models import Base
@@ -17,20 +17,24 @@ from porchnote.core.models import Base
 _DIALECT = PGDialect_asyncpg(paramstyle="numeric_dollar")  # type: ignore[no-untyped-call]
 
 
+class _InlineConstantCompiler(PGCompiler_asyncpg):
+    """With a status or a LIMIT as a parameter, PostgreSQL would plan the statement again on each call."""
+
+    def visit_bindparam(self, bindparam: BindParameter[Any], *arguments: Any, **options: Any) -> Any:
+        options["literal_binds"] = not bindparam.required
+        return super().visit_bindparam(bindparam, *arguments, **options)  # type: ignore[no-untyped-call]
+
+
 class CompiledStatement:
     def __init__(self, statement: ClauseElement) -> None:
-        compiled = _DIALECT.statement_compiler(_DIALECT, statement)
+        compiled = _InlineConstantCompiler(_DIALECT, statement)
         self._sql = compiled.string
         self._parameter_names = compiled.positiontup or []
-        self._constants = {
-            name: bind.value for bind, name in compiled.bind_names.items() if not bind.required
-        }
 
     async def fetch_row(self, session: AsyncSession, /, **values: Any) -> asyncpg.Record:
         """Return the first row, or None. `values` are the statement's bind parameters."""
-        connection = await _get_driver_connection(session)
-        parameters = self._constants | values
-        return await connection.fetchrow(self._sql, *[parameters[name] for name in self._parameter_names])
+        connection = _get_driver_connection(session)
+        return await connection.fetchrow(self._sql, *[values[name] for name in self._parameter_names])
 
 
 def build_insert(model: type[Base]) -> Insert:
@@ -49,9 +53,8 @@ def get_insert_values(record: Base) -> dict[str, Any]:
     }
 
 
-async def _get_driver_connection(session: AsyncSession) -> asyncpg.Connection:
-    pooled_connection = await (await session.connection()).get_raw_connection()
-    connection: asyncpg.Connection = pooled_connection.driver_connection
+def _get_driver_connection(session: AsyncSession) -> asyncpg.Connection:
+    connection: asyncpg.Connection = session.sync_session.connection().connection.driver_connection
     # SQLAlchemy sends BEGIN with its first statement. Before that, asyncpg would commit at once.
     if not connection.is_in_transaction():
         raise RuntimeError("CompiledStatement needs a session that has already executed a statement")

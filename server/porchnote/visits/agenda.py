@@ -36,8 +36,13 @@ _IS_AGENDA_VISIT = and_(
             Visit.scheduled_start < bindparam("range_end"),
             Visit.scheduled_end > bindparam("range_start"),
         ),
-        # `actual_end` comes from the phone's clock, so it must not extend the access period.
-        and_(Visit.actual_end > bindparam("range_start"), Visit.scheduled_end >= bindparam("access_start")),
+        and_(
+            Visit.actual_end > bindparam("range_start"),
+            # Without an upper bound, PostgreSQL expects a third of the history and caches no plan.
+            Visit.actual_end < bindparam("range_end"),
+            # `actual_end` comes from the phone's clock, so it must not extend the access period.
+            Visit.scheduled_end >= bindparam("access_start"),
+        ),
         *(Visit.status == status for status in OPEN_CHART_STATUSES),
     ),
 )
@@ -76,7 +81,7 @@ _AUDIT_VALUES: dict[str, Expression] = {
     "entity": literal(Patient.__name__),
     "entity_id": Patient.id,
     "patient_id": Patient.id,
-    "changed_fields": literal([], AuditEntry.changed_fields.type),
+    "changed_fields": cast([], AuditEntry.changed_fields.type),
     "at": bindparam("now", type_=DateTime(timezone=True)),
     "device": bindparam("caller_device", type_=Text),
 }
