@@ -1,5 +1,6 @@
 """The FastAPI application."""
 
+import gc
 import os
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
@@ -19,6 +20,9 @@ from porchnote.core.schemas import ErrorResponse
 from porchnote.core.settings import Settings
 from porchnote.routers import ROUTERS
 
+# With Python's default of 700, most collections find only the live objects of requests in progress.
+GC_ALLOCATION_THRESHOLD = 20_000
+
 logger = structlog.get_logger()
 
 
@@ -27,7 +31,11 @@ def create_served_app() -> FastAPI:
     settings = Settings()
     configure_logging(settings.log_level)
     logger.info("api_starting", version=version("porchnote"), pid=os.getpid())
-    return create_app(settings)
+    app = create_app(settings)
+    # The objects created so far live as long as the process, so the garbage collector can skip them.
+    gc.freeze()
+    gc.set_threshold(GC_ALLOCATION_THRESHOLD)
+    return app
 
 
 def create_app(settings: Settings | None = None, clock: Clock = get_utc_time) -> FastAPI:
