@@ -2,6 +2,8 @@
 
 from collections.abc import Awaitable, Callable
 from dataclasses import dataclass
+from datetime import datetime
+from functools import partial
 from typing import Generic, TypeVar
 from uuid import UUID, uuid4
 
@@ -15,9 +17,12 @@ from porchnote.core.context import RequestContext
 from porchnote.core.errors import ConflictError, RuleError
 from porchnote.core.idempotency import Refusal, save_refusal
 from porchnote.core.operations import VisitOperationRequest
-from porchnote.core.records import build_access_error
+from porchnote.core.records import build_access_error, get_record
 from porchnote.evv.exceptions import refresh_evv_exceptions
 from porchnote.evv.models import EvvExceptionCode
+from porchnote.evv.schemas import EvvEventRequest
+from porchnote.evv.service import record_clock_in
+from porchnote.evv.statements import lock_visit_for_clock_in
 from porchnote.notifications.models import NotificationType
 from porchnote.notifications.service import notify_managers, publish_change
 from porchnote.visits.models import Visit
@@ -47,13 +52,28 @@ async def run_operation(
     """Return None if `operation` was applied, and the refusal if it was stored instead."""
     if context.is_replay:
         return context.receipt.refusal
+    return await _apply_or_store_operation(context, await lock_visit(context, visit_id), operation)
 
-    visit = await lock_visit(context, visit_id)
+
+async def run_clock_in(
+    context: RequestContext, visit_id: UUID, body: EvvEventRequest, device_sent_at: datetime | None
+) -> Refusal | None:
+    """As `run_operation`, with one statement that locks the visit and reads the patient's coordinates."""
+    if context.is_replay:
+        return context.receipt.refusal
+    visit, home = await lock_visit_for_clock_in(context.session, visit_id)
+    apply = partial(record_clock_in, home=home, device_sent_at=device_sent_at)
+    return await _apply_or_store_operation(context, visit, Operation(OperationKind.CLOCK_EVENT, body, apply))
+
+
+async def _apply_or_store_operation(
+    context: RequestContext, visit: Visit, operation: Operation[BodyT]
+) -> Refusal | None:
     require_current_or_previous_assignee(context, visit)
     publish_change(context, visit)
     refusal = await _try_operation(context, visit, operation)
     if refusal:
-        await _store_refused_operation(context, visit, operation, refusal)
+        await _store_refused_operation(context, visit.id, operation, refusal)
     return refusal
 
 
@@ -71,8 +91,9 @@ async def _try_operation(
 
 
 async def _store_refused_operation(
-    context: RequestContext, visit: Visit, operation: Operation[BodyT], refusal: Refusal
+    context: RequestContext, visit_id: UUID, operation: Operation[BodyT], refusal: Refusal
 ) -> None:
+    visit = await get_record(context, Visit, visit_id)
     conflict_note = await _get_or_create_conflict_note(context, visit, operation.body)
     context.session.add(
         RefusedOperation(

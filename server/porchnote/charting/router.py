@@ -9,7 +9,7 @@ from fastapi import APIRouter, Header, Response
 from porchnote.auth.dependencies import MemberContext
 from porchnote.charting import service
 from porchnote.charting.models import OperationKind
-from porchnote.charting.operations import BodyT, Operation, run_operation
+from porchnote.charting.operations import BodyT, Operation, run_clock_in, run_operation
 from porchnote.charting.replies import get_operation_reply
 from porchnote.charting.schemas import (
     DiagnosisOperationRequest,
@@ -22,9 +22,11 @@ from porchnote.charting.submissions import resubmit_chart
 from porchnote.core.context import RequestContext
 from porchnote.core.error_handlers import build_error_response
 from porchnote.core.fields import Instant
+from porchnote.core.idempotency import Refusal
 from porchnote.core.operations import VisitOperationRequest
+from porchnote.evv.models import EvvEventType
 from porchnote.evv.schemas import EvvEventRequest
-from porchnote.evv.service import record_clock_event
+from porchnote.evv.service import record_clock_out
 from porchnote.patients.models import Diagnosis, Medication
 from porchnote.visits.schemas import OperationResponse
 from porchnote.visits.service import find_readable_visit
@@ -42,7 +44,10 @@ async def create_evv_event(
     context: MemberContext,
     x_device_sent_at: Annotated[Instant | None, Header(include_in_schema=False)] = None,
 ) -> OperationReply:
-    apply = partial(record_clock_event, device_sent_at=x_device_sent_at)
+    if body.type is EvvEventType.CLOCK_IN:
+        refusal = await run_clock_in(context, visit_id, body, x_device_sent_at)
+        return await _build_reply(context, visit_id, OperationKind.CLOCK_EVENT, refusal)
+    apply = partial(record_clock_out, device_sent_at=x_device_sent_at)
     return await _handle_operation(context, visit_id, Operation(OperationKind.CLOCK_EVENT, body, apply))
 
 
@@ -106,15 +111,19 @@ async def resubmit_returned_chart(
 async def _handle_operation(
     context: RequestContext, visit_id: UUID, operation: Operation[BodyT]
 ) -> OperationReply:
-    """Return a refusal as a response. Raising it would roll back the stored operation."""
     refusal = await run_operation(context, visit_id, operation)
+    return await _build_reply(context, visit_id, operation.kind, refusal)
+
+
+async def _build_reply(
+    context: RequestContext, visit_id: UUID, kind: OperationKind, refusal: Refusal | None
+) -> OperationReply:
+    """Return a refusal as a response. Raising it would roll back the stored operation."""
     if refusal is None:
-        return await get_operation_reply(context, visit_id, operation.kind)
+        return await get_operation_reply(context, visit_id, kind)
 
     details: dict[str, Any] = {"isStored": True}
     if await find_readable_visit(context, visit_id):
-        details["visit"] = (await get_operation_reply(context, visit_id, operation.kind)).model_dump(
-            mode="json"
-        )
-    message = f'Operation was stored in a conflict note: kind="{operation.kind}", reason="{refusal.code}"'
+        details["visit"] = (await get_operation_reply(context, visit_id, kind)).model_dump(mode="json")
+    message = f'Operation was stored in a conflict note: kind="{kind}", reason="{refusal.code}"'
     return build_error_response(refusal.status, refusal.code, message, details)

@@ -8,30 +8,26 @@ from porchnote.audit.service import build_audit_entry, record_audit_entry
 from porchnote.charting.submissions import check_chart_complete, submit_caregiver_chart
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import RuleError
+from porchnote.core.records import get_record
 from porchnote.evv.exceptions import compute_evv_exceptions, refresh_after_clock_out
-from porchnote.evv.models import EvvEvent, EvvEventType
+from porchnote.evv.models import EvvEvent
 from porchnote.evv.rules import compute_distance_m, get_clock_in_window_state
 from porchnote.evv.schemas import EvvEventRequest
-from porchnote.evv.statements import HomeLocation, get_home_location, save_clock_in
+from porchnote.evv.statements import HomeLocation, save_clock_in
 from porchnote.patients.models import Patient
 from porchnote.visits.models import NOT_STARTED_STATUSES, Visit, VisitStatus
 from porchnote.visits.transitions import require_visit_status, transition_visit
 
 
-async def record_clock_event(
-    context: RequestContext, visit: Visit, body: EvvEventRequest, *, device_sent_at: datetime | None
+async def record_clock_in(
+    context: RequestContext,
+    visit: Visit,
+    body: EvvEventRequest,
+    *,
+    home: HomeLocation,
+    device_sent_at: datetime | None,
 ) -> None:
-    home = await get_home_location(context.session, visit.patient_id)
     event = build_evv_event(context, visit, home, body, device_sent_at)
-    if body.type is EvvEventType.CLOCK_IN:
-        await _record_clock_in(context, visit, home, event)
-    else:
-        await _record_clock_out(context, visit, event, body.visit_version)
-
-
-async def _record_clock_in(
-    context: RequestContext, visit: Visit, home: HomeLocation, event: EvvEvent
-) -> None:
     require_visit_status(visit, *NOT_STARTED_STATUSES)
     window_state = get_clock_in_window_state(visit.scheduled_start, visit.scheduled_end, event.effective_time)
     if window_state != "open":
@@ -49,11 +45,13 @@ async def _record_clock_in(
     )
 
 
-async def _record_clock_out(
-    context: RequestContext, visit: Visit, event: EvvEvent, phone_version: int
+async def record_clock_out(
+    context: RequestContext, visit: Visit, body: EvvEventRequest, *, device_sent_at: datetime | None
 ) -> None:
     require_visit_status(visit, VisitStatus.IN_PROGRESS)
-    await check_chart_complete(context, visit, phone_version)
+    await check_chart_complete(context, visit, body.visit_version)
+    patient = await get_record(context, Patient, visit.patient_id)
+    event = build_evv_event(context, visit, patient, body, device_sent_at)
     visit.actual_end = event.effective_time
     context.session.add(event)
     record_audit_entry(context, AuditAction.CLOCKED_OUT, visit)
