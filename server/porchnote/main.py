@@ -32,10 +32,14 @@ def create_served_app() -> FastAPI:
     configure_logging(settings.log_level)
     logger.info("api_starting", version=version("porchnote"), pid=os.getpid())
     app = create_app(settings)
-    # The objects created so far live as long as the process, so the garbage collector can skip them.
+    configure_garbage_collector()
+    return app
+
+
+def configure_garbage_collector() -> None:
+    """Skip the objects created so far, which live as long as the process, and collect less often."""
     gc.freeze()
     gc.set_threshold(GC_ALLOCATION_THRESHOLD)
-    return app
 
 
 def create_app(settings: Settings | None = None, clock: Clock = get_utc_time) -> FastAPI:

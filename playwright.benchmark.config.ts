@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from './playwright.config';
+
+export default defineConfig(baseConfig, {
+  testMatch: '**/*.benchmark.ts',
+  timeout: 300_000,
+  workers: 1,
+});
