@@ -18,6 +18,7 @@ class AgencyTask(TenantModel):
     __table_args__ = (
         build_member_foreign_key("assignee_uid"),
         build_tenant_foreign_key("visit_id", "visits"),
+        Index(None, "org_id", "due_at", "id"),
         Index(None, "org_id", "status", "due_at", "id"),
         Index(None, "org_id", "assignee_uid", "status", "due_at", "id"),
     )

@@ -97,6 +97,7 @@ class AuditEntry(Base):
     __table_args__ = (
         Index(None, "org_id", "at", "id"),
         Index(None, "org_id", "uid", "at", "id"),
+        Index(None, "org_id", "uid", "action", "at", "id"),
         Index(None, "org_id", "action", "at", "id"),
         Index(None, "org_id", "patient_id", "at", "id", postgresql_where="patient_id IS NOT NULL"),
     )

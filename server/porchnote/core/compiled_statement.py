@@ -1,4 +1,4 @@
-"""Statements that are compiled once and sent straight to asyncpg, for the clock-in and agenda paths.
+"""Statements that are compiled once and sent straight to asyncpg, for the requests of a shift change.
 
 SQLAlchemy spends more Python time on executing a statement than asyncpg does. Use this only where a profile
 shows that cost: values and results get no type conversion, and pending ORM changes are not flushed first.

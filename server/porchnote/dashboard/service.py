@@ -4,6 +4,7 @@ from datetime import timedelta
 
 from sqlalchemy import ColumnElement, ScalarSelect, Text, bindparam, cast, func, select
 
+from porchnote.core.compiled_statement import CompiledStatement
 from porchnote.core.context import TenantContext
 from porchnote.core.models import TenantModel
 from porchnote.core.projection import build_json_object
@@ -46,14 +47,17 @@ _DASHBOARD_DOCUMENT = build_json_object(
     has_patients=_build_has_rows_condition(Patient),
     has_visits=_build_has_rows_condition(Visit),
 )
-_SELECT_DASHBOARD = select(cast(_DASHBOARD_DOCUMENT, Text)).where(Organisation.id == bindparam("org_id"))
+_SELECT_DASHBOARD = CompiledStatement(
+    select(cast(_DASHBOARD_DOCUMENT, Text)).where(Organisation.id == bindparam("org_id"))
+)
 
 
 async def read_dashboard_json(context: TenantContext) -> str:
     """Return a `DashboardResponse` as JSON text."""
-    connection = await context.session.connection()
-    parameters = {"org_id": context.org_id, "now": context.now}
-    return (await connection.execute(_SELECT_DASHBOARD, parameters)).scalar_one()
+    (dashboard_json,) = await _SELECT_DASHBOARD.fetch_row(
+        context.session, org_id=context.org_id, now=context.now
+    )
+    return str(dashboard_json)
 
 
 async def compute_verification_rate(context: TenantContext) -> VerificationRateResponse:

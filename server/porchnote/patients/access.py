@@ -3,10 +3,11 @@
 from datetime import timedelta
 from uuid import UUID
 
-from sqlalchemy import ColumnElement, SQLColumnExpression, or_, select, true
+from sqlalchemy import ColumnElement, SQLColumnExpression, select, true, union_all
 from sqlalchemy.orm import aliased
 
 from porchnote.core.context import RequestContext
+from porchnote.core.limits import MAX_VISIT_HOURS
 from porchnote.core.records import build_access_error
 from porchnote.patients.models import Patient
 from porchnote.visits.models import OPEN_CHART_STATUSES, Visit, VisitStatus
@@ -22,16 +23,18 @@ def build_patient_access_filter(
     """Return a condition that holds where the caller may read the patient in the column `patient_id`."""
     if context.is_manager:
         return true()
-    return patient_id.in_(
-        select(_AssignedVisit.patient_id).where(
-            _AssignedVisit.caregiver_uid == context.uid,
-            _AssignedVisit.status != VisitStatus.CANCELLED,
-            or_(
-                _AssignedVisit.scheduled_end >= context.now - CAREGIVER_ACCESS_PERIOD,
-                _AssignedVisit.status.in_(OPEN_CHART_STATUSES),
-            ),
-        )
+    period_start = context.now - CAREGIVER_ACCESS_PERIOD
+    assigned_patients = select(_AssignedVisit.patient_id).where(_AssignedVisit.caregiver_uid == context.uid)
+    recent_patients = assigned_patients.where(
+        _AssignedVisit.status != VisitStatus.CANCELLED,
+        _AssignedVisit.scheduled_end >= period_start,
+        _AssignedVisit.scheduled_start >= period_start - timedelta(hours=MAX_VISIT_HOURS),
     )
+    open_chart_patients = [
+        assigned_patients.where(_AssignedVisit.status == status) for status in OPEN_CHART_STATUSES
+    ]
+    # Each branch is one index range. With OR or IN, PostgreSQL reads the caregiver's whole history.
+    return patient_id.in_(union_all(recent_patients, *open_chart_patients))
 
 
 async def get_readable_patient(context: RequestContext, patient_id: UUID) -> Patient:

@@ -2,7 +2,7 @@ from datetime import date, datetime, time
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import Index, SmallInteger
+from sqlalchemy import Index, SmallInteger, text
 from sqlalchemy.dialects.postgresql import ARRAY
 from sqlalchemy.orm import Mapped, mapped_column
 
@@ -92,6 +92,14 @@ class Visit(TenantModel):
         ),
         Index(
             "ix_visits_invalid_duration", "org_id", "actual_end", postgresql_where=INVALID_DURATION_CONDITION
+        ),
+        Index(
+            "ix_visits_in_progress",
+            "org_id",
+            text("(NOT exception_codes <@ acknowledged_exception_codes)"),
+            "actual_start",
+            "id",
+            postgresql_where="status = 'in_progress'",
         ),
         Index("ix_visits_qa_queue", "org_id", "submitted_at", "id", postgresql_where="status = 'submitted'"),
     )
