@@ -59,6 +59,17 @@ async def test_serve_refuses_a_proxy_that_is_not_an_address(run_command):
     assert result.stderr == "--trusted-proxies: '*' does not appear to be an IPv4 or IPv6 network\n"
 
 
+async def test_failed_migration_is_reported_in_one_line(run_command):
+    async with create_temporary_database() as database_url:
+        async with create_owner_engine(database_url).begin() as connection:
+            await connection.execute(text("DELETE FROM alembic_version"))
+
+        result = await run_command("migrate", DATABASE_URL=database_url)
+
+    [line] = result.stderr.splitlines()
+    assert line.startswith("The migration failed and changed nothing: relation ")
+
+
 async def test_check_config_passes_with_working_services(run_command):
     result = await run_command("check-config")
 
