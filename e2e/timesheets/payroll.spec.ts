@@ -68,6 +68,24 @@ test('exports a CSV file after Confirm all', async ({ agency, phone }) => {
   );
 });
 
+test('asks first about travel that arrived after the check was shown', async ({
+  agency,
+  phone,
+}) => {
+  await openLastWeek(phone, agency, ['08:00-10:00']);
+  await openPayrollExport(phone);
+  await expect(phone.getText(/^No open visits/)).toBeVisible();
+  await enterLastWeekVisits(agency, 2, VISITS_WITH_TRAVEL);
+
+  await phone.tapButton('Export');
+
+  await expect(
+    phone.getText('1 item could leave someone underpaid.'),
+  ).toBeVisible();
+  await expect(phone.getButton('Export')).toBeEnabled();
+  expect(await phone.listSharedFiles()).toEqual([]);
+});
+
 test('links an open visit to its fix', async ({ agency, phone }) => {
   await startPastVisit(agency, 5);
   await phone.signIn(agency.manager, agency);

@@ -1,6 +1,5 @@
 import { addDays } from './time';
 import {
-  formatCompactDuration,
   groupEntriesByDate,
   type TimesheetVisit,
   type TravelGap,
@@ -71,8 +70,4 @@ test('keeps a date that has only the end of a night shift', () => {
     ['2027-01-03', ['visit']],
     ['2027-01-04', []],
   ]);
-});
-
-test('pads the minutes of a compact duration', () => {
-  expect(formatCompactDuration(425)).toBe('7:05');
 });

@@ -26,11 +26,6 @@ export function getDayMinutes(day: Schemas['TimesheetDay']): number {
   return day.visitMinutes + day.travelMinutes;
 }
 
-/** `7:05` */
-export function formatCompactDuration(minutes: number): string {
-  return `${Math.floor(minutes / 60)}:${String(minutes % 60).padStart(2, '0')}`;
-}
-
 export function isUnconfirmedTravel({ status }: TravelGap): boolean {
   return status === 'proposed' || status === 'outdated';
 }

@@ -1,9 +1,6 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  formatCompactDuration,
-  getDayMinutes,
-  type Timesheet,
-} from '../../domain/timesheets';
+import { getDayMinutes, type Timesheet } from '../../domain/timesheets';
 import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDateFormat } from '../../hooks/useDateFormat';
 import { colours, spacing } from '../../theme/tokens';
@@ -14,9 +11,10 @@ const BAR_HEIGHT = 88;
 /** A full bar is at least this long, so that a short day looks short. */
 const MIN_SCALE_MINUTES = 8 * 60;
 /** Seven columns leave no room for larger text. The list of days repeats each figure. */
-const MAX_FONT_SCALE = 1.15;
+const MAX_FONT_SCALE = 1.1;
 
 export function DailyHoursChart({ days }: Pick<Timesheet, 'days'>) {
+  const { t } = useTranslation();
   const { formatCalendarDate, formatDuration } = useDateFormat();
   const today = useCurrentDate();
   const heightPerMinute =
@@ -38,7 +36,11 @@ export function DailyHoursChart({ days }: Pick<Timesheet, 'days'>) {
               colour={minutes > 0 ? 'text' : 'secondaryText'}
               maxFontSizeMultiplier={MAX_FONT_SCALE}
             >
-              {minutes > 0 ? formatCompactDuration(minutes) : '–'}
+              {minutes > 0
+                ? t('duration.hours', {
+                    hours: Number((minutes / 60).toFixed(1)),
+                  })
+                : '–'}
             </Typography>
             <View style={styles.track}>
               <View

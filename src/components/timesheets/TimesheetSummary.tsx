@@ -16,21 +16,23 @@ export function TimesheetSummary({ timesheet }: { timesheet: Timesheet }) {
   const { changeSinceExport, exportedAt } = timesheet;
   return (
     <>
-      <Card>
-        <View accessible>
-          <Typography variant="figure">
-            {formatDuration(getTotalMinutes(timesheet))}
-          </Typography>
-          <Typography variant="caption">
-            {t('overtimeThreshold', {
-              duration: formatDuration(timesheet.overtimeThresholdMinutes),
-            })}
-          </Typography>
-        </View>
-        <DailyHoursChart days={timesheet.days} />
-        <Divider />
-        <TotalsRow totals={timesheet} />
-      </Card>
+      {timesheet.visits.length > 0 && (
+        <Card>
+          <View accessible>
+            <Typography variant="figure">
+              {formatDuration(getTotalMinutes(timesheet))}
+            </Typography>
+            <Typography variant="caption">
+              {t('overtimeThreshold', {
+                duration: formatDuration(timesheet.overtimeThresholdMinutes),
+              })}
+            </Typography>
+          </View>
+          <DailyHoursChart days={timesheet.days} />
+          <Divider />
+          <TotalsRow totals={timesheet} />
+        </Card>
+      )}
       {changeSinceExport && exportedAt ? (
         <Notice
           tone="warning"

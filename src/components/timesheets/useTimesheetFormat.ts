@@ -4,6 +4,8 @@ import { addDays } from '../../domain/time';
 import type { TimesheetTotals } from '../../domain/timesheets';
 import { useDateFormat } from '../../hooks/useDateFormat';
 
+const NO_BREAK_SPACE = '\u00a0';
+
 export const TOTAL_NAMES = [
   'regularMinutes',
   'overtimeMinutes',
@@ -35,7 +37,11 @@ export function useTimesheetFormat() {
     return TOTAL_NAMES.filter(name => difference[name] !== 0)
       .map(name => {
         const sign = difference[name] > 0 ? '+' : '−';
-        return `${t(`totals.${name}`)} ${sign}${formatDuration(Math.abs(difference[name]))}`;
+        const duration = formatDuration(Math.abs(difference[name])).replace(
+          / /g,
+          NO_BREAK_SPACE,
+        );
+        return `${t(`totals.${name}`)} ${sign}${duration}`;
       })
       .join(', ');
   }

@@ -1,65 +1,29 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { ExportButton } from '../../../components/ExportButton';
 import { FilterChips } from '../../../components/FilterChips';
+import { FieldFrame } from '../../../components/form/FieldFrame';
 import { QueryStatus } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { useTimesheetFormat } from '../../../components/timesheets/useTimesheetFormat';
 import { WeekSwitcher } from '../../../components/timesheets/WeekSwitcher';
 import { DAYS_PER_WEEK } from '../../../domain/schedule';
 import { addDays } from '../../../domain/time';
-import {
-  countUnderpaymentRisks,
-  isMissingAdpIdentifiers,
-  type PayrollCheck,
-} from '../../../domain/timesheets';
+import { isMissingAdpIdentifiers } from '../../../domain/timesheets';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
-import { useCurrentDate } from '../../../hooks/useCurrentDate';
-import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useFileExport } from '../../../hooks/useFileExport';
 import { useWeekDates } from '../../../hooks/useWeekDates';
 import { useServices } from '../../../services/ServicesContext';
 import { baseApi } from '../../../store/api/baseApi';
 import { useCheckPayrollQuery } from '../../../store/api/timesheetsApi';
 import { useAppDispatch } from '../../../store/hooks';
-import { spacing } from '../../../theme/tokens';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/routes';
 import { AdpIssues, PayrollIssues } from './PayrollIssues';
 import { PayrollSummary } from './PayrollSummary';
+import { usePayrollWarnings } from './usePayrollWarnings';
 
 const WEEK_COUNTS = [1, 2];
 const FORMATS: Schemas['PayrollFormat'][] = ['csv', 'adp'];
-
-/** Returns the reasons to ask before exporting, in the user's words. */
-function usePayrollWarnings(check: PayrollCheck | undefined): string[] {
-  const { t } = useTranslation('timesheets');
-  const { formatDate } = useDateFormat();
-  const { formatDateRange } = useTimesheetFormat();
-  const today = useCurrentDate();
-  if (!check) {
-    return [];
-  }
-  const warnings: string[] = [];
-  const riskCount = countUnderpaymentRisks(check);
-  if (riskCount > 0) {
-    warnings.push(t('payroll.risks', { count: riskCount }));
-  }
-  if (check.lastDate >= today) {
-    warnings.push(t('payroll.unfinished'));
-  }
-  if (check.lastExport) {
-    const { firstDate, lastDate, createdAt } = check.lastExport;
-    warnings.push(
-      t('payroll.alreadyExported', {
-        range: formatDateRange(firstDate, lastDate),
-        date: formatDate(createdAt),
-      }),
-    );
-  }
-  return warnings;
-}
 
 export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
   const { t } = useTranslation(['timesheets', 'common']);
@@ -71,13 +35,12 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
   const { firstDate } = useWeekDates(selectedDate);
   const query = useCheckPayrollQuery({ date: firstDate, weekCount });
   const check = query.currentData;
-  const warnings = usePayrollWarnings(check);
+  const listWarnings = usePayrollWarnings();
   const fileExport = useFileExport(() =>
     dispatch(baseApi.util.invalidateTags(['Timesheet'])),
   );
   const isExportable =
     !!check?.caregiverCount &&
-    !query.isFetching &&
     !(format === 'adp' && isMissingAdpIdentifiers(check));
 
   /** The period keeps its last week. */
@@ -88,7 +51,9 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
     setWeekCount(newWeekCount);
   }
 
-  const [exportPayroll] = useAsyncAction(async () => {
+  const [exportPayroll, isExporting] = useAsyncAction(async () => {
+    // Visits can have changed since the screen loaded.
+    const warnings = listWarnings(await query.refetch().unwrap());
     const isConfirmed =
       warnings.length === 0 ||
       (await dialogs.requestConfirmation({
@@ -113,7 +78,7 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
       actionBar={
         <ExportButton
           label={t('payroll.submit')}
-          fileExport={fileExport}
+          fileExport={{ ...fileExport, isExporting }}
           isDisabled={!isExportable}
           onPress={exportPayroll}
         />
@@ -124,7 +89,7 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
         weekCount={weekCount}
         onSelect={setSelectedDate}
       />
-      <View style={styles.options}>
+      <FieldFrame label={t('payroll.period')}>
         <FilterChips
           options={WEEK_COUNTS.map(count => ({
             value: count,
@@ -133,6 +98,8 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
           value={weekCount}
           onChange={changeWeekCount}
         />
+      </FieldFrame>
+      <FieldFrame label={t('payroll.format')}>
         <FilterChips
           options={FORMATS.map(value => ({
             value,
@@ -141,24 +108,15 @@ export function PayrollExportScreen({ route }: ScreenProps<'PayrollExport'>) {
           value={format}
           onChange={setFormat}
         />
-      </View>
+      </FieldFrame>
       <QueryStatus query={query} />
       {check && (
         <>
           {format === 'adp' && <AdpIssues check={check} />}
-          <PayrollSummary check={check} warnings={warnings} />
+          <PayrollSummary check={check} warnings={listWarnings(check)} />
           <PayrollIssues check={check} weekCount={weekCount} />
         </>
       )}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  options: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: spacing.gutter,
-  },
-});
