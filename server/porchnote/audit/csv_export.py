@@ -15,8 +15,12 @@ from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import TenantContext
 from porchnote.core.csv_files import CsvRow, build_csv_download
 from porchnote.core.downloads import stream_row_batches
+from porchnote.core.errors import FieldError
 from porchnote.core.local_time import get_local_date
 from porchnote.organisations.models import Organisation
+
+# About 50 MB. The phone holds a download in memory.
+MAX_ENTRY_COUNT = 200_000
 
 _COLUMN_NAMES = (
     "Time (UTC)",
@@ -38,6 +42,11 @@ _COLUMN_NAMES = (
 async def export_audit_log(context: TenantContext, audit_filter: AuditFilter) -> Response:
     """Return every entry that matches `audit_filter`, newest first."""
     statement = await build_audit_statement(context, audit_filter)
+    if await context.session.scalar(
+        statement.with_only_columns(AuditEntry.id).offset(MAX_ENTRY_COUNT).limit(1)
+    ):
+        message = f"Filter matches too many entries: limit={MAX_ENTRY_COUNT}"
+        raise FieldError("from", "audit_export_limit", message, MAX_ENTRY_COUNT)
     response = await build_csv_download(
         context,
         f"audit-log-{get_local_date(context.now, context.time_zone)}.csv",

@@ -83,7 +83,7 @@ def _build_time_conditions(audit_filter: AuditFilter, time_zone: str) -> list[Co
     start = _get_first_instant(audit_filter.start, time_zone) if audit_filter.start else None
     end = _get_last_instant(audit_filter.end, time_zone) if audit_filter.end else None
     if start and end and end < start:
-        raise FieldError("to", "audit_range_reversed", "Parameter to is before parameter from")
+        raise FieldError("to", "date_range_reversed", "Parameter to is before parameter from")
     conditions = []
     if start:
         conditions.append(AuditEntry.at >= start)

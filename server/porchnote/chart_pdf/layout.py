@@ -14,8 +14,6 @@ CONTENT_WIDTH = PAGE_WIDTH - 2 * PAGE_MARGIN
 
 # A heading moves to the next page unless this many points remain for it and its first rows.
 _MIN_SECTION_HEIGHT = 100
-# The smallest part of a table row, in points, that a page break may cut off.
-_MIN_ROW_PART_HEIGHT = 36
 
 Cell = Flowable | Sequence[Flowable]
 
@@ -38,7 +36,7 @@ def build_table(column_shares: dict[str, float], rows: Sequence[Sequence[str | C
         [header, *body],
         colWidths=[share * CONTENT_WIDTH for share in column_shares.values()],
         repeatRows=1,
-        splitInRow=_MIN_ROW_PART_HEIGHT,
+        splitInRow=True,
         style=[
             ("VALIGN", (0, 0), (-1, -1), "TOP"),
             ("BACKGROUND", (0, 0), (-1, 0), TINT_COLOUR),
@@ -60,7 +58,7 @@ def build_grid(rows: Sequence[list[list[Flowable]]]) -> Table:
     return Table(
         rows,
         colWidths=[CONTENT_WIDTH / column_count] * column_count,
-        splitInRow=_MIN_ROW_PART_HEIGHT,
+        splitInRow=True,
         style=style,
     )
 

@@ -97,7 +97,8 @@ def _describe_agency(header: DocumentHeader) -> str:
 def _describe_times(visit: VisitResponse, time_zone: ZoneInfo) -> str:
     if visit.actual_start is None:
         scheduled_date = format_date(visit.scheduled_start.astimezone(time_zone))
-        return f"{scheduled_date} (scheduled)\n{format_period(visit.scheduled_start, visit.scheduled_end, time_zone)}"
+        scheduled_period = format_period(visit.scheduled_start, visit.scheduled_end, time_zone)
+        return f"{scheduled_date} (scheduled)\n{scheduled_period}"
     service_date = format_date(visit.actual_start.astimezone(time_zone))
     if visit.actual_end is None:
         return f"{service_date}\nFrom {format_time(visit.actual_start, time_zone)}"

@@ -1,5 +1,6 @@
 import codecs
 
+from porchnote.audit import csv_export
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.core.downloads import ROW_BATCH_SIZE
@@ -84,3 +85,15 @@ async def test_response_states_its_length(agency):
     response = await agency.admin.get("/audit/export")
 
     assert int(response.headers["Content-Length"]) == len(response.content)
+
+
+async def test_error_names_the_entry_limit(agency, monkeypatch):
+    monkeypatch.setattr(csv_export, "MAX_ENTRY_COUNT", 1)
+    await agency.create_patient()
+    await agency.create_patient()
+
+    response = await agency.admin.get("/audit/export", params={"action": "patient_created"})
+
+    assert response.json()["details"]["fields"] == [
+        {"field": "from", "code": "audit_export_limit", "limit": 1}
+    ]

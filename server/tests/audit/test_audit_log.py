@@ -90,7 +90,7 @@ async def test_bounds_are_instants_or_local_dates(
 async def test_reversed_range_is_rejected(agency):
     response = await agency.admin.get("/audit?from=2027-01-13&to=2027-01-12")
 
-    assert response.json()["code"] == "audit_range_reversed"
+    assert response.json()["code"] == "date_range_reversed"
 
 
 async def test_time_without_an_offset_is_rejected(agency):

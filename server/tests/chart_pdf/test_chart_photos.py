@@ -1,3 +1,4 @@
+import shutil
 from uuid import uuid4
 
 import pytest
@@ -56,3 +57,12 @@ async def test_error_names_the_photo_limit(agency, open_chart, monkeypatch):
     assert response.json()["details"]["fields"] == [
         {"field": "includesPhotos", "code": "chart_pdf_photo_limit", "limit": 1}
     ]
+
+
+async def test_failure_while_rendering_gives_no_file_and_no_audit_entry(agency, settings, visit_id):
+    shutil.rmtree(settings.storage_directory / "photos" / agency.id)
+
+    with pytest.raises(FileNotFoundError):
+        await export_visit_pdf(agency, visit_id, includesPhotos=True)
+
+    assert await agency.list_rows(AuditEntry, action="chart_exported") == []

@@ -54,6 +54,17 @@ async def test_table_cell_longer_than_a_page_keeps_every_word(agency, open_chart
     assert re.findall(r"w\d{4}", await export_visit_text(agency, open_chart.visit_id)) == WORDS
 
 
+@pytest.mark.parametrize("line_count", range(50, 55))
+async def test_table_cell_about_as_tall_as_a_page_keeps_every_line(agency, open_chart, line_count):
+    lines = WORDS[:line_count]
+    await open_chart.complete_chart()
+    await open_chart.record_task_result("bathing", note="\n".join(lines))
+    await open_chart.record_signature("patient", svgPath=None, unableReason="\n".join(lines))
+    await open_chart.clock_out()
+
+    assert re.findall(r"w\d{4}", await export_visit_text(agency, open_chart.visit_id)) == lines * 2
+
+
 async def test_every_page_has_the_agency_patient_visit_and_page_number(agency, open_chart):
     await open_chart.create_note(text=" ".join(WORDS))
     await submit_open_chart(open_chart)

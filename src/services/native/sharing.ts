@@ -1,4 +1,5 @@
 import {
+  appendFile,
   CachesDirectoryPath,
   exists,
   mkdir,
@@ -19,6 +20,8 @@ const SHARED_FILES_DIRECTORY = `${CachesDirectoryPath}/shared-files`;
  */
 const DELETION_DELAY_MS = Platform.OS === 'android' ? 5 * 60_000 : 0;
 
+const WRITE_CHUNK_BYTES = 1024 * 1024;
+
 /** React Native keeps a blob in native memory and encodes it there, off the JavaScript thread. */
 function readBase64(content: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -30,6 +33,15 @@ function readBase64(content: Blob): Promise<string> {
     reader.onerror = () => reject(reader.error);
     reader.readAsDataURL(content);
   });
+}
+
+/** Writes in chunks, because each step of the base64 conversion holds its own copy of the data. */
+async function writeBlob(path: string, content: Blob): Promise<void> {
+  await writeFile(path, '');
+  for (let offset = 0; offset < content.size; offset += WRITE_CHUNK_BYTES) {
+    const chunk = content.slice(offset, offset + WRITE_CHUNK_BYTES);
+    await appendFile(path, await readBase64(chunk), 'base64');
+  }
 }
 
 async function deleteDirectory(path: string): Promise<void> {
@@ -44,7 +56,7 @@ export const nativeSharing: Sharing = {
     const path = `${directory}/${fileName}`;
     try {
       await mkdir(directory);
-      await writeFile(path, await readBase64(content), 'base64');
+      await writeBlob(path, content);
       await Share.open({
         url: `file://${path}`,
         type: mimeType,
