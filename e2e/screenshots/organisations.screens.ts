@@ -145,7 +145,7 @@ test('audit log', async ({ phone, agency }) => {
   await phone.tapButton(phone.t('audit:filters.dateRange'));
   await selectOption(phone, phone.t('dateRange.last30Days'));
   await captureScreen(phone, 'audit-dates');
-  await phone.tapButton(phone.t('audit:dates.apply'));
+  await phone.tapButton(phone.t('audit:showEntries'));
   await agency.addMember('caregiver', LONG_STAFF_NAME);
   await phone.tapButton(phone.t('audit:filters.user'));
   await captureScreen(phone, 'audit-members');
