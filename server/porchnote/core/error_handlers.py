@@ -11,6 +11,7 @@ from starlette.exceptions import HTTPException
 
 from porchnote.core.errors import ApiError
 
+_KEY_LOCATION = "[key]"
 _LIMIT_CONTEXT_KEYS = ("max_length", "min_length", "le", "ge", "limit")
 
 logger = structlog.get_logger()
@@ -32,7 +33,9 @@ def register_error_handlers(app: FastAPI) -> None:
 
     @app.exception_handler(RequestValidationError)
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
-        fields = [_describe_field_error(field_error) for field_error in error.errors()]
+        # The location of an error in a dictionary contains the key, which is submitted text if it is invalid.
+        invalid_keys = {item["loc"][-2] for item in error.errors() if item["loc"][-1] == _KEY_LOCATION}
+        fields = [_describe_field_error(item, {_KEY_LOCATION, *invalid_keys}) for item in error.errors()]
         summary = "; ".join(_format_field_error(field) for field in fields)
         return build_error_response(
             422, "validation_failed", f"Invalid request: {summary}", {"fields": fields}
@@ -48,12 +51,13 @@ def register_error_handlers(app: FastAPI) -> None:
         return build_error_response(error.status_code, code, error.detail)
 
 
-def _describe_field_error(error: dict[str, Any]) -> dict[str, Any]:
+def _describe_field_error(error: dict[str, Any], omitted_parts: set[str]) -> dict[str, Any]:
     """Keep the location, type and limit. Pydantic's `msg` and `input` can contain submitted text."""
     error_context = error.get("ctx", {})
     limits = [error_context.get(key) for key in _LIMIT_CONTEXT_KEYS]
+    parts = [part for part in error["loc"][1:] if isinstance(part, str) and part not in omitted_parts]
     return {
-        "field": ".".join(part for part in error["loc"][1:] if isinstance(part, str)) or error["loc"][0],
+        "field": ".".join(parts) or error["loc"][0],
         "code": error["type"],
         "limit": next((limit for limit in limits if isinstance(limit, int | float)), None),
     }

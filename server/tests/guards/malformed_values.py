@@ -39,6 +39,7 @@ _REQUIRED_VALUES_BY_FORMAT = {
     "date-time": ["2027-01-12T15:00:00", "9999-12-31T23:59:59-23:59"],
     "time": ["09:00+05:00"],
     "uuid": [MARKER],
+    "object": [{MARKER: MARKER}],
 }
 _STRATEGIES_BY_FORMAT = {
     "string": strategies.sampled_from(_TEXTS) | strategies.text(strategies.characters()),

@@ -12,7 +12,10 @@ PAGED_ROUTES = [
     route
     for route in ROUTES
     if route.name in OPERATIONS
-    and any(route_input.name == "cursor" for route_input in list_route_inputs(route.name))
+    and any(
+        route_input.name == "cursor" and "uuid" in route_input.formats
+        for route_input in list_route_inputs(route.name)
+    )
 ]
 
 

@@ -49,6 +49,11 @@ async def get_service_type_id(scenario):
     return scenario.agency.service_type_id
 
 
+async def create_service_type(scenario):
+    body = {"name": f"Service {uuid4().hex}", "procedureCode": "T1020"}
+    return parse_success(await scenario.agency.admin.post("/service-types", json=body))["id"]
+
+
 async def get_reason_code_id(scenario):
     return (await get_reason_code(scenario.agency))["id"]
 

@@ -7,7 +7,7 @@ from tests.guards.factories.accounts import (
 )
 from tests.guards.factories.patients import create_patient
 from tests.guards.factories.values import generate_email
-from tests.guards.factories.visits import get_service_type_id
+from tests.guards.factories.visits import create_service_type
 from tests.guards.route import Access, Route
 
 AUDIT_FILTER = {"uid": get_owner_uid, "patientId": create_patient}
@@ -44,7 +44,7 @@ ROUTES = [
         "PATCH /service-types/{service_type_id}",
         Access.ADMIN,
         audit_action="service_type_updated",
-        path={"service_type_id": get_service_type_id},
+        path={"service_type_id": create_service_type},
         body={"modifiers": ["U2"]},
     ),
     Route("POST /members/search", Access.MANAGER, body={"query": "carla"}),
