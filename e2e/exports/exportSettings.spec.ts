@@ -63,9 +63,7 @@ test("the audit log names a worker's changed details", async ({ phone }) => {
   await phone.tapCard('Carla Jiménez');
   await phone.tapButton('Copy from profile name');
   await saveSettingsForm(phone, { stateId: 'w-1001' });
-  await expect(
-    phone.getText('State ID W1001 · No payroll number'),
-  ).toBeVisible();
+  await expect(phone.getText(/^State ID W1001/)).toBeVisible();
 
   await phone.goBack();
   await phone.goBack();

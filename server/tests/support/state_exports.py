@@ -83,11 +83,9 @@ async def copy_visit(agency, visit_id, copy_count):
     await agency.run_job(insert_copies)
 
 
-async def check_export(agency, file_format="sandata", cursor=0, **fields):
+async def check_export(agency, file_format="sandata", params=None, **fields):
     body = {"fileFormat": file_format, **JANUARY, **fields}
-    return parse_success(
-        await agency.manager.post("/state-exports/check", json=body, params={"cursor": cursor})
-    )
+    return parse_success(await agency.manager.post("/state-exports/check", json=body, params=params))
 
 
 async def request_export(agency, file_format="sandata", headers=None, **fields):

@@ -12,7 +12,7 @@ export const { useCheckStateExportInfiniteQuery } = baseApi.injectEndpoints({
       infiniteQueryOptions: CURSOR_PAGINATION,
       queryFn: sendRequest((client, { queryArg, pageParam }) =>
         client.POST('/state-exports/check', {
-          params: { query: { cursor: Number(pageParam ?? 0) } },
+          params: { query: { cursor: pageParam } },
           body: queryArg,
         }),
       ),

@@ -1,9 +1,8 @@
-from typing import Annotated
-
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Response
 
 from porchnote.auth.dependencies import ManagerContext
 from porchnote.core.downloads import MediaType, describe_download
+from porchnote.core.pagination import PageQuery
 from porchnote.exports.state import check, service
 from porchnote.exports.state.schemas import (
     CheckStateExportRequest,
@@ -16,9 +15,9 @@ router = APIRouter(prefix="/state-exports", tags=["state exports"])
 
 @router.post("/check")
 async def check_state_export(
-    body: CheckStateExportRequest, context: ManagerContext, cursor: Annotated[int, Query(ge=0)] = 0
+    body: CheckStateExportRequest, page: PageQuery, context: ManagerContext
 ) -> StateExportCheckResponse:
-    return await check.check_state_export(context, body, start_index=cursor)
+    return await check.check_state_export(context, body, page)
 
 
 @router.post("", **describe_download(MediaType.CSV, MediaType.ZIP))

@@ -86,6 +86,7 @@ class StateExportSummary(ApiModel):
     visit_counts: StateExportVisitCounts
     rejected_record_count: int
     other_date_visit_count: int = Field(description="The visits that `includesChangedVisits` adds.")
+    missed_visit_count: int = Field(description="Missed visits in the range that have an open exception.")
     unmapped_task_codes: list[TaskCode] = Field(description="Charted tasks that have no state code.")
     admin_names: list[str]
     last_export: StateExportResponse | None

@@ -11,6 +11,7 @@ from porchnote.adjustments.models import MANUAL_EDIT_KINDS, AdjustmentKind
 from porchnote.core.context import TenantContext
 from porchnote.core.errors import FieldError
 from porchnote.core.local_time import get_day_start
+from porchnote.core.projection import Expression
 from porchnote.exports.state.models import ExportedVisit, StateExport, StateExportFormat
 from porchnote.exports.state.schemas import CheckStateExportRequest
 from porchnote.patients.models import Patient
@@ -42,7 +43,9 @@ def build_exported_visit_join(file_format: StateExportFormat) -> ColumnElement[b
     return and_(ExportedVisit.id == Visit.id, ExportedVisit.file_format == file_format)
 
 
-def build_range_condition(context: TenantContext, body: CheckStateExportRequest) -> VisitCondition:
+def build_range_condition(
+    context: TenantContext, body: CheckStateExportRequest, start_column: Expression = Visit.actual_start
+) -> VisitCondition:
     """Select the visits that started on the local dates from `start_date` to `end_date` inclusive."""
     if body.end_date < body.start_date:
         raise FieldError("endDate", "export_range_reversed", "endDate is before startDate")
@@ -50,8 +53,8 @@ def build_range_condition(context: TenantContext, body: CheckStateExportRequest)
         message = f"Range exceeds limit={MAX_RANGE_DAYS} days"
         raise FieldError("endDate", "export_range_too_long", message, MAX_RANGE_DAYS)
     return and_(
-        Visit.actual_start >= get_day_start(body.start_date, context.time_zone),
-        Visit.actual_start < get_day_start(body.end_date + timedelta(days=1), context.time_zone),
+        start_column >= get_day_start(body.start_date, context.time_zone),
+        start_column < get_day_start(body.end_date + timedelta(days=1), context.time_zone),
     )
 
 

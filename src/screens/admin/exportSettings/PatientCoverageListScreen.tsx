@@ -62,7 +62,7 @@ function CoverageRow({ coverage }: { coverage: PatientCoverageSummary }) {
   return (
     <PersonRow
       name={name}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={details.filter(Boolean).join('\n')}
       chip={
         !(hasMedicaidId && hasPayer) && (
           <StatusChip tone="warning" label={t('incomplete')} />

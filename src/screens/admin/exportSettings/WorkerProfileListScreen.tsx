@@ -59,7 +59,7 @@ function WorkerRow({ profile }: { profile: WorkerProfile }) {
   return (
     <PersonRow
       name={profile.displayName}
-      detail={details.filter(Boolean).join(' · ')}
+      detail={details.filter(Boolean).join('\n')}
       chip={
         !(hasLegalName && stateId && payrollNumber) && (
           <StatusChip tone="warning" label={t('incomplete')} />

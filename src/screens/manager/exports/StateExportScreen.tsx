@@ -12,6 +12,7 @@ import {
   MAX_EXPORT_RANGE_DAYS,
 } from '../../../domain/stateExport';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useDateFormat } from '../../../hooks/useDateFormat';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/routes';
 
@@ -22,6 +23,7 @@ const PRESETS = ['last7Days', 'thisMonth', 'lastMonth'] as const;
 
 export function StateExportScreen({ navigation }: ScreenProps<'StateExport'>) {
   const { t } = useTranslation(['stateExport', 'common']);
+  const { formatCalendarDate } = useDateFormat();
   const today = useCurrentDate();
   const [range, setRange] = useState(() => getPresetRange('last7Days', today));
   const [fileFormat, setFileFormat] = useState<FileFormat>('csv');
@@ -30,7 +32,7 @@ export function StateExportScreen({ navigation }: ScreenProps<'StateExport'>) {
   return (
     <Screen
       title={t('common:menu.StateExport')}
-      subtitle={t('common:step', { current: 1, total: 2 })}
+      subtitle={`${formatCalendarDate(range.from)} – ${formatCalendarDate(range.to)}`}
       errorMessage={
         isTooLong
           ? t('errors.export_range_too_long', { limit: MAX_EXPORT_RANGE_DAYS })

@@ -40,6 +40,11 @@ export function StateExportSummary({
   const { t } = useTranslation('stateExport');
   const navigation = useNavigation();
   const { ready, rejected, openException } = summary.visitCounts;
+  const exceptionMessages = [
+    openException > 0 && t('summary.openException', { count: openException }),
+    summary.missedVisitCount > 0 &&
+      t('summary.missed', { count: summary.missedVisitCount }),
+  ].filter(Boolean);
 
   return (
     <View style={styles.summary}>
@@ -76,10 +81,10 @@ export function StateExportSummary({
       {summary.unmappedTaskCodes.length > 0 && (
         <UnmappedTasksNotice summary={summary} />
       )}
-      {openException > 0 && (
+      {exceptionMessages.length > 0 && (
         <Notice
           tone="warning"
-          message={t('summary.openException', { count: openException })}
+          message={exceptionMessages.join(' ')}
           action={{
             label: t('summary.openExceptionAction'),
             onPress: () => navigation.navigate('ExceptionList'),
@@ -99,7 +104,6 @@ function SummaryDetails({
   summary: { visitCounts, lastExport },
 }: SummaryProps) {
   const { t } = useTranslation('stateExport');
-  const { formatCalendarDate, formatDateTime } = useDateFormat();
   const countNames = DETAIL_COUNT_NAMES.filter(name => visitCounts[name] > 0);
   if (countNames.length === 0 && !lastExport) {
     return null;
@@ -114,23 +118,36 @@ function SummaryDetails({
           value={t('visitCount', { count: visitCounts[name] })}
         />
       ))}
-      {lastExport && (
-        <InfoRow
-          label={t('summary.lastExport', {
-            name: lastExport.authorName,
-            time: formatDateTime(lastExport.createdAt),
-          })}
-          value={`${formatCalendarDate(lastExport.startDate)} – ${formatCalendarDate(lastExport.endDate)} · ${
-            lastExport.rejectedVisitCount > 0
-              ? t('partialVisitCount', {
-                  exported: lastExport.visitCount,
-                  total: lastExport.visitCount + lastExport.rejectedVisitCount,
-                })
-              : t('visitCount', { count: lastExport.visitCount })
-          }`}
-        />
-      )}
+      {lastExport && <LastExportRow {...lastExport} />}
     </Card>
+  );
+}
+
+function LastExportRow({
+  authorName,
+  createdAt,
+  startDate,
+  endDate,
+  visitCount,
+  rejectedVisitCount,
+}: Schemas['StateExportResponse']) {
+  const { t } = useTranslation('stateExport');
+  const { formatCalendarDate, formatDateTime } = useDateFormat();
+  const countText =
+    rejectedVisitCount > 0
+      ? t('partialVisitCount', {
+          exported: visitCount,
+          total: visitCount + rejectedVisitCount,
+        })
+      : t('visitCount', { count: visitCount });
+  return (
+    <InfoRow
+      label={t('summary.lastExport', {
+        name: authorName,
+        time: formatDateTime(createdAt),
+      })}
+      value={`${formatCalendarDate(startDate)} – ${formatCalendarDate(endDate)} · ${countText}`}
+    />
   );
 }
 
