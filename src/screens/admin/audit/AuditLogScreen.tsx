@@ -14,6 +14,7 @@ export function AuditLogScreen() {
   const { t } = useTranslation(['audit', 'common']);
   const [filter, setFilter] = useState<AuditFilter>({});
   const query = useListAuditEntriesInfiniteQuery(buildAuditQuery(filter));
+  const hasEntries = Boolean(query.currentData?.pages[0]?.items.length);
   const fileExport = useFileExport();
 
   function exportEntries(): Promise<void> {
@@ -29,11 +30,13 @@ export function AuditLogScreen() {
       title={t('common:menu.AuditLog')}
       subtitle={t('subtitle')}
       actionBar={
-        <ExportButton
-          label={t('common:fileExport.exportCsv')}
-          fileExport={fileExport}
-          onPress={exportEntries}
-        />
+        hasEntries && (
+          <ExportButton
+            label={t('common:fileExport.exportCsv')}
+            fileExport={fileExport}
+            onPress={exportEntries}
+          />
+        )
       }
     >
       <PagedList
