@@ -150,6 +150,18 @@ export class TestAgency<Server extends ApiServer = TestServer> {
     return requireData(this.manager.api.POST('/visits', { body }));
   }
 
+  updateVisit(
+    visit: Visit,
+    changes: Omit<Schemas['UpdateVisitRequest'], 'version'>,
+  ): Promise<Visit> {
+    return requireData(
+      this.manager.api.PATCH('/visits/{visit_id}', {
+        params: { path: { visit_id: visit.id } },
+        body: { ...changes, version: visit.version },
+      }),
+    );
+  }
+
   getVisit(visitId: string): Promise<Visit> {
     return requireData(
       this.manager.api.GET('/visits/{visit_id}', {

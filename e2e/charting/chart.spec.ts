@@ -1,4 +1,3 @@
-import { requireData } from '../../dev/testing/TestAgency';
 import {
   addNote,
   clockIn,
@@ -155,15 +154,9 @@ test('a chart comes back for a task that the office added meanwhile', async ({
 }) => {
   await phone.updateDevice({ isAirplaneMode: true });
   await clockIn(phone);
-  await requireData(
-    agency.manager.api.PATCH('/visits/{visit_id}', {
-      params: { path: { visit_id: scheduledVisit.id } },
-      body: {
-        version: scheduledVisit.version,
+  await agency.updateVisit(scheduledVisit, {
         taskCodes: [...scheduledVisit.tasks.map(task => task.code), 'laundry'],
-      },
-    }),
-  );
+      });
   await finishVisit(phone);
 
   await phone.updateDevice({ isAirplaneMode: false });
@@ -187,12 +180,7 @@ test('a visit that is reassigned while it is open says so, without a request for
   await phone.tapCard(scheduledVisit.patientName);
   await phone.updateDevice({ isAirplaneMode: true });
 
-  await requireData(
-    agency.manager.api.PATCH('/visits/{visit_id}', {
-      params: { path: { visit_id: scheduledVisit.id } },
-      body: { version: scheduledVisit.version, caregiverUid: colleague.uid },
-    }),
-  );
+  await agency.updateVisit(scheduledVisit, { caregiverUid: colleague.uid });
   await phone.updateDevice({ isAirplaneMode: false });
 
   await expect(

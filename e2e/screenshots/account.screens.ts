@@ -8,6 +8,7 @@ import {
   submitUnlockPassword,
 } from '../support/accountSteps';
 import { captureScreen, LONG_STAFF_NAME } from '../support/captureScreen';
+import { failRequests } from '../support/failRequests';
 import { expect, test } from '../support/fixtures';
 import type { Phone } from '../support/Phone';
 
@@ -96,13 +97,7 @@ test.describe('signed in', () => {
   });
 
   test('devices', async ({ phone }) => {
-    await phone.page.route('**/me/sessions*', route =>
-      route.fulfill({
-        status: 500,
-        headers: { 'X-Server-Time': String(Date.now()) },
-        json: { code: 'server_error', message: 'Injected failure' },
-      }),
-    );
+    await failRequests(phone, '**/me/sessions*');
     await openProfileRow(phone, 'devices.title');
     await captureScreen(phone, 'account-devices-error');
 

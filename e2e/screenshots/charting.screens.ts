@@ -13,6 +13,7 @@ import {
   startSignOff,
   writeNoteDraft,
 } from '../support/chartingSteps';
+import { failRequests } from '../support/failRequests';
 import { expect, test } from '../support/fixtures';
 
 async function createLongNameVisit(agency: TestAgency) {
@@ -46,13 +47,7 @@ test('today without visits', async ({ phone, agency }) => {
   await phone.unlockApp();
   await captureScreen(phone, 'today-offline');
 
-  await phone.page.route('**/visits/agenda', route =>
-    route.fulfill({
-      status: 500,
-      headers: { 'X-Server-Time': formatTimeFromNow(4 * 24 * 60) },
-      json: { code: 'server_error', message: 'Test failure' },
-    }),
-  );
+  await failRequests(phone, '**/visits/agenda');
   await phone.updateDevice({ isAirplaneMode: false });
   await expect(phone.getText(phone.t('loadFailed'))).toBeVisible();
   await captureScreen(phone, 'today-error');
@@ -163,12 +158,7 @@ test('removed visit', async ({ phone, agency }) => {
   await captureScreen(phone, 'visit-missed');
 
   await phone.updateDevice({ isAirplaneMode: true });
-  await requireData(
-    agency.manager.api.PATCH('/visits/{visit_id}', {
-      params: { path: { visit_id: visit.id } },
-      body: { version: visit.version, caregiverUid: agency.manager.uid },
-    }),
-  );
+  await agency.updateVisit(visit, { caregiverUid: agency.manager.uid });
   await phone.updateDevice({ isAirplaneMode: false });
   await expect(
     phone.getText(phone.t('charting:visit.removedTitle')),

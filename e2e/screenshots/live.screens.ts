@@ -10,6 +10,7 @@ import {
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
 } from '../support/captureScreen';
+import { failRequests } from '../support/failRequests';
 import { expect, test } from '../support/fixtures';
 import {
   addPhoneNumber,
@@ -21,16 +22,6 @@ import type { Phone } from '../support/Phone';
 
 const LONG_TASK_TITLE =
   'Bring the signed care plan and the new medication list back to the office';
-
-async function failRequests({ page }: Phone, urlPattern: RegExp) {
-  await page.route(urlPattern, route =>
-    route.fulfill({
-      status: 500,
-      headers: { 'X-Server-Time': String(Date.now()) },
-      json: { code: 'server_error', message: 'Simulated failure' },
-    }),
-  );
-}
 
 async function scrollToSection(phone: Phone, titleKey: string) {
   await phone

@@ -1,9 +1,10 @@
 import { createTestUser, TestAgency } from '../../dev/testing/TestAgency';
 import {
-  captureScreen,
+  captureScreen, captureWithText,
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
 } from '../support/captureScreen';
+import { failRequests } from '../support/failRequests';
 import { expect, test } from '../support/fixtures';
 import {
   inviteManager,
@@ -11,15 +12,9 @@ import {
   selectOption,
   submitInvitation,
 } from '../support/organisationSteps';
-import type { Phone } from '../support/Phone';
 
 const LONG_EMAIL =
   'guadalupe.featherstonehaugh1987@connecticutmail.example.com';
-
-async function captureWithText(phone: Phone, textKey: string, name: string) {
-  await expect(phone.getText(phone.t(textKey)).first()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 test('organisation picker', async ({ phone, server, agency }) => {
   const user = await createTestUser(server, LONG_STAFF_NAME);
@@ -155,16 +150,7 @@ test('audit log', async ({ phone, agency }) => {
   await selectOption(phone, phone.t('audit:actions.sign_in_failed.label'));
   await captureWithText(phone, 'audit:emptyTitle', 'audit-empty');
 
-  await phone.page.route('**/audit?*', route =>
-    route.fulfill({
-      status: 500,
-      headers: {
-        'Access-Control-Expose-Headers': 'X-Server-Time',
-        'X-Server-Time': String(Date.now()),
-      },
-      json: { code: 'internal_server_error', message: 'Injected failure' },
-    }),
-  );
+  await failRequests(phone, '**/audit?*');
   await phone.tapButton(
     phone.t('audit:removeFilter', { name: phone.t('audit:filters.user') }),
   );

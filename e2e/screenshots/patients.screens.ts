@@ -1,5 +1,6 @@
 import { formatTimeFromNow } from '../../dev/testing/TestAgency';
 import { captureScreen, LONG_PATIENT_NAME } from '../support/captureScreen';
+import { failRequests } from '../support/failRequests';
 import { expect, test } from '../support/fixtures';
 import {
   createReferral,
@@ -50,13 +51,7 @@ test('patient list states and form', async ({ phone, agency }) => {
   await phone.goBack();
   await captureScreen(phone, 'patients-list');
 
-  await phone.page.route('**/patients/search*', route =>
-    route.fulfill({
-      status: 500,
-      headers: { 'X-Server-Time': new Date().toISOString() },
-      json: { code: 'internal_error', message: 'Injected failure' },
-    }),
-  );
+  await failRequests(phone, '**/patients/search*');
   await phone.getByRole('radio', t('patients:list.filters.all')).click();
   await captureFromText(phone, 'loadFailed', 'patients-list-error');
   await phone.updateDevice({ isAirplaneMode: true });

@@ -6,6 +6,7 @@ import {
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
 } from '../support/captureScreen';
+import { failRequests } from '../support/failRequests';
 import { test } from '../support/fixtures';
 import {
   createDailySeries,
@@ -100,13 +101,7 @@ test('manager schedule states', async ({ phone, agency, server }) => {
   await phone.getButton(phone.t('schedule:inactiveAssignee.action')).waitFor();
   await captureScreen(phone, 'schedule-empty');
 
-  await phone.page.route('**/visits?*', route =>
-    route.fulfill({
-      status: 500,
-      headers: { 'X-Server-Time': formatTimeFromNow(0) },
-      json: { code: 'server_error', message: 'Injected failure' },
-    }),
-  );
+  await failRequests(phone, '**/visits?*');
   await phone.tapButton(phone.t('schedule:week.next'));
   await captureScreen(phone, 'schedule-error');
 });

@@ -34,3 +34,26 @@ export async function captureScreen({ page }: Phone, name: string) {
   );
   expect.soft(findings, `Accessibility violations on ${name}`).toEqual([]);
 }
+
+/** Captures the screen once it shows the translation `textKey`. */
+export async function captureWithText(
+  phone: Phone,
+  textKey: string,
+  name: string,
+) {
+  await expect(phone.getText(phone.t(textKey)).first()).toBeVisible();
+  await captureScreen(phone, name);
+}
+
+/** Scrolls the translation `textKey` to the top, and captures the screen. */
+export async function captureSection(
+  phone: Phone,
+  textKey: string,
+  name: string,
+) {
+  await phone
+    .getText(phone.t(textKey))
+    .last()
+    .evaluate(element => element.scrollIntoView());
+  await captureScreen(phone, name);
+}

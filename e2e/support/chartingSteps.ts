@@ -42,6 +42,14 @@ export async function writeNoteDraft(
   await phone.getField(phone.t('charting:notes.text')).fill(text);
 }
 
+/** Starts on the note's sheet, and waits for the thumbnail of photo `number`. */
+export async function addPhoto(phone: Phone, number: number) {
+  await phone.tapButton(phone.t('sync:photos.add'));
+  await expect(
+    phone.getButton(phone.t('sync:photos.position', { number, total: number })),
+  ).toBeVisible();
+}
+
 export async function saveNoteDraft(phone: Phone) {
   await phone.tapButton(phone.t('charting:notes.save'));
   await expect(phone.getField(phone.t('charting:notes.text'))).toBeHidden();
