@@ -155,8 +155,8 @@ test('a chart comes back for a task that the office added meanwhile', async ({
   await phone.updateDevice({ isAirplaneMode: true });
   await clockIn(phone);
   await agency.updateVisit(scheduledVisit, {
-        taskCodes: [...scheduledVisit.tasks.map(task => task.code), 'laundry'],
-      });
+    taskCodes: [...scheduledVisit.tasks.map(task => task.code), 'laundry'],
+  });
   await finishVisit(phone);
 
   await phone.updateDevice({ isAirplaneMode: false });

@@ -1,6 +1,7 @@
 import { createTestUser, TestAgency } from '../../dev/testing/TestAgency';
 import {
-  captureScreen, captureWithText,
+  captureScreen,
+  captureWithText,
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
 } from '../support/captureScreen';

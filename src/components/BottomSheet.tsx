@@ -10,13 +10,14 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, spacing } from '../theme/tokens';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './modal/ModalLayer';
 import { Toast } from './Toast';
-import { Typography } from './Typography';
 
 interface BottomSheetProps {
   title: string;
+  subtitle?: string;
   onClose(): void;
   children: ReactNode;
   /** Buttons that stay visible under the content. */
@@ -28,6 +29,7 @@ interface BottomSheetProps {
 /** A modal sheet that is open while it is mounted. */
 export function BottomSheet({
   title,
+  subtitle,
   onClose,
   children,
   actionBar,
@@ -56,14 +58,7 @@ export function BottomSheet({
           ]}
         >
           <View style={styles.header}>
-            <Typography
-              role="heading"
-              variant="title"
-              maxFontSizeMultiplier={1.4}
-              style={styles.title}
-            >
-              {title}
-            </Typography>
+            <HeaderTitle title={title} subtitle={subtitle} />
             <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
           </View>
           {hasList ? (
@@ -104,7 +99,6 @@ const styles = StyleSheet.create({
     padding: spacing.sm,
     paddingLeft: spacing.gutter,
   },
-  title: { flex: 1 },
   content: {
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,

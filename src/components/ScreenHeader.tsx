@@ -5,8 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsTabScreen } from '../hooks/useIsTabScreen';
 import { spacing } from '../theme/tokens';
+import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
-import { Typography } from './Typography';
 
 export interface ScreenHeaderProps {
   title: string;
@@ -24,7 +24,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const hasBackButton = !useIsTabScreen() && navigation.canGoBack();
   return (
-    <View style={styles.header}>
+    <View style={[styles.header, !hasBackButton && styles.indented]}>
       {hasBackButton && (
         <IconButton
           icon={ArrowLeft}
@@ -32,25 +32,7 @@ export function ScreenHeader({
           onPress={navigation.goBack}
         />
       )}
-      <View style={[styles.titles, !hasBackButton && styles.indented]}>
-        <Typography
-          role="heading"
-          variant="title"
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.4}
-        >
-          {title}
-        </Typography>
-        {subtitle ? (
-          <Typography
-            variant="caption"
-            numberOfLines={2}
-            maxFontSizeMultiplier={1.4}
-          >
-            {subtitle}
-          </Typography>
-        ) : null}
-      </View>
+      <HeaderTitle title={title} subtitle={subtitle} />
       {headerAccessory}
     </View>
   );
@@ -65,6 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.sm,
     paddingVertical: 6,
   },
-  titles: { flex: 1 },
-  indented: { paddingLeft: spacing.md },
+  indented: { paddingLeft: spacing.gutter },
 });

@@ -4,12 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { FormSelectField } from '../form/FormSelectField';
 import { FormSheet } from '../form/FormSheet';
 import { OptionRow } from '../OptionRow';
-import { Typography } from '../Typography';
 
 export interface ClinicalSheetProps<Item, Body> {
   /** The record to edit, or undefined to add one. */
   record?: Item;
-  /** Shown at the top, since the sheet can cover the screen's header. */
+  /** Shown under the title, since the sheet can cover the screen's header. */
   patientName?: string;
   /** `body.version` is the record's version when the sheet opened. The sheet closes when the promise resolves. */
   onSave(body: Body): Promise<unknown>;
@@ -51,16 +50,12 @@ export function ClinicalRecordSheet<Values extends ClinicalValues>({
   return (
     <FormSheet
       title={t(`${kind}.${record ? 'editTitle' : 'addTitle'}`)}
+      subtitle={patientName}
       form={form}
       // An unchanged record is not saved: its new version would conflict with other users' queued edits.
       onSubmit={async values => isDirty && onSave(values)}
       onClose={onClose}
     >
-      {patientName ? (
-        <Typography variant="label" colour="secondaryText">
-          {patientName}
-        </Typography>
-      ) : null}
       {record && (
         <FormSelectField
           form={form}

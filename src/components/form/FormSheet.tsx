@@ -13,6 +13,7 @@ import { Notice } from '../Notice';
 
 interface FormSheetProps<Values extends FieldValues> {
   title: string;
+  subtitle?: string;
   form: UseFormReturn<Values>;
   /** The sheet closes when the promise resolves, and shows the error when it rejects. */
   onSubmit(values: Values): Promise<unknown>;
@@ -25,6 +26,7 @@ interface FormSheetProps<Values extends FieldValues> {
 /** A form in a sheet. It asks before closing with unsaved input. */
 export function FormSheet<Values extends FieldValues>({
   title,
+  subtitle,
   form,
   onSubmit,
   onClose,
@@ -52,6 +54,7 @@ export function FormSheet<Values extends FieldValues>({
   return (
     <BottomSheet
       title={title}
+      subtitle={subtitle}
       onClose={requestClose}
       actionBar={
         <>

@@ -5,7 +5,7 @@ import {
   type UseFormReturn,
   useWatch,
 } from 'react-hook-form';
-import { FilterChips } from '../FilterChips';
+import { SuggestionChips } from './SuggestionChips';
 
 interface FormSuggestionsProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -13,21 +13,18 @@ interface FormSuggestionsProps<Values extends FieldValues> {
   suggestions: string[];
 }
 
-/** Common values that fill the text field `name` in one tap. They are hidden while it holds other text. */
+/** Common values that fill the text field `name` in one tap. */
 export function FormSuggestions<Values extends FieldValues>({
   form,
   name,
   suggestions,
 }: FormSuggestionsProps<Values>) {
   const text: string = useWatch({ control: form.control, name });
-  if (text && !suggestions.includes(text)) {
-    return null;
-  }
   return (
-    <FilterChips
-      options={suggestions.map(label => ({ value: label, label }))}
-      value={text}
-      onChange={suggestion =>
+    <SuggestionChips
+      suggestions={suggestions}
+      text={text}
+      onSelect={suggestion =>
         form.setValue(name, suggestion as PathValue<Values, Path<Values>>, {
           shouldDirty: true,
           shouldValidate: true,

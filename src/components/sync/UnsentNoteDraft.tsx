@@ -1,15 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { v4 as createUuid } from 'uuid';
-import { EMPTY_NOTE_DRAFT, getNoteDraftName } from '../../domain/drafts';
-import { MAX_NOTE_LENGTH } from '../../domain/limits';
 import { useAsyncAction } from '../../hooks/useAsyncAction';
-import { useDraft } from '../../hooks/useDraft';
-import { useServices } from '../../services/ServicesContext';
-import { useAppDispatch } from '../../store/hooks';
-import {
-  enqueueVisitOperation,
-  type VisitReference,
-} from '../../store/sync/syncThunks';
+import { useNoteDraft } from '../../hooks/useNoteDraft';
+import type { VisitReference } from '../../store/sync/syncThunks';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { TextField } from '../form/TextField';
@@ -17,38 +9,12 @@ import { PhotoThumbnails } from '../photos/PhotoThumbnails';
 
 /** Lets the caregiver finish and send a note whose chart has closed. The server keeps it in a conflict note. */
 export function UnsentNoteDraft({ visit }: { visit: VisitReference }) {
-  const { t } = useTranslation(['sync', 'common']);
-  const dispatch = useAppDispatch();
-  const { dialogs } = useServices();
-  const [draft, setDraft, discardDraft] = useDraft(
-    getNoteDraftName(visit.id),
-    EMPTY_NOTE_DRAFT,
+  const { t } = useTranslation(['sync', 'charting']);
+  const { draft, textError, updateDraft, saveNote, confirmDiscard } =
+    useNoteDraft(visit);
+  const [sendNote, isSending] = useAsyncAction(() =>
+    saveNote(draft.text.trim() || t('noteDraft.photosOnly')),
   );
-  const isTooLong = draft.text.trim().length > MAX_NOTE_LENGTH;
-
-  const [sendNote, isSending] = useAsyncAction(async () => {
-    const body = {
-      id: createUuid(),
-      type: draft.type,
-      text: draft.text.trim() || t('noteDraft.photosOnly'),
-      photoIds: draft.photoIds,
-    };
-    await dispatch(enqueueVisitOperation(visit, { kind: 'note', body }));
-    await discardDraft();
-  });
-
-  const [confirmDiscard] = useAsyncAction(async () => {
-    const isConfirmed = await dialogs.requestConfirmation({
-      title: t('noteDraft.discardTitle'),
-      message: t('noteDraft.discardMessage'),
-      confirmLabel: t('noteDraft.discard'),
-      cancelLabel: t('common:actions.cancel'),
-      isDestructive: true,
-    });
-    if (isConfirmed) {
-      await discardDraft();
-    }
-  });
 
   return (
     <>
@@ -56,12 +22,8 @@ export function UnsentNoteDraft({ visit }: { visit: VisitReference }) {
         label={t('noteDraft.label')}
         multiline
         value={draft.text}
-        onChangeText={text => setDraft({ ...draft, text })}
-        errorMessage={
-          isTooLong
-            ? t('common:errors.string_too_long', { limit: MAX_NOTE_LENGTH })
-            : undefined
-        }
+        onChangeText={text => updateDraft({ text })}
+        errorMessage={textError}
       />
       <PhotoThumbnails
         visitId={visit.id}
@@ -71,12 +33,12 @@ export function UnsentNoteDraft({ visit }: { visit: VisitReference }) {
       <ButtonRow>
         <Button
           variant="destructive"
-          label={t('noteDraft.discard')}
+          label={t('charting:notes.discard')}
           onPress={confirmDiscard}
         />
         <Button
           label={t('noteDraft.send')}
-          isDisabled={isTooLong}
+          isDisabled={textError !== undefined}
           isLoading={isSending}
           onPress={sendNote}
         />

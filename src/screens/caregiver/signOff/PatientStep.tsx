@@ -14,10 +14,10 @@ import { getEffectiveTime } from '../../../domain/operations';
 import { MINUTE_MS } from '../../../domain/time';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useTextError } from '../../../hooks/useTextError';
 import { spacing } from '../../../theme/tokens';
 import type { Visit } from '../../../types/api';
 import { ReasonField } from '../visit/ReasonField';
-import { useTextError } from '../visit/useTextError';
 import { SignatureField } from './SignatureField';
 import type { SignatureState } from './useSignatureDraft';
 

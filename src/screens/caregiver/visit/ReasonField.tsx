@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { FilterChips } from '../../../components/FilterChips';
+import { SuggestionChips } from '../../../components/form/SuggestionChips';
 import { TextField } from '../../../components/form/TextField';
 
 interface ReasonFieldProps {
@@ -9,7 +9,7 @@ interface ReasonFieldProps {
   onChange(value: string): void;
 }
 
-/** A text field with common reasons under it. They are hidden while it holds other text. */
+/** A text field with common reasons under it. */
 export function ReasonField({
   commonReasons,
   value,
@@ -27,16 +27,11 @@ export function ReasonField({
         errorMessage={errorMessage}
         onChangeText={onChange}
       />
-      {(!value.trim() || commonReasons.includes(value)) && (
-        <FilterChips
-          options={commonReasons.map(reason => ({
-            value: reason,
-            label: reason,
-          }))}
-          value={value}
-          onChange={onChange}
-        />
-      )}
+      <SuggestionChips
+        suggestions={commonReasons}
+        text={value}
+        onSelect={onChange}
+      />
     </>
   );
 }

@@ -10,7 +10,7 @@ import {
   listCurrentComments,
 } from '../../../domain/chartRules';
 import type { VisitProps } from './types';
-import { VisitIdentityCard } from './VisitIdentityCard';
+import { VisitPatientCard } from './VisitPatientCard';
 import { VisitNoteList } from './VisitNoteList';
 import {
   CareSection,
@@ -43,7 +43,7 @@ export function VisitRecord({ visit, patient }: VisitProps) {
         />
       ) : null}
       <QaCommentList comments={comments} section="general" />
-      <VisitIdentityCard visit={visit} patient={patient} />
+      <VisitPatientCard visit={visit} patient={patient} />
       {isUnstarted && <CareSection patient={patient} />}
       <TimesSection visit={visit} />
       <Section title={t('visit.tasks')}>

@@ -1,9 +1,6 @@
 import { Component, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AuthLayout } from '../../../components/AuthLayout';
-import { Button } from '../../../components/Button';
-import { Typography } from '../../../components/Typography';
 import type { CrashReporter } from '../../../services/types';
+import { BlockingNotice } from './BlockingNotice';
 
 interface ErrorBoundaryProps {
   crashReporter: CrashReporter;
@@ -12,16 +9,6 @@ interface ErrorBoundaryProps {
 
 interface ErrorBoundaryState {
   hasError: boolean;
-}
-
-function RecoveryScreen({ onRestart }: { onRestart(): void }) {
-  const { t } = useTranslation('sync');
-  return (
-    <AuthLayout title={t('crash.title')} subtitle={t('crash.cause')}>
-      <Typography>{t('crash.advice')}</Typography>
-      <Button label={t('crash.action')} onPress={onRestart} />
-    </AuthLayout>
-  );
 }
 
 /** Reports a rendering error and offers to mount `children` again. The queues keep sending meanwhile. */
@@ -41,7 +28,10 @@ export class ErrorBoundary extends Component<
 
   render(): ReactNode {
     return this.state.hasError ? (
-      <RecoveryScreen onRestart={() => this.setState({ hasError: false })} />
+      <BlockingNotice
+        reason="crash"
+        onContinue={() => this.setState({ hasError: false })}
+      />
     ) : (
       this.props.children
     );

@@ -1,27 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { useTranslation } from 'react-i18next';
-import { AuthLayout } from '../../../components/AuthLayout';
-import { Button } from '../../../components/Button';
 import { LaunchView } from '../../../components/LaunchView';
-import { Typography } from '../../../components/Typography';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectSyncStatus } from '../../../store/sync/syncSlice';
 import { dismissNotices, retryStartup } from '../../../store/sync/syncThunks';
-
-interface BlockingNoticeProps {
-  reason: 'startupFailed' | 'keyLost' | 'accessDenied';
-  onContinue(): void;
-}
-
-function BlockingNotice({ reason, onContinue }: BlockingNoticeProps) {
-  const { t } = useTranslation('sync');
-  return (
-    <AuthLayout title={t(`${reason}.title`)} subtitle={t(`${reason}.cause`)}>
-      <Typography>{t(`${reason}.advice`)}</Typography>
-      <Button label={t(`${reason}.action`)} onPress={onContinue} />
-    </AuthLayout>
-  );
-}
+import { BlockingNotice } from './BlockingNotice';
 
 /** Renders `children` once the stored data has loaded, unless the user must first be told about its state. */
 export function StartupGate({ children }: PropsWithChildren) {

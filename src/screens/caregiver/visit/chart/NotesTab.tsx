@@ -8,13 +8,9 @@ import { Card } from '../../../../components/Card';
 import { EmptyState } from '../../../../components/EmptyState';
 import { StatusChip } from '../../../../components/StatusChip';
 import { Typography } from '../../../../components/Typography';
-import {
-  EMPTY_NOTE_DRAFT,
-  getNoteDraftName,
-  hasNoteContent,
-} from '../../../../domain/drafts';
+import { hasNoteContent } from '../../../../domain/drafts';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
-import { useDraft } from '../../../../hooks/useDraft';
+import { useNoteDraft } from '../../../../hooks/useNoteDraft';
 import { useServices } from '../../../../services/ServicesContext';
 import { useAppDispatch } from '../../../../store/hooks';
 import { enqueueVisitOperation } from '../../../../store/sync/syncThunks';
@@ -27,29 +23,20 @@ export function NotesTab({ visit }: { visit: Visit }) {
   const { t } = useTranslation(['charting', 'common']);
   const dispatch = useAppDispatch();
   const { dialogs } = useServices();
-  const [draft, , discardDraft] = useDraft(
-    getNoteDraftName(visit.id),
-    EMPTY_NOTE_DRAFT,
-  );
+  const { draft, confirmDiscard } = useNoteDraft(visit);
   const hasDraft = hasNoteContent(draft);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const openSheet = () => setIsSheetOpen(true);
 
-  const confirmAction = (action: 'discard' | 'retract') =>
-    dialogs.requestConfirmation({
-      title: t(`notes.${action}Title`),
-      message: t(`notes.${action}Message`),
-      confirmLabel: t(`notes.${action}`),
+  const [retractNote] = useAsyncAction(async (noteId: string) => {
+    const isConfirmed = await dialogs.requestConfirmation({
+      title: t('notes.retractTitle'),
+      message: t('notes.retractMessage'),
+      confirmLabel: t('notes.retract'),
       cancelLabel: t('common:actions.cancel'),
       isDestructive: true,
     });
-  const [discardNote] = useAsyncAction(async () => {
-    if (await confirmAction('discard')) {
-      await discardDraft();
-    }
-  });
-  const [retractNote] = useAsyncAction(async (noteId: string) => {
-    if (await confirmAction('retract')) {
+    if (isConfirmed) {
       await dispatch(
         enqueueVisitOperation(visit, {
           kind: 'note_retraction',
@@ -73,7 +60,7 @@ export function NotesTab({ visit }: { visit: Visit }) {
             <Button
               variant="destructive"
               label={t('notes.discard')}
-              onPress={discardNote}
+              onPress={confirmDiscard}
             />
             <Button label={t('notes.continue')} onPress={openSheet} />
           </ButtonRow>
@@ -95,11 +82,7 @@ export function NotesTab({ visit }: { visit: Visit }) {
       )}
       <VisitNoteList visit={visit} onRetract={retractNote} />
       {isSheetOpen && (
-        <NoteSheet
-          visit={visit}
-
-          onClose={() => setIsSheetOpen(false)}
-        />
+        <NoteSheet visit={visit} onClose={() => setIsSheetOpen(false)} />
       )}
     </ChartTab>
   );

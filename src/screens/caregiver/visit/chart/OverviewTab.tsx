@@ -6,7 +6,7 @@ import {
   listCurrentComments,
 } from '../../../../domain/chartRules';
 import type { VisitProps } from '../types';
-import { VisitIdentityCard } from '../VisitIdentityCard';
+import { VisitPatientCard } from '../VisitPatientCard';
 import {
   CareSection,
   RecentNotesSection,
@@ -30,7 +30,7 @@ export function OverviewTab({ visit, patient }: VisitProps) {
         />
       )}
       <QaCommentList comments={listCurrentComments(visit)} section="general" />
-      <VisitIdentityCard visit={visit} patient={patient} />
+      <VisitPatientCard visit={visit} patient={patient} />
       <CareSection patient={patient} />
       {visit.status === 'in_progress' && (
         <RecentNotesSection visit={visit} patient={patient} />

@@ -4,7 +4,6 @@ import { Button } from '../../../../components/Button';
 import { FormSheet } from '../../../../components/form/FormSheet';
 import { FormSuggestions } from '../../../../components/form/FormSuggestions';
 import { FormTextField } from '../../../../components/form/FormTextField';
-import { Typography } from '../../../../components/Typography';
 import { MAX_NOTE_LENGTH } from '../../../../domain/limits';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import type { TaskResultInput } from '../../../../store/charting/chartThunks';
@@ -43,11 +42,11 @@ export function TaskNoteSheet({
   return (
     <FormSheet
       title={`${t(`common:taskCodes.${task.code}`)}: ${t(`common:taskResults.${result}`)}`}
+      subtitle={patientName}
       form={form}
       onSubmit={({ note }) => onSave({ result, note: note.trim() || null })}
       onClose={onClose}
     >
-      <Typography colour="secondaryText">{patientName}</Typography>
       <FormTextField
         multiline
         form={form}

@@ -11,6 +11,7 @@ import { MAX_SHORT_TEXT_LENGTH } from '../../../../domain/limits';
 import { getEffectiveTime } from '../../../../domain/operations';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
+import { useTextError } from '../../../../hooks/useTextError';
 import { useServices } from '../../../../services/ServicesContext';
 import {
   type ClockAttempt,
@@ -24,7 +25,6 @@ import {
 } from '../../../../store/charting/clockThunks';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { ReasonField } from '../ReasonField';
-import { useTextError } from '../useTextError';
 
 const COMMON_REASONS = [
   'noSignal',

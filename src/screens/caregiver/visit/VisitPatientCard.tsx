@@ -18,7 +18,7 @@ import { DirectionsButton } from './DirectionsButton';
 import type { VisitProps } from './types';
 
 /** Who the visit is for, when and where. */
-export function VisitIdentityCard({ visit, patient }: VisitProps) {
+export function VisitPatientCard({ visit, patient }: VisitProps) {
   const { t } = useTranslation(['charting', 'common']);
   const navigation = useNavigation();
   const { formatDate, formatTimeRange } = useDateFormat();

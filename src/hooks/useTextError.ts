@@ -1,5 +1,5 @@
-import { findTextErrorCode } from '../../../domain/text';
-import { useErrorMessage } from '../../../hooks/useErrorMessage';
+import { findTextErrorCode } from '../domain/text';
+import { useErrorMessage } from './useErrorMessage';
 
 /** Returns why `text` cannot be queued, in the user's words. Blank text has no error. */
 export function useTextError(
