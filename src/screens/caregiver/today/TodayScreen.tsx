@@ -2,6 +2,7 @@ import { isAgendaDate } from '../../../domain/schedule';
 import { getLocalDate } from '../../../domain/time';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { HomeHeader } from '../../../components/HomeHeader';
@@ -58,18 +59,17 @@ export function TodayScreen() {
   );
 
   /** The caregiver can have moved to another screen while the position was read. */
-  function openVisit(visitId: string): void {
-    if (navigation.isFocused()) {
-      navigation.navigate('VisitDetail', { visitId });
-    }
-  }
+  const openVisit = useCallback(
+    (visitId: string): void => {
+      if (navigation.isFocused()) {
+        navigation.navigate('VisitDetail', { visitId });
+      }
+    },
+    [navigation],
+  );
 
   const renderVisit = (visit: Visit) => (
-    <TodayVisitCard
-      key={visit.id}
-      visit={visit}
-      onOpen={() => openVisit(visit.id)}
-    />
+    <TodayVisitCard key={visit.id} visit={visit} onOpen={openVisit} />
   );
 
   return (

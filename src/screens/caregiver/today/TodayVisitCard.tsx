@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { VisitSyncChip } from '../../../components/sync/VisitSyncChip';
@@ -14,12 +15,12 @@ import { ClockInButton } from '../visit/clock/ClockInButton';
 import { useClockInWindow } from '../visit/clock/useClockInWindow';
 import { DirectionsButton } from '../visit/DirectionsButton';
 
-export function TodayVisitCard({
+function TodayVisitCardContent({
   visit,
   onOpen,
 }: {
   visit: Visit;
-  onOpen(): void;
+  onOpen(visitId: string): void;
 }) {
   const { t } = useTranslation('charting');
   const timeZone = useAppSelector(selectTimeZone);
@@ -30,6 +31,7 @@ export function TodayVisitCard({
   const { windowState, opensAtMessage } = useClockInWindow(visit);
   const isUnstarted = isVisitUnstarted(visit);
   const { status } = visit;
+  const openVisit = () => onOpen(visit.id);
 
   return (
     <VisitCard
@@ -46,7 +48,7 @@ export function TodayVisitCard({
           ? `today.action.${status}`
           : 'today.action.view',
       )}
-      onPress={onOpen}
+      onPress={openVisit}
     >
       {isUnstarted && windowState === 'too_early' && (
         <Typography variant="caption">{opensAtMessage}</Typography>
@@ -54,9 +56,12 @@ export function TodayVisitCard({
       {isUnstarted && windowState === 'open' && (
         <ButtonRow>
           {address ? <DirectionsButton address={address} /> : null}
-          <ClockInButton visit={visit} onClockedIn={onOpen} />
+          <ClockInButton visit={visit} onClockedIn={openVisit} />
         </ButtonRow>
       )}
     </VisitCard>
   );
 }
+
+/** Today stays mounted under a chart, where each tap changes one visit. */
+export const TodayVisitCard = memo(TodayVisitCardContent);
