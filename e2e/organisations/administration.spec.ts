@@ -1,7 +1,13 @@
 import { listReceivedMail } from '../../dev/stack/testServer';
+import { requireData } from '../../dev/testing/TestAgency';
 import { createUniqueEmail, registerAccount } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
 import { selectOption, submitInvitation } from '../support/organisationSteps';
+import {
+  createDailySeries,
+  formatDateFromNow,
+  openPicker,
+} from '../support/scheduleSteps';
 
 test('acceptance check 10: audit log records actions', async ({
   phone,
@@ -76,6 +82,48 @@ test('a deactivation first shows the unfinished work', async ({
   await expect(phone.getButton('Reactivate')).toBeVisible();
   const { response } = await agency.caregiver.api.GET('/visits/agenda');
   expect(response.status).toBe(403);
+});
+
+test('Reassign before a deactivation moves every upcoming visit', async ({
+  phone,
+  agency,
+}) => {
+  await createDailySeries(agency, { endDate: formatDateFromNow(2) });
+  await phone.signIn(agency.admin, agency);
+  await phone.openMenuEntry('StaffList');
+  await phone.tapCard('Carla Jiménez');
+  await phone.tapButton('Deactivate');
+  await phone.tapButton('Reassign 3 visits');
+  await openPicker(phone, 'schedule:bulk.newCaregiver');
+  await selectOption(phone, 'Marcus Bell');
+
+  phone.acceptNextDialog();
+  await phone.tapButton('Reassign 3 visits');
+
+  await expect(phone.getText('Visits reassigned')).toBeVisible();
+  const { items } = await requireData(agency.manager.api.GET('/visits'));
+  expect(items.map(visit => visit.caregiverName)).toEqual(
+    Array(3).fill('Marcus Bell'),
+  );
+});
+
+test("a deactivated member's open chart leads to its adjustment", async ({
+  phone,
+  agency,
+}) => {
+  const visit = await agency.createVisit();
+  await agency.sendClockEvent(visit, 'clock_in');
+  await phone.signIn(agency.admin, agency);
+  await phone.openMenuEntry('StaffList');
+  await phone.tapCard('Carla Jiménez');
+  await phone.tapButton('Deactivate');
+  phone.acceptNextDialog();
+  await phone.tapButton('Deactivate now');
+  await expect(phone.getButton('Reactivate')).toBeVisible();
+
+  await phone.tapCard(visit.patientName);
+
+  await expect(phone.getButton('Enter the clock-out')).toBeVisible();
 });
 
 test('an admin who gives up the role continues as a manager', async ({

@@ -157,6 +157,57 @@ test("a sick day moves only that day's visits to a substitute", async ({
   ]);
 });
 
+test('a later first day moves the last day of a bulk change along', async ({
+  phone,
+  agency,
+}) => {
+  await createDailySeries(agency, { endDate: formatDateFromNow(3) });
+  await phone.signIn(agency.manager, agency);
+  await phone.openTab('Schedule');
+  await selectOption(phone, 'Caregiver');
+  await selectOption(phone, 'Carla');
+  await phone.tapButton('Change several visits');
+  await selectOption(phone, 'Several days');
+
+  await phone.pickDateTime('First day', formatDateFromNow(2));
+
+  await expect(phone.getButton('Reassign 1 visit')).toBeEnabled();
+});
+
+test('an incomplete visit form says so beside its button', async ({
+  phone,
+  agency,
+}) => {
+  await phone.signIn(agency.manager, agency);
+  await phone.openTab('Schedule');
+  await phone.tapButton('Schedule a visit');
+
+  await phone.tapButton('Next');
+
+  await expect(
+    phone.getText('Check the fields marked in red.'),
+  ).toBeInViewport();
+});
+
+test("a discharge's cancellation reason is shown in Spanish", async ({
+  openPhone,
+  agency,
+}) => {
+  const visit = await agency.createVisit();
+  await requireData(
+    agency.manager.api.POST('/patients/{patient_id}/discharge', {
+      params: { path: { patient_id: visit.patientId } },
+    }),
+  );
+  const phone = await openPhone({ locale: 'es-US' });
+  await phone.signIn(agency.manager, agency);
+  await phone.openTab('Schedule');
+
+  await phone.tapCard(visit.patientName);
+
+  await expect(phone.getText('Paciente dado de alta')).toBeVisible();
+});
+
 test("offline, a caregiver's schedule has the agenda's days and no others", async ({
   phone,
   agency,

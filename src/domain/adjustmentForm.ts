@@ -18,7 +18,9 @@ export type AdjustmentRequest =
 /** `actualStart` and `actualEnd` are `HH:mm`. They have the request's names, so that its errors reach them. */
 export const EMPTY_ADJUSTMENT_VALUES = {
   patientId: '',
+  patientName: '',
   caregiverUid: '',
+  caregiverName: '',
   serviceTypeId: '',
   startDate: '',
   actualStart: '',

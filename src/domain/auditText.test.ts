@@ -1,3 +1,4 @@
+import openApi from '../../server/openapi.json';
 import { createI18n } from '../i18n/createI18n';
 import { AUDIT_CATEGORIES, listAuditActions } from './auditCategories';
 import type { AuditAction } from './auditFilter';
@@ -62,4 +63,17 @@ test('a request without a device header has an unknown device', () => {
   expect(describeDevice({ uid: 'user-1', device: '' }, t)).toBe(
     'Unknown device',
   );
+});
+
+test('every field of an update request has a name', () => {
+  const fields = Object.entries(openApi.components.schemas)
+    .filter(([schemaName]) => schemaName.startsWith('Update'))
+    .flatMap(([, schema]) => Object.keys(schema.properties))
+    .filter(field => field !== 'version');
+
+  const unnamedFields = fields.filter(field =>
+    describeChangedFields([field], t).includes(t('unknown.field')),
+  );
+
+  expect(unnamedFields).toEqual([]);
 });

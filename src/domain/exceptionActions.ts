@@ -24,11 +24,15 @@ const STATUS_ADJUSTMENTS: Record<VisitStatus, AdjustmentKind[]> = {
   cancelled: [],
 };
 
+export function listOpenExceptions({
+  evvExceptions,
+}: Pick<VisitSummary, 'evvExceptions'>): VisitSummary['evvExceptions'] {
+  return evvExceptions.filter(({ isAcknowledged }) => !isAcknowledged);
+}
+
 /** Returns the codes of the open exceptions, those that can mean unpaid work first. */
 export function listOpenCodes(visit: FlaggedVisit): ExceptionCode[] {
-  const codes = visit.evvExceptions
-    .filter(({ isAcknowledged }) => !isAcknowledged)
-    .map(({ code }) => code);
+  const codes = listOpenExceptions(visit).map(({ code }) => code);
   return [
     ...new Set([
       ...UNPAID_WORK_CODES.filter(code => codes.includes(code)),

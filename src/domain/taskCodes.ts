@@ -1,4 +1,5 @@
 import type { TaskCode, TaskItem } from '../types/api';
+import { toggleItem } from './arrays';
 
 export const TASK_CATEGORIES: Record<TaskCode, TaskItem['category']> = {
   bathing: 'ADL',
@@ -33,9 +34,6 @@ export function toggleTaskCode(
   selectedCodes: readonly TaskCode[],
   toggledCode: TaskCode,
 ): TaskCode[] {
-  return selectedCodes.includes(toggledCode)
-    ? selectedCodes.filter(code => code !== toggledCode)
-    : TASK_CODES.filter(
-        code => code === toggledCode || selectedCodes.includes(code),
-      );
+  const codes = toggleItem(selectedCodes, toggledCode);
+  return TASK_CODES.filter(code => codes.includes(code));
 }

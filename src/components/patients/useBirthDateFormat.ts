@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { computeAge } from '../../domain/birthDate';
-import { getLocalDate } from '../../domain/time';
-import { useCurrentTime } from '../../hooks/useCurrentTime';
+import { useCurrentDate } from '../../hooks/useCurrentDate';
 import { useDateFormat } from '../../hooks/useDateFormat';
 
 /** Returns the organisation's current date, and a formatter such as `Jan 1, 1938 · age 89`. */
@@ -10,8 +9,8 @@ export function useBirthDateFormat(): {
   formatBirthDate(birthDate: string): string;
 } {
   const { t } = useTranslation('patients');
-  const { formatCalendarDate, timeZone } = useDateFormat();
-  const today = getLocalDate(useCurrentTime(), timeZone);
+  const { formatCalendarDate } = useDateFormat();
+  const today = useCurrentDate();
   return {
     today,
     formatBirthDate: birthDate =>

@@ -7,7 +7,6 @@ import clinical from './clinical.json';
 import common from './common.json';
 import dashboard from './dashboard.json';
 import exceptions from './exceptions.json';
-import dataExports from './exports.json';
 import exportSettings from './exportSettings.json';
 import organisation from './organisation.json';
 import patients from './patients.json';
@@ -29,7 +28,6 @@ export const spanishResources = {
   common,
   dashboard,
   exceptions,
-  exports: dataExports,
   exportSettings,
   organisation,
   patients,

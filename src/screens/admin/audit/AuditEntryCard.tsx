@@ -22,9 +22,9 @@ import {
   describeChangedFields,
   describeDevice,
 } from '../../../domain/auditText';
+import { useDateFormat } from '../../../hooks/useDateFormat';
 import type { AuditEntry } from '../../../store/api/auditApi';
 import { spacing } from '../../../theme/tokens';
-import { useTimestampFormat } from '../useTimestampFormat';
 
 const CATEGORY_ICONS: Record<AuditCategory, IconSource> = {
   accounts: KeyRound,
@@ -46,7 +46,7 @@ const WARNING_ACTIONS: AuditAction[] = [
 
 export const AuditEntryCard = memo(function ({ entry }: { entry: AuditEntry }) {
   const { t } = useTranslation(['audit', 'common']);
-  const formatTimestamp = useTimestampFormat();
+  const { formatFullDateTime } = useDateFormat();
   return (
     <Card style={styles.card}>
       <IconBadge
@@ -62,7 +62,7 @@ export const AuditEntryCard = memo(function ({ entry }: { entry: AuditEntry }) {
             {describeChangedFields(entry.changedFields, t)}
           </Typography>
         )}
-        <Typography variant="caption">{`${formatTimestamp(entry.at)} · ${describeDevice(entry, t)}`}</Typography>
+        <Typography variant="caption">{`${formatFullDateTime(entry.at)} · ${describeDevice(entry, t)}`}</Typography>
       </View>
     </Card>
   );

@@ -8,13 +8,9 @@ import { Button } from '../../../components/Button';
 import { Card, Divider } from '../../../components/Card';
 import { CountCard, CountGrid } from '../../../components/CountCard';
 import { ListRow } from '../../../components/ListRow';
-import { PersonCard } from '../../../components/PersonCard';
 import { QueryStatus } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
-import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
-import { VisitStatusChip } from '../../../components/VisitStatusChip';
-import { useDateFormat } from '../../../hooks/useDateFormat';
 import {
   type Membership,
   useGetMembershipQuery,
@@ -23,6 +19,7 @@ import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/routes';
 import { LastSyncRow } from './LastSyncRow';
 import { getMembershipName } from './MembershipRow';
+import { OpenChartSection } from './OpenChartSection';
 import { useMembershipChange } from './useMembershipChange';
 
 /** Shows what the member would leave unfinished before the admin confirms. */
@@ -80,9 +77,7 @@ interface WorkloadSummaryProps {
 function WorkloadSummary({ uid, name, workload }: WorkloadSummaryProps) {
   const { t } = useTranslation('organisation');
   const navigation = useNavigation();
-  const { formatDateTime } = useDateFormat();
-  const { openCharts, openChartCount, upcomingVisitCount, openTaskCount } =
-    workload;
+  const { openChartCount, upcomingVisitCount, openTaskCount } = workload;
 
   return (
     <>
@@ -111,7 +106,11 @@ function WorkloadSummary({ uid, name, workload }: WorkloadSummaryProps) {
         <Button
           label={t('deactivation.reassign', { count: upcomingVisitCount })}
           onPress={() =>
-            navigation.navigate('BulkVisitChange', { caregiverUid: uid, name })
+            navigation.navigate('BulkVisitChange', {
+              caregiverUid: uid,
+              name,
+              isOpenEnded: true,
+            })
           }
         />
       )}
@@ -125,29 +124,10 @@ function WorkloadSummary({ uid, name, workload }: WorkloadSummaryProps) {
           />
         </Card>
       )}
-      {openChartCount > 0 && (
-        <Section title={t('deactivation.chartsToFinish')}>
-          {openCharts.map(visit => (
-            <PersonCard
-              key={visit.id}
-              name={visit.patientName}
-              detail={formatDateTime(visit.scheduledStart)}
-              chip={<VisitStatusChip visit={visit} />}
-              onPress={() =>
-                navigation.navigate('VisitOverview', { visitId: visit.id })
-              }
-            />
-          ))}
-          {openChartCount > openCharts.length && (
-            <Typography variant="caption">
-              {t('deactivation.listedCharts', {
-                listed: openCharts.length,
-                total: openChartCount,
-              })}
-            </Typography>
-          )}
-        </Section>
-      )}
+      <OpenChartSection
+        title={t('deactivation.chartsToFinish')}
+        workload={workload}
+      />
     </>
   );
 }

@@ -1,23 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import Mail from 'lucide-react-native/icons/mail';
 import Phone from 'lucide-react-native/icons/phone';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useTranslation } from 'react-i18next';
 import { Card, Divider } from '../../../components/Card';
 import { InfoRow } from '../../../components/InfoRow';
 import { Notice } from '../../../components/Notice';
+import { ActionRow } from '../../../components/patients/ActionRow';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { Typography } from '../../../components/Typography';
+import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useExternalApps } from '../../../hooks/useExternalApps';
 import { useGetMembershipQuery } from '../../../store/api/staffApi';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/session/sessionSlice';
 import { synchroniseNow } from '../../../store/sync/syncThunks';
 import type { Schemas } from '../../../types/api';
 import type { ScreenProps } from '../../../types/routes';
-import { useTimestampFormat } from '../useTimestampFormat';
 import { LastSyncRow } from './LastSyncRow';
 import { MembershipActions } from './MembershipActions';
 import { getMembershipName, MembershipRow } from './MembershipRow';
+import { OpenChartSection } from './OpenChartSection';
 import { RoleSection } from './RoleSection';
 import { useMembershipChange } from './useMembershipChange';
 
@@ -62,7 +66,8 @@ function MembershipDetail({
   const { t } = useTranslation('organisation');
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const formatTimestamp = useTimestampFormat();
+  const { formatFullDateTime } = useDateFormat();
+  const { openDialer } = useExternalApps();
   const [changeRole] = useMembershipChange(
     membership,
     isOwnMembership ? 'ownRole' : 'role',
@@ -79,7 +84,18 @@ function MembershipDetail({
           <>
             <InfoRow icon={Mail} label={t('fields.email')} value={email} />
             {phone ? (
-              <InfoRow icon={Phone} label={t('fields.phone')} value={phone} />
+              <ActionRow
+                icon={Smartphone}
+                label={t('fields.phone')}
+                value={phone}
+                action={{
+                  icon: Phone,
+                  label: t('member.call', {
+                    name: getMembershipName(membership),
+                  }),
+                  onPress: () => openDialer(phone),
+                }}
+              />
             ) : null}
             <LastSyncRow lastSyncAt={workload.lastSyncAt} />
           </>
@@ -87,7 +103,7 @@ function MembershipDetail({
           <InfoRow
             icon={Mail}
             label={t('member.invitedOn')}
-            value={formatTimestamp(createdAt)}
+            value={formatFullDateTime(createdAt)}
           />
         )}
       </Card>
@@ -103,10 +119,17 @@ function MembershipDetail({
               navigation.navigate('BulkVisitChange', {
                 caregiverUid: uid,
                 name: getMembershipName(membership),
+                isOpenEnded: true,
               }),
           }}
         />
       ) : null}
+      {status === 'deactivated' && workload && (
+        <OpenChartSection
+          title={t('deactivation.openCharts')}
+          workload={workload}
+        />
+      )}
       <RoleSection
         value={membership.role}
         onChange={role => changeRole({ role })}

@@ -1,49 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm, type UseFormReturn } from 'react-hook-form';
+import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { FormDateTimeField } from '../../../components/form/FormDateTimeField';
 import { FormSection } from '../../../components/form/FormSection';
 import { FormTextField } from '../../../components/form/FormTextField';
-import { PickerField } from '../../../components/form/PickerField';
-import { useRequiredField } from '../../../components/form/useRequiredField';
 import { Screen } from '../../../components/Screen';
-import { MemberPickerSheet } from '../../../components/staff/MemberPickerSheet';
+import { FormMemberField } from '../../../components/staff/FormMemberField';
 import type { TaskFormValues } from '../../../domain/agencyTaskForm';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../domain/limits';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { TaskVisitField } from './TaskVisitField';
-
-function AssigneeField({ form }: { form: UseFormReturn<TaskFormValues> }) {
-  const { t } = useTranslation('tasks');
-  const field = useRequiredField({ form, name: 'assigneeUid' });
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <PickerField
-        label={t('fields.assignee')}
-        placeholder={t('form.assigneePlaceholder')}
-        valueText={form.getValues('assigneeName')}
-        errorMessage={field.errorMessage}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MemberPickerSheet
-          title={t('form.assigneePlaceholder')}
-          selectedUid={field.value}
-          onSelect={({ uid, displayName }) => {
-            form.setValue('assigneeName', displayName);
-            field.onChange(uid);
-          }}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
-}
 
 interface TaskFormProps {
   title: string;
@@ -92,7 +62,13 @@ export function TaskForm({ title, defaultValues, onSave }: TaskFormProps) {
           autoCapitalize="sentences"
           multiline
         />
-        <AssigneeField form={form} />
+        <FormMemberField
+          form={form}
+          name="assigneeUid"
+          displayNameField="assigneeName"
+          label={t('fields.assignee')}
+          placeholder={t('form.assigneePlaceholder')}
+        />
         <FormDateTimeField
           form={form}
           name="dueDate"

@@ -14,6 +14,7 @@ import { DemographicFields } from '../../../components/patients/DemographicField
 import { useBirthDateFormat } from '../../../components/patients/useBirthDateFormat';
 import { Pill, PillGroup } from '../../../components/Pill';
 import { Screen } from '../../../components/Screen';
+import { toggleItem } from '../../../domain/arrays';
 import {
   buildDemographicsBody,
   type DemographicValues,
@@ -124,14 +125,6 @@ function RequestedServiceFields({
     useListServiceTypesQuery().data?.items.filter(({ isActive }) => isActive) ??
     [];
 
-  function toggleService(name: string): void {
-    field.onChange(
-      field.value.includes(name)
-        ? field.value.filter(selectedName => selectedName !== name)
-        : [...field.value, name],
-    );
-  }
-
   return (
     <>
       {serviceTypes.length > 0 && (
@@ -143,7 +136,7 @@ function RequestedServiceFields({
                 role="checkbox"
                 label={name}
                 isSelected={field.value.includes(name)}
-                onPress={() => toggleService(name)}
+                onPress={() => field.onChange(toggleItem(field.value, name))}
               />
             ))}
           </PillGroup>

@@ -1,12 +1,10 @@
-import { useState } from 'react';
+import { useEffect } from 'react';
 import { type UseFormReturn, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormDateTimeField } from '../../../components/form/FormDateTimeField';
 import { FormSection } from '../../../components/form/FormSection';
 import { FormSelectField } from '../../../components/form/FormSelectField';
-import { PickerField } from '../../../components/form/PickerField';
-import { useRequiredField } from '../../../components/form/useRequiredField';
-import { MemberPickerSheet } from '../../../components/staff/MemberPickerSheet';
+import { FormMemberField } from '../../../components/staff/FormMemberField';
 import { CancelReasonField } from './CancelReasonField';
 
 const RANGES = ['singleDay', 'dateRange', 'openEnded'] as const;
@@ -28,10 +26,17 @@ interface BulkChangeFieldsProps {
 
 export function BulkChangeFields({ form }: BulkChangeFieldsProps) {
   const { t } = useTranslation('schedule');
-  const [range, action] = useWatch({
+  const [range, action, startDate] = useWatch({
     control: form.control,
-    name: ['range', 'action'],
+    name: ['range', 'action', 'startDate'],
   });
+
+  useEffect(() => {
+    if (form.getValues('endDate') < startDate) {
+      form.setValue('endDate', startDate);
+    }
+  }, [form, startDate]);
+
   return (
     <>
       <FormSection title={t('form.timeSection')}>
@@ -74,41 +79,15 @@ export function BulkChangeFields({ form }: BulkChangeFieldsProps) {
         {action === 'cancel' ? (
           <CancelReasonField form={form} />
         ) : (
-          <NewCaregiverField form={form} />
+          <FormMemberField
+            form={form}
+            name="newCaregiverUid"
+            displayNameField="newCaregiverName"
+            label={t('bulk.newCaregiver')}
+            placeholder={t('fields.chooseCaregiver')}
+          />
         )}
       </FormSection>
-    </>
-  );
-}
-
-function NewCaregiverField({ form }: BulkChangeFieldsProps) {
-  const { t } = useTranslation('schedule');
-  const { value, onChange, errorMessage } = useRequiredField({
-    form,
-    name: 'newCaregiverUid',
-  });
-  const name = useWatch({ control: form.control, name: 'newCaregiverName' });
-  const [isOpen, setIsOpen] = useState(false);
-  return (
-    <>
-      <PickerField
-        label={t('bulk.newCaregiver')}
-        placeholder={t('fields.chooseCaregiver')}
-        valueText={name}
-        errorMessage={errorMessage}
-        onPress={() => setIsOpen(true)}
-      />
-      {isOpen && (
-        <MemberPickerSheet
-          title={t('bulk.newCaregiver')}
-          selectedUid={value}
-          onSelect={member => {
-            form.setValue('newCaregiverName', member.displayName);
-            onChange(member.uid);
-          }}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
     </>
   );
 }

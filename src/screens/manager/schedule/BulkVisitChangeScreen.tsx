@@ -6,6 +6,7 @@ import { Screen } from '../../../components/Screen';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useErrorMessage } from '../../../hooks/useErrorMessage';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useInvalidFieldMessage } from '../../../hooks/useInvalidFieldMessage';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { useServices } from '../../../services/ServicesContext';
@@ -115,13 +116,16 @@ export function BulkVisitChangeScreen({
     },
   );
 
+  const invalidFieldMessage = useInvalidFieldMessage(form);
   const hasPreviewFailed = previewQuery.isError && !previewQuery.isFetching;
   return (
     <Screen
       title={t('bulk.title')}
       subtitle={params.name}
       errorMessage={
-        hasPreviewFailed ? getErrorMessage(previewQuery.error) : errorMessage
+        hasPreviewFailed
+          ? getErrorMessage(previewQuery.error)
+          : (errorMessage ?? invalidFieldMessage)
       }
       actionBar={
         hasPreviewFailed ? (

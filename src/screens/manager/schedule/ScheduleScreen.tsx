@@ -16,6 +16,7 @@ import {
   WeekStrip,
 } from '../../../components/schedule/WeekStrip';
 import { VisitCard } from '../../../components/VisitCard';
+import { listOpenExceptions } from '../../../domain/exceptionActions';
 import { getDayBounds } from '../../../domain/schedule';
 import { getLocalDate } from '../../../domain/time';
 import { useDateFormat } from '../../../hooks/useDateFormat';
@@ -52,9 +53,7 @@ export function ScheduleScreen() {
   };
 
   function renderVisit(visit: VisitSummary) {
-    const openExceptions = visit.evvExceptions.filter(
-      exception => !exception.isAcknowledged,
-    );
+    const openExceptions = listOpenExceptions(visit);
     return (
       <VisitCard
         visit={visit}

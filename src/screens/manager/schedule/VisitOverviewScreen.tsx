@@ -12,6 +12,7 @@ import { Notice } from '../../../components/Notice';
 import { PersonRow } from '../../../components/PersonRow';
 import { PhotoThumbnails } from '../../../components/photos/PhotoThumbnails';
 import { QueryView } from '../../../components/QueryView';
+import { useCancelReasonText } from '../../../components/schedule/useCancelReasonText';
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { VisitStatusChip } from '../../../components/VisitStatusChip';
@@ -24,6 +25,7 @@ import { VisitActionBar, VisitActionList } from './VisitActions';
 
 export function VisitOverviewScreen({ route }: ScreenProps<'VisitOverview'>) {
   const { t } = useTranslation('schedule');
+  const getCancelReasonText = useCancelReasonText();
   const query = useGetVisitQuery(route.params.visitId);
   return (
     <Screen
@@ -57,7 +59,7 @@ export function VisitOverviewScreen({ route }: ScreenProps<'VisitOverview'>) {
               <Notice
                 tone="neutral"
                 title={t('overview.cancelReason')}
-                message={visit.cancelReason}
+                message={getCancelReasonText(visit.cancelReason)}
               />
             ) : null}
             {visit.notes.length > 0 && <NoteSection visit={visit} />}

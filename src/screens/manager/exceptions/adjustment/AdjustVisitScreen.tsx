@@ -2,8 +2,8 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FormSection } from '../../../../components/form/FormSection';
 import { Notice } from '../../../../components/Notice';
-import { QueryStatus } from '../../../../components/QueryView';
-import { Screen } from '../../../../components/Screen';
+import { FormServiceTypeField } from '../../../../components/organisations/FormServiceTypeField';
+import { QueryScreen } from '../../../../components/QueryScreen';
 import {
   buildAdjustmentRequest,
   buildInitialValues,
@@ -27,7 +27,6 @@ import {
   NoteFields,
   PaperChartFields,
   PeriodFields,
-  ServiceTypeField,
 } from './AdjustmentFields';
 import { AdjustmentFormScreen } from './AdjustmentFormScreen';
 
@@ -43,12 +42,12 @@ export function AdjustVisitScreen({
 }: ScreenProps<'AdjustVisit'>) {
   const { t } = useTranslation('exceptions');
   const query = useGetVisitVerificationQuery(params.visitId);
-  return query.currentData ? (
-    <AdjustVisitForm verification={query.currentData} params={params} />
-  ) : (
-    <Screen title={t(`actions.${params.kind}`)}>
-      <QueryStatus query={query} />
-    </Screen>
+  return (
+    <QueryScreen query={query} title={t(`actions.${params.kind}`)}>
+      {verification => (
+        <AdjustVisitForm verification={verification} params={params} />
+      )}
+    </QueryScreen>
   );
 }
 
@@ -104,7 +103,7 @@ function AdjustVisitForm({ verification, params }: AdjustVisitFormProps) {
       )}
       {kind === 'correction' && (
         <FormSection title={t('form.billingSection')}>
-          <ServiceTypeField form={form} currentId={visit.serviceTypeId} />
+          <FormServiceTypeField form={form} currentId={visit.serviceTypeId} />
         </FormSection>
       )}
       {kind === 'paper_visit' && <PaperChartFields form={form} />}

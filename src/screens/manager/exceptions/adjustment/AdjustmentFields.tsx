@@ -10,16 +10,15 @@ import { FormTextField } from '../../../../components/form/FormTextField';
 import { InfoRow } from '../../../../components/InfoRow';
 import { OptionRow } from '../../../../components/OptionRow';
 import { TaskCodePicker } from '../../../../components/patients/TaskCodePicker';
-import { QueryStatus } from '../../../../components/QueryView';
 import {
   type AdjustmentValues,
   getPeriodMinutes,
   type Period,
 } from '../../../../domain/adjustmentForm';
+import { toggleItem } from '../../../../domain/arrays';
 import type { ExceptionCode } from '../../../../domain/exceptionActions';
 import { MAX_NOTE_LENGTH } from '../../../../domain/limits';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
-import { useListServiceTypesQuery } from '../../../../store/api/serviceTypesApi';
 
 const NOTE_TYPES = ['note', 'observation', 'fall', 'incident'] as const;
 
@@ -92,33 +91,6 @@ export function PeriodFields({
   );
 }
 
-export function ServiceTypeField({
-  form,
-  currentId,
-}: FieldsProps & { currentId?: string }) {
-  const { t } = useTranslation('exceptions');
-  const query = useListServiceTypesQuery();
-  const options = (query.currentData?.items ?? [])
-    .filter(({ id, isActive }) => isActive || id === currentId)
-    .map(({ id, name, procedureCode }) => ({
-      value: id,
-      label: name,
-      detail: procedureCode,
-    }));
-  return (
-    <>
-      {!query.currentData && <QueryStatus query={query} />}
-      <FormSelectField
-        form={form}
-        name="serviceTypeId"
-        label={t('times.service')}
-        placeholder={t('form.choose')}
-        options={options}
-      />
-    </>
-  );
-}
-
 export function NoteFields({
   form,
   isOptional,
@@ -179,25 +151,16 @@ export function ExceptionCodeFields({
       label={t('form.flags')}
       errorMessage={fieldState.error?.message}
     >
-      {codes.map(code => {
-        const isSelected = field.value.includes(code);
-        return (
-          <OptionRow
-            key={code}
-            role="checkbox"
-            label={t(`codes.${code}`)}
-            detail={t(`explanations.${code}`)}
-            isSelected={isSelected}
-            onPress={() =>
-              field.onChange(
-                isSelected
-                  ? field.value.filter(other => other !== code)
-                  : [...field.value, code],
-              )
-            }
-          />
-        );
-      })}
+      {codes.map(code => (
+        <OptionRow
+          key={code}
+          role="checkbox"
+          label={t(`codes.${code}`)}
+          detail={t(`explanations.${code}`)}
+          isSelected={field.value.includes(code)}
+          onPress={() => field.onChange(toggleItem(field.value, code))}
+        />
+      ))}
     </FieldFrame>
   );
 }

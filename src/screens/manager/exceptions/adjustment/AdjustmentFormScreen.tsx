@@ -14,6 +14,7 @@ import { MAX_VISIT_HOURS } from '../../../../domain/limits';
 import { useCurrentTime } from '../../../../hooks/useCurrentTime';
 import { useErrorMessage } from '../../../../hooks/useErrorMessage';
 import { useFormSubmit } from '../../../../hooks/useFormSubmit';
+import { useInvalidFieldMessage } from '../../../../hooks/useInvalidFieldMessage';
 import { useUnsavedChangesGuard } from '../../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../../hooks/useWriteFeedback';
 import type { VisitSummary } from '../../../../types/api';
@@ -44,7 +45,7 @@ export function AdjustmentFormScreen({
   const nowMs = useCurrentTime();
   const { getCodeMessage } = useErrorMessage();
   const showWriteResult = useWriteFeedback();
-  const { isDirty, errors } = useFormState({ control: form.control });
+  const { isDirty } = useFormState({ control: form.control });
   const disableGuard = useUnsavedChangesGuard(isDirty);
 
   const { submitForm, isSubmitting, errorMessage } = useFormSubmit(
@@ -62,15 +63,13 @@ export function AdjustmentFormScreen({
       navigation.goBack();
     },
   );
-  // The invalid field may be scrolled out of view.
-  const fieldErrorMessage =
-    Object.keys(errors).length > 0 ? t('form.checkFields') : undefined;
+  const invalidFieldMessage = useInvalidFieldMessage(form);
 
   return (
     <Screen
       title={t(`actions.${kind}`)}
       subtitle={visit?.patientName}
-      errorMessage={errorMessage ?? fieldErrorMessage}
+      errorMessage={errorMessage ?? invalidFieldMessage}
       actionBar={
         <Button
           label={t('form.submit')}

@@ -4,6 +4,7 @@ import { Notice } from '../../../../components/Notice';
 import { Screen } from '../../../../components/Screen';
 import { isVisitUnstarted } from '../../../../domain/chartRules';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
+import { useInvalidFieldMessage } from '../../../../hooks/useInvalidFieldMessage';
 import type { VisitSeries } from '../../../../store/api/scheduleApi';
 import type { Visit } from '../../../../types/api';
 import { CaregiverField } from './CaregiverFields';
@@ -28,12 +29,13 @@ export function EditVisitForm({ visit, series }: EditVisitFormProps) {
     series,
   );
   usePatientDefaults(form, visit);
+  const invalidFieldMessage = useInvalidFieldMessage(form);
 
   return (
     <Screen
       title={t(series ? 'form.editSeriesTitle' : 'form.editTitle')}
       subtitle={visit.patientName}
-      errorMessage={errorMessage}
+      errorMessage={errorMessage ?? invalidFieldMessage}
       actionBar={
         <Button
           label={t('common:actions.save')}

@@ -15,6 +15,7 @@ import {
 import { useCurrentDate } from '../../../../hooks/useCurrentDate';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
 import { useFormSubmit } from '../../../../hooks/useFormSubmit';
+import { useInvalidFieldMessage } from '../../../../hooks/useInvalidFieldMessage';
 import { useUnsavedChangesGuard } from '../../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../../hooks/useWriteFeedback';
 import { useCreateVisitSeriesMutation } from '../../../../store/api/scheduleApi';
@@ -54,6 +55,7 @@ export function NewVisitSteps({
     },
   });
   usePatientDefaults(form);
+  const invalidFieldMessage = useInvalidFieldMessage(form);
 
   const [stepIndex, setStepIndex] = useState(0);
   const step = STEPS[stepIndex] ?? 'details';
@@ -113,7 +115,7 @@ export function NewVisitSteps({
       errorMessage={
         step === 'caregiver'
           ? form.formState.errors.caregiverUid?.message
-          : errorMessage
+          : (errorMessage ?? invalidFieldMessage)
       }
       actionBar={
         <ButtonRow>

@@ -6,6 +6,7 @@ import { FieldFrame } from '../../../../components/form/FieldFrame';
 import { FormDateTimeField } from '../../../../components/form/FormDateTimeField';
 import { FormSection } from '../../../../components/form/FormSection';
 import { Pill, PillGroup } from '../../../../components/Pill';
+import { toggleItem } from '../../../../domain/arrays';
 import { getWeekday } from '../../../../domain/schedule';
 import { useRecurrenceFormat } from '../useRecurrenceFormat';
 import type { VisitFieldsProps } from './types';
@@ -78,14 +79,6 @@ function WeekdayField({ form }: VisitFieldsProps) {
     rules: { required: t('repeat.daysRequired') },
   });
 
-  function toggleWeekday(weekday: number): void {
-    field.onChange(
-      field.value.includes(weekday)
-        ? field.value.filter(other => other !== weekday)
-        : [...field.value, weekday].sort(),
-    );
-  }
-
   return (
     <FieldFrame
       label={t('repeat.days')}
@@ -98,7 +91,9 @@ function WeekdayField({ form }: VisitFieldsProps) {
             role="checkbox"
             label={label}
             isSelected={field.value.includes(value)}
-            onPress={() => toggleWeekday(value)}
+            onPress={() =>
+              field.onChange(toggleItem(field.value, value).sort())
+            }
           />
         ))}
       </PillGroup>
