@@ -2,9 +2,10 @@ from datetime import datetime
 from enum import StrEnum, auto
 from uuid import UUID
 
-from sqlalchemy import BigInteger, ForeignKeyConstraint, Identity, Index, UniqueConstraint
+from sqlalchemy import BigInteger, ForeignKeyConstraint, Identity, Index, UniqueConstraint, exists
 from sqlalchemy.orm import Mapped, mapped_column
 
+from porchnote.charting.models import Note
 from porchnote.core.models import TenantModel, build_member_foreign_key, build_tenant_foreign_key
 
 
@@ -97,3 +98,7 @@ class VisitAdjustment(TenantModel):
     note_id: Mapped[UUID | None]
     author_uid: Mapped[UUID]
     created_at: Mapped[datetime]
+
+
+# A conflict note that became a worked visit. That visit has its own copy of each refused note.
+IS_CONVERTED_NOTE = Note.is_conflict & exists().where(VisitAdjustment.note_id == Note.id)

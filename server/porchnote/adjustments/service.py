@@ -24,20 +24,21 @@ from porchnote.adjustments.schemas import (
 from porchnote.adjustments.worked_visits import create_unscheduled_visit, set_actual_times, start_worked_visit
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
-from porchnote.auth.models import User
 from porchnote.charting.models import URGENT_NOTE_TYPES, Note, NoteType, RefusedOperation
 from porchnote.charting.submissions import submit_chart
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import ConflictError, FieldError, RuleError
-from porchnote.core.records import build_access_error, get_record
+from porchnote.core.records import get_record
 from porchnote.evv.exceptions import acknowledge_exceptions, list_open_exceptions
 from porchnote.evv.models import EvvEvent, EvvExceptionCode
 from porchnote.notifications.models import NotificationType
 from porchnote.notifications.service import notify_managers
-from porchnote.organisations.models import Membership, ServiceType
+from porchnote.organisations.models import ServiceType
+from porchnote.organisations.service import get_membership_status
 from porchnote.patients.models import Patient
+from porchnote.scheduling.queries import build_period_filter
 from porchnote.visits.documents import get_visit_detail
-from porchnote.visits.models import Visit, VisitStatus
+from porchnote.visits.models import NOT_STARTED_STATUSES, Visit, VisitStatus
 from porchnote.visits.schemas import VisitResponse
 from porchnote.visits.service import lock_visit
 from porchnote.visits.tasks import TaskResult, build_task_item
@@ -89,10 +90,8 @@ async def adjust_visit(context: RequestContext, visit_id: UUID, body: Adjustment
 async def create_paper_visit(context: RequestContext, body: UnscheduledPaperVisitRequest) -> None:
     await get_record(context, Patient, body.patient_id)
     await get_record(context, ServiceType, body.service_type_id)
-    if not await context.session.scalar(
-        select(Membership.id).where(Membership.org_id == context.org_id, Membership.uid == body.caregiver_uid)
-    ):
-        raise build_access_error(User, body.caregiver_uid)
+    await get_membership_status(context, body.caregiver_uid)
+    await _require_no_scheduled_visit(context, body)
     visit = await create_unscheduled_visit(
         context,
         body,
@@ -121,6 +120,23 @@ async def _require_unchanged_visit(context: RequestContext, visit: Visit, body: 
     if body.version not in (None, visit.version) or body.phone_record_count not in (None, record_count):
         raise ConflictError(
             "record_changed", f"Visit has changed: version={visit.version}, phoneRecordCount={record_count}"
+        )
+
+
+async def _require_no_scheduled_visit(context: RequestContext, body: UnscheduledPaperVisitRequest) -> None:
+    """An offline phone could still complete such a visit, and the work would then be billed twice."""
+    visit_id = await context.session.scalar(
+        select(Visit.id).where(
+            Visit.caregiver_uid == body.caregiver_uid,
+            Visit.patient_id == body.patient_id,
+            Visit.status.in_(NOT_STARTED_STATUSES),
+            build_period_filter(body.actual_start, body.actual_end),
+        )
+    )
+    if visit_id:
+        raise RuleError(
+            "visit_already_scheduled",
+            f'A scheduled visit overlaps the period and needs kind="paper_visit": id={visit_id}',
         )
 
 

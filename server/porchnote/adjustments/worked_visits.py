@@ -10,6 +10,7 @@ from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import FieldError, RuleError
+from porchnote.organisations.locks import lock_member
 from porchnote.scheduling.validation import validate_visit_period
 from porchnote.visits.models import Visit, VisitStatus
 from porchnote.visits.transitions import transition_visit
@@ -61,6 +62,7 @@ async def start_worked_visit(context: RequestContext, visit: Visit, period: Work
     transition_visit(visit, VisitStatus.IN_PROGRESS)
     set_actual_times(context, visit, start=period.actual_start, end=period.actual_end)
     visit.version += 1
+    await lock_member(context, visit.caregiver_uid)
     duplicate_visit_id = await context.session.scalar(
         select(Visit.id).where(
             Visit.caregiver_uid == visit.caregiver_uid,

@@ -39,8 +39,13 @@ async def record_task_result(
 
 
 async def create_note(context: RequestContext, visit: Visit, body: NoteRequest) -> None:
+    """`body.id` identifies the note, so a repeat changes nothing even under another idempotency key."""
+    saved_note = await context.session.get(Note, (context.org_id, body.id))
+    if saved_note and saved_note.visit_id == visit.id and _has_same_content(saved_note, body):
+        record_audit_entry(context, AuditAction.CHART_VIEWED, visit)
+        return
     require_visit_status(visit, *OPEN_CHART_STATUSES)
-    if await context.session.get(Note, (context.org_id, body.id)):
+    if saved_note:
         raise RuleError("note_exists", f"A saved note is immutable: id={body.id}")
     note = Note(
         org_id=context.org_id,
@@ -101,3 +106,7 @@ async def chart_clinical_record(
 ) -> None:
     require_visit_status(visit, *OPEN_CHART_STATUSES)
     await save_clinical_record(context, model, patient_id=visit.patient_id, record_id=record_id, body=body)
+
+
+def _has_same_content(note: Note, body: NoteRequest) -> bool:
+    return (note.type, note.text, note.photo_ids) == (body.type, body.text, body.photo_ids)

@@ -5,6 +5,7 @@ from enum import StrEnum
 
 from sqlalchemy import ColumnElement, and_, literal_column
 
+from porchnote.adjustments.models import IS_CONVERTED_NOTE
 from porchnote.agency_tasks.models import AgencyTask, AgencyTaskStatus
 from porchnote.charting.models import URGENT_NOTE_TYPES, Note
 from porchnote.core.limits import MAX_VISIT_HOURS
@@ -38,5 +39,8 @@ def build_overdue_task_filter(now: CurrentTime) -> ColumnElement[bool]:
 def build_recent_incident_filter(now: CurrentTime) -> ColumnElement[bool]:
     """Match on `server_time`, so that a report which was queued offline for days still appears."""
     return and_(
-        Note.type.in_(URGENT_NOTE_TYPES), Note.server_time >= now - INCIDENT_PERIOD, ~Note.is_entered_in_error
+        Note.type.in_(URGENT_NOTE_TYPES),
+        Note.server_time >= now - INCIDENT_PERIOD,
+        ~Note.is_entered_in_error,
+        ~IS_CONVERTED_NOTE,
     )

@@ -11,7 +11,7 @@ from porchnote.core.limits import MAX_VISIT_HOURS
 from porchnote.core.records import get_record, lock_record
 from porchnote.evv.models import EvvEvent, EvvExceptionCode
 from porchnote.notifications.service import publish_change
-from porchnote.organisations.models import Membership
+from porchnote.organisations.locks import lock_member
 from porchnote.patients.models import Patient
 from porchnote.visits.models import Visit, VisitStatus
 
@@ -94,12 +94,7 @@ async def refresh_after_time_change(
     context: TenantContext, visit: Visit, *, previous_overlap_ids: set[UUID]
 ) -> None:
     """Store the exceptions of the locked `visit`, and of the visits that it starts or stops overlapping."""
-    # The membership lock serialises a caregiver's concurrent clock-outs, so that the second sees the first.
-    await context.session.execute(
-        select(Membership.id)
-        .where(Membership.org_id == context.org_id, Membership.uid == visit.caregiver_uid)
-        .with_for_update(key_share=True)
-    )
+    await lock_member(context, visit.caregiver_uid)
     overlap_ids = await find_overlapping_visit_ids(context, visit)
     await _store_exceptions(context, visit, has_overlap=bool(overlap_ids))
     for other_visit_id in sorted(overlap_ids ^ previous_overlap_ids):

@@ -1,5 +1,9 @@
+from uuid import UUID
+
+from sqlalchemy import select
+
 from porchnote.core.context import TenantContext
-from porchnote.organisations.models import Organisation
+from porchnote.organisations.models import Membership, Organisation
 
 
 async def lock_organisation(context: TenantContext) -> Organisation:
@@ -9,4 +13,11 @@ async def lock_organisation(context: TenantContext) -> Organisation:
     """
     return await context.session.get_one(
         Organisation, context.org_id, with_for_update={"key_share": True}, populate_existing=True
+    )
+
+
+async def lock_member(context: TenantContext, uid: UUID) -> None:
+    """Serialise transactions that compare the worked visits of `uid`, so that the second sees the first."""
+    await context.session.execute(
+        select(Membership.id).filter_by(org_id=context.org_id, uid=uid).with_for_update(key_share=True)
     )

@@ -4,6 +4,7 @@ from uuid import UUID
 
 from sqlalchemy import Text, bindparam, cast, select
 
+from porchnote.adjustments.models import IS_CONVERTED_NOTE
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import ensure_read_is_audited
 from porchnote.auth.models import select_display_name
@@ -40,7 +41,7 @@ _MEDICATIONS = (
 )
 _RECENT_NOTES = (
     select(build_json_object(NoteSummaryResponse, Note, author_name=select_display_name(Note.author_uid)))
-    .where(Note.patient_id == Patient.id, ~Note.is_entered_in_error, Note.text != "")
+    .where(Note.patient_id == Patient.id, ~Note.is_entered_in_error, Note.text != "", ~IS_CONVERTED_NOTE)
     .order_by(Note.created_at.desc())
     .limit(RECENT_NOTE_COUNT)
 )

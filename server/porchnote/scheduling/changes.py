@@ -12,12 +12,13 @@ from sqlalchemy import ColumnElement, select
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import TenantContext
-from porchnote.core.records import apply_changes
+from porchnote.core.records import apply_changes, get_record
 from porchnote.evv.exceptions import refresh_evv_exceptions
-from porchnote.evv.models import EvvExceptionCode
 from porchnote.notifications.models import NotificationType
 from porchnote.notifications.service import create_notification, publish_change
+from porchnote.patients.models import Patient
 from porchnote.scheduling.schemas import CreateVisitRequest
+from porchnote.scheduling.validation import require_active_patient
 from porchnote.visits.models import NOT_STARTED_STATUSES, Visit, VisitStatus
 from porchnote.visits.tasks import build_task_item, merge_task_items
 from porchnote.visits.transitions import require_visit_status, transition_visit
@@ -128,9 +129,6 @@ class ScheduleChange:
 
 
 async def _restore_missed_visit(context: TenantContext, visit: Visit) -> None:
+    require_active_patient(await get_record(context, Patient, visit.patient_id))
     transition_visit(visit, VisitStatus.SCHEDULED)
-    # If the visit is missed again, it needs a new acknowledgement.
-    visit.acknowledged_exception_codes = [
-        code for code in visit.acknowledged_exception_codes if code != EvvExceptionCode.MISSING_CLOCK_IN
-    ]
     await refresh_evv_exceptions(context, visit)

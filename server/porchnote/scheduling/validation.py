@@ -71,9 +71,12 @@ async def validate_assignment_changes(
 
 async def lock_active_patient(context: TenantContext, patient_id: UUID) -> None:
     """The lock makes a concurrent discharge wait, so that it sees the new visits."""
-    patient = await lock_record(context, Patient, patient_id)
+    require_active_patient(await lock_record(context, Patient, patient_id))
+
+
+def require_active_patient(patient: Patient) -> None:
     if patient.status is not PatientStatus.ACTIVE:
-        raise FieldError("patientId", "patient_discharged", f"Patient is discharged: id={patient_id}")
+        raise FieldError("patientId", "patient_discharged", f"Patient is discharged: id={patient.id}")
 
 
 async def _require_active_service_type(context: TenantContext, service_type_id: UUID) -> None:

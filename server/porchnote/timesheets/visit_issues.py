@@ -1,8 +1,8 @@
 """Finds the visits of a pay period whose time is absent or cannot be right."""
 
-from sqlalchemy import ColumnElement, and_, exists, func, literal, text, union_all
+from sqlalchemy import ColumnElement, and_, func, literal, text, union_all
 
-from porchnote.adjustments.models import VisitAdjustment
+from porchnote.adjustments.models import IS_CONVERTED_NOTE
 from porchnote.auth.models import select_display_name
 from porchnote.charting.models import Note, RefusedOperation
 from porchnote.core.context import RequestContext
@@ -73,7 +73,7 @@ async def list_conflicts(context: RequestContext, period: PayPeriod) -> list[Pay
         .where(
             HAS_OPEN_EXCEPTION,
             _build_exception_filter(EvvExceptionCode.SYNC_CONFLICT),
-            ~exists().where(VisitAdjustment.note_id == Note.id),
+            ~IS_CONVERTED_NOTE,
             RefusedOperation.effective_time.between(period.start, period.end),
         )
         .group_by(Note.org_id, Note.id, Patient.name)

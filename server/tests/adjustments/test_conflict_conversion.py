@@ -11,8 +11,8 @@ PHOTO_ID = str(uuid4())
 
 
 async def convert_conflict_note(agency, visit_id):
-    """Convert the visit's conflict note into a visit over the last hour."""
-    note = next(note for note in (await agency.get_visit(visit_id))["notes"] if note["isConflict"])
+    """Convert the visit's latest conflict note into a visit over the last hour."""
+    note = [note for note in (await agency.get_visit(visit_id))["notes"] if note["isConflict"]][-1]
     period = {"actualStart": agency.clock.format_time(hours=-1), "actualEnd": agency.clock.format_time()}
     return await adjust_visit(agency, visit_id, "conflict_conversion", noteId=note["id"], **period)
 
@@ -103,3 +103,41 @@ async def test_conversion_that_duplicates_a_worked_visit_is_refused(agency, sche
     response = await convert_conflict_note(agency, submitted_visit["id"])
 
     assert response.json()["code"] == "visit_already_recorded"
+
+
+@pytest.mark.usefixtures("worked_visit")
+async def test_work_refused_after_the_conversion_is_in_the_payroll_check(agency, refused_chart, clock):
+    clock.advance_time(hours=2)
+    await refused_chart.clock_out()
+
+    check = parse_success(await agency.manager.get("/payroll/check", params={"date": clock.now.date()}))
+
+    assert [conflict["visitId"] for conflict in check["conflicts"]] == [refused_chart.visit_id]
+
+
+async def test_work_refused_after_the_conversion_is_converted_separately(
+    agency, refused_chart, worked_visit, clock
+):
+    clock.advance_time(days=1)
+    await refused_chart.clock_in()
+    await refused_chart.create_note(text="Second day.")
+    clock.advance_time(hours=1)
+
+    second_visit = parse_success(await convert_conflict_note(agency, refused_chart.visit_id))
+
+    assert second_visit["id"] != worked_visit["id"]
+    assert [note["text"] for note in second_visit["notes"]] == ["Second day."]
+
+
+async def test_converted_note_is_once_in_the_patients_recent_notes(agency, worked_visit):
+    patient = parse_success(await agency.manager.get(f"/patients/{worked_visit['patientId']}"))
+
+    assert [note["visitId"] for note in patient["recentNotes"]] == [worked_visit["id"]]
+
+
+async def test_converted_fall_is_one_incident(agency, refused_chart):
+    await refused_chart.create_note(type="fall")
+
+    parse_success(await convert_conflict_note(agency, refused_chart.visit_id))
+
+    assert (await agency.manager.get("/dashboard")).json()["incidentCount"] == 1

@@ -1,3 +1,5 @@
+import asyncio
+
 import pytest
 
 from porchnote.notifications.models import Notification
@@ -83,6 +85,29 @@ async def test_paper_visit_entered_twice_is_stored_once(agency, unscheduled_body
 
     assert response.json()["code"] == "visit_already_recorded"
     assert len(await agency.list_rows(Visit)) == 1
+
+
+async def test_paper_visit_entered_by_two_managers_at_once_is_stored_once(agency, unscheduled_body):
+    await asyncio.gather(
+        *(
+            client.post("/paper-visits", json=unscheduled_body)
+            for client in [agency.manager, agency.admin] * 2
+        )
+    )
+
+    assert len(await agency.list_rows(Visit)) == 1
+
+
+async def test_unscheduled_paper_visit_cannot_duplicate_a_scheduled_visit(agency, unscheduled_body):
+    await agency.create_visit(
+        patientId=unscheduled_body["patientId"],
+        scheduledStart=unscheduled_body["actualStart"],
+        scheduledEnd=unscheduled_body["actualEnd"],
+    )
+
+    response = await agency.manager.post("/paper-visits", json=unscheduled_body)
+
+    assert (response.status_code, response.json().get("code")) == (422, "visit_already_scheduled")
 
 
 async def test_fall_on_paper_notifies_the_other_managers(agency, unscheduled_body):

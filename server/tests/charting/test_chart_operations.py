@@ -2,6 +2,8 @@ from uuid import uuid4
 
 import pytest
 
+from tests.support.server import parse_success
+
 MEDICATION = {"name": "Metformin", "dose": "500 mg", "route": "By mouth", "frequency": "Twice a day"}
 
 
@@ -47,6 +49,15 @@ async def test_saved_note_cannot_be_overwritten(agency, open_chart):
 
     notes = (await agency.get_visit(open_chart.visit_id))["notes"]
     assert [note["text"] for note in notes if note["id"] == note_id] == ["Original"]
+
+
+async def test_note_resent_under_another_key_is_saved_once(open_chart):
+    note_id = str(uuid4())
+    await open_chart.create_note(id=note_id)
+
+    visit = parse_success(await open_chart.create_note(id=note_id))
+
+    assert ([note["id"] for note in visit["notes"]], visit["evvExceptions"]) == ([note_id], [])
 
 
 async def test_note_entered_in_error_keeps_its_text(open_chart):

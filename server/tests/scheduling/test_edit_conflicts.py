@@ -99,6 +99,15 @@ async def test_fall_in_a_conflict_note_notifies_managers(agency, reassigned_char
     assert await list_notification_types(agency, agency.manager) == ["event_reported", "sync_conflict"]
 
 
+async def test_fall_in_an_old_conflict_note_is_a_recent_incident(agency, reassigned_chart, clock):
+    await reassigned_chart.clock_in()
+    clock.advance_time(days=4)
+
+    await reassigned_chart.create_note(type="fall")
+
+    assert (await agency.manager.get("/dashboard")).json()["incidentCount"] == 1
+
+
 async def test_replayed_refusal_is_stored_once(agency, reassigned_chart):
     key = uuid4()
     await reassigned_chart.clock_in(idempotency_key=key)

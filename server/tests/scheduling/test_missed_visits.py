@@ -73,6 +73,14 @@ async def test_rescheduling_restores_a_missed_visit(agency, missed_visit, clock)
     assert (response.json()["status"], response.json()["evvExceptions"]) == ("scheduled", [])
 
 
+async def test_missed_visit_of_a_discharged_patient_cannot_be_rescheduled(agency, missed_visit, clock):
+    await agency.manager.post(f"/patients/{missed_visit['patientId']}/discharge")
+
+    response = await edit_visit(agency, missed_visit, scheduledEnd=clock.format_time(hours=2))
+
+    assert (response.status_code, response.json().get("code")) == (422, "patient_discharged")
+
+
 async def test_visit_that_is_moved_to_another_past_time_stays_missed(agency, missed_visit, clock):
     response = await edit_visit(agency, missed_visit, scheduledEnd=clock.format_time(minutes=-5))
 
