@@ -8,7 +8,7 @@ from uuid import UUID
 from fastapi import Depends, Query
 
 from porchnote.audit.models import AuditAction
-from porchnote.core.fields import CalendarDate, Instant
+from porchnote.core.fields import BlankAsNone, CalendarDate, Instant
 
 _BOUND_DESCRIPTION = "Inclusive. An instant, or a date in the organisation's time zone."
 
@@ -23,13 +23,15 @@ class AuditFilter:
 
 
 async def _parse_audit_filter(
-    uid: UUID | None = None,
-    action: AuditAction | None = None,
-    patient_id: Annotated[UUID | None, Query(alias="patientId")] = None,
+    uid: Annotated[UUID | None, BlankAsNone] = None,
+    action: Annotated[AuditAction | None, BlankAsNone] = None,
+    patient_id: Annotated[UUID | None, BlankAsNone, Query(alias="patientId")] = None,
     start: Annotated[
-        Instant | CalendarDate | None, Query(alias="from", description=_BOUND_DESCRIPTION)
+        Instant | CalendarDate | None, BlankAsNone, Query(alias="from", description=_BOUND_DESCRIPTION)
     ] = None,
-    end: Annotated[Instant | CalendarDate | None, Query(alias="to", description=_BOUND_DESCRIPTION)] = None,
+    end: Annotated[
+        Instant | CalendarDate | None, BlankAsNone, Query(alias="to", description=_BOUND_DESCRIPTION)
+    ] = None,
 ) -> AuditFilter:
     return AuditFilter(uid, action, patient_id, start, end)
 

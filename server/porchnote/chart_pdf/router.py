@@ -6,7 +6,7 @@ from fastapi import APIRouter, Depends, Query, Response
 from porchnote.auth.dependencies import ManagerContext
 from porchnote.chart_pdf import service
 from porchnote.chart_pdf.schemas import ChartPdfSummaryResponse, DateRange
-from porchnote.core.downloads import MediaType, describe_download
+from porchnote.core.downloads import MediaType, build_download_options
 from porchnote.core.fields import CalendarDate
 
 router = APIRouter(tags=["chart-pdf"])
@@ -22,14 +22,14 @@ DateRangeQuery = Annotated[DateRange, Depends(_parse_date_range)]
 IncludesPhotosQuery = Annotated[bool, Query(alias="includesPhotos")]
 
 
-@router.get("/visits/{visit_id}/chart-pdf", **describe_download(MediaType.PDF))
+@router.get("/visits/{visit_id}/chart-pdf", **build_download_options(MediaType.PDF))
 async def export_visit_chart(
     visit_id: UUID, context: ManagerContext, includes_photos: IncludesPhotosQuery = False
 ) -> Response:
     return await service.export_visit_chart(context, visit_id, includes_photos=includes_photos)
 
 
-@router.get("/patients/{patient_id}/chart-pdf", **describe_download(MediaType.PDF))
+@router.get("/patients/{patient_id}/chart-pdf", **build_download_options(MediaType.PDF))
 async def export_patient_charts(
     patient_id: UUID,
     date_range: DateRangeQuery,

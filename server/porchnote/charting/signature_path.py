@@ -20,14 +20,20 @@ _POINT_COUNTS = {"M": 1, "L": 1, "Q": 2}
 
 def parse_signature_path(svg_path: str) -> list[tuple[str, list[Point]]]:
     """Return each absolute `M`, `L` or `Q` command with its points. Raises `ValueError` for other data."""
-    if not re.fullmatch(r"M[MLQ0-9., ]+", svg_path):
+    if not re.fullmatch(r"M[MLQ0-9.,\s]+", svg_path, re.ASCII):
         raise ValueError("svg_path must start with M and contain only M, L, Q and unsigned numbers")
     commands = []
     for command, arguments in re.findall(r"([MLQ])([^MLQ]*)", svg_path):
         numbers = [float(number) for number in arguments.replace(",", " ").split()]
-        if len(numbers) != 2 * _POINT_COUNTS[command]:
+        point_count = _POINT_COUNTS[command]
+        if not numbers or len(numbers) % (2 * point_count):
             raise ValueError(f"Wrong argument count: command={command}, count={len(numbers)}")
-        commands.append((command, list(zip(numbers[::2], numbers[1::2], strict=True))))
+        points = list(zip(numbers[::2], numbers[1::2], strict=True))
+        # In SVG, further points repeat the command, and after `M` they are lines.
+        for index in range(0, len(points), point_count):
+            commands.append(
+                ("L" if index and command == "M" else command, points[index : index + point_count])
+            )
     return commands
 
 

@@ -17,23 +17,26 @@ from fastapi.responses import Response, StreamingResponse
 from sqlalchemy import Row, Select
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from porchnote.core.concurrency import build_concurrency_limit
 from porchnote.core.context import BaseContext
 
 ROW_BATCH_SIZE = 500
+MAX_CONCURRENT_EXPORTS = 4
+_EXPORT_LIMIT = build_concurrency_limit(MAX_CONCURRENT_EXPORTS)
 _READ_CHUNK_BYTES = 256 * 1024
 _UNSAFE_FILE_NAME_CHARACTER = re.compile(r"[^A-Za-z0-9._-]")
 
 
 class MediaType(StrEnum):
     CSV = "text/csv"
-    JSON = "application/json"
     PDF = "application/pdf"
     ZIP = "application/zip"
 
 
-def describe_download(*media_types: MediaType) -> dict[str, Any]:
-    """Return the route decorator's arguments that declare a file response in the OpenAPI document."""
+def build_download_options(*media_types: MediaType) -> dict[str, Any]:
+    """Return the route decorator's arguments for an export: its OpenAPI response and the shared limit."""
     return {
+        "dependencies": [_EXPORT_LIMIT],
         "response_class": Response,
         "responses": {200: {"content": {media_type.value: {} for media_type in media_types}}},
     }

@@ -35,10 +35,12 @@ def register_error_handlers(app: FastAPI) -> None:
     async def handle_validation_error(_request: Request, error: RequestValidationError) -> JSONResponse:
         # The location of an error in a dictionary contains the key, which is submitted text if it is invalid.
         invalid_keys = {item["loc"][-2] for item in error.errors() if item["loc"][-1] == _KEY_LOCATION}
-        fields = [_describe_field_error(item, {_KEY_LOCATION, *invalid_keys}) for item in error.errors()]
-        summary = "; ".join(_format_field_error(field) for field in fields)
+        fields = (_describe_field_error(item, {_KEY_LOCATION, *invalid_keys}) for item in error.errors())
+        # Each member of a union can report the same error.
+        fields_by_summary = {_format_field_error(field): field for field in fields}
+        message = f"Invalid request: {'; '.join(fields_by_summary)}"
         return build_error_response(
-            422, "validation_failed", f"Invalid request: {summary}", {"fields": fields}
+            422, "validation_failed", message, {"fields": [*fields_by_summary.values()]}
         )
 
     @app.exception_handler(HTTPException)
@@ -55,7 +57,9 @@ def _describe_field_error(error: dict[str, Any], omitted_parts: set[str]) -> dic
     """Keep the location, type and limit. Pydantic's `msg` and `input` can contain submitted text."""
     error_context = error.get("ctx", {})
     limits = [error_context.get(key) for key in _LIMIT_CONTEXT_KEYS]
-    parts = [part for part in error["loc"][1:] if isinstance(part, str) and part not in omitted_parts]
+    # After a query parameter's name, the location names only the members of a union.
+    location = error["loc"][1:2] if error["loc"][0] == "query" else error["loc"][1:]
+    parts = [part for part in location if isinstance(part, str) and part not in omitted_parts]
     return {
         "field": ".".join(parts) or error["loc"][0],
         "code": error["type"],

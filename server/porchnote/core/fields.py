@@ -12,6 +12,7 @@ from pydantic_core import PydanticCustomError
 from porchnote.core.limits import MAX_NAME_LENGTH, MAX_NOTE_LENGTH, MAX_SHORT_TEXT_LENGTH
 
 _TIME_ZONES = {name.lower(): name for name in available_timezones() - {"localtime", "Factory"}}
+_ISO_DATE_PATTERN = re.compile(r"\s*\d{4}-\d{2}-\d{2}", re.ASCII)
 _PHONE_PATTERN = re.compile(r"(\+?)(\d{7,15})(?:(?:x|ext)(\d{1,6}))?", re.ASCII)
 
 
@@ -56,6 +57,15 @@ def _normalise_time_zone(value: str) -> str:
     return _TIME_ZONES[value.lower()]
 
 
+def _require_iso_format(value: object) -> object:
+    """Pydantic would read a number, or text such as `20270112`, as a Unix timestamp."""
+    if isinstance(value, date):
+        return value
+    if not isinstance(value, str) or not _ISO_DATE_PATTERN.match(value):
+        raise PydanticCustomError("iso_8601_required", "Value does not start with YYYY-MM-DD")
+    return value.strip()
+
+
 def _convert_to_utc(value: datetime) -> datetime:
     return value.astimezone(UTC)
 
@@ -79,9 +89,12 @@ Longitude = Annotated[float, Field(ge=-180, le=180)]
 Version = Annotated[int, Field(ge=0, le=1_000_000)]
 
 # The bounds keep date arithmetic from overflowing, and still accept a phone clock that was reset to 1970.
-CalendarDate = Annotated[date, Field(ge=date(1900, 1, 1), le=date(2200, 1, 1))]
+CalendarDate = Annotated[
+    date, Field(ge=date(1900, 1, 1), le=date(2200, 1, 1)), BeforeValidator(_require_iso_format)
+]
 Instant = Annotated[
     AwareDatetime,
     Field(ge=datetime(1900, 1, 1, tzinfo=UTC), le=datetime(2200, 1, 1, tzinfo=UTC)),
+    BeforeValidator(_require_iso_format),
     AfterValidator(_convert_to_utc),
 ]

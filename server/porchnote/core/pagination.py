@@ -9,6 +9,7 @@ from fastapi import Depends, Query
 from sqlalchemy import Select, SQLColumnExpression, select, tuple_
 from sqlalchemy.ext.asyncio import AsyncSession
 
+from porchnote.core.fields import BlankAsNone
 from porchnote.core.limits import MAX_PAGE_SIZE
 from porchnote.core.schemas import ApiModel, Page
 
@@ -22,7 +23,8 @@ class PageRequest:
 
 
 async def _parse_page_request(
-    cursor: UUID | None = None, limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = 50
+    cursor: Annotated[UUID | None, BlankAsNone] = None,
+    limit: Annotated[int, Query(ge=1, le=MAX_PAGE_SIZE)] = 50,
 ) -> PageRequest:
     return PageRequest(cursor, limit)
 

@@ -163,6 +163,7 @@ class PatientSummaryResponse(ApiModel):
     address: str
     lat: float | None
     lng: float | None
+    emergency_contact: str | None
     default_task_codes: list[TaskCode]
     status: PatientStatus
 
@@ -174,7 +175,6 @@ class PatientResponse(PatientSummaryResponse):
     state: str
     postal_code: str
     phone: str | None
-    emergency_contact: str | None
     emergency_contact_phone: str | None
     allergies: str | None
     care_summary: str | None

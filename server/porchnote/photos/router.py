@@ -1,30 +1,19 @@
-import asyncio
-from collections.abc import AsyncIterator
 from uuid import UUID
 
-from fastapi import APIRouter, Depends, Response, UploadFile
+from fastapi import APIRouter, Response, UploadFile
 
 from porchnote.auth.dependencies import MemberContext
+from porchnote.core.concurrency import build_concurrency_limit
 from porchnote.photos import service
 from porchnote.photos.schemas import PhotoResponse
 from porchnote.photos.storage import PhotoSize
 
 MAX_CONCURRENT_UPLOADS = 4
-_upload_semaphore = asyncio.Semaphore(MAX_CONCURRENT_UPLOADS)
 
 router = APIRouter(prefix="/visits/{visit_id}/photos", tags=["photos"])
 
 
-async def limit_concurrent_uploads() -> AsyncIterator[None]:
-    """Runs after the body has arrived and before the transaction starts.
-
-    Uploads that wait for the one decoder thread would otherwise hold every database connection.
-    """
-    async with _upload_semaphore:
-        yield
-
-
-@router.put("/{photo_id}", dependencies=[Depends(limit_concurrent_uploads, scope="function")])
+@router.put("/{photo_id}", dependencies=[build_concurrency_limit(MAX_CONCURRENT_UPLOADS)])
 async def upload_photo(
     visit_id: UUID, photo_id: UUID, file: UploadFile, context: MemberContext
 ) -> PhotoResponse:

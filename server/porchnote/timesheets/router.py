@@ -4,7 +4,7 @@ from uuid import UUID
 from fastapi import APIRouter, Query, Response
 
 from porchnote.auth.dependencies import ManagerContext, MemberContext
-from porchnote.core.downloads import MediaType, describe_download
+from porchnote.core.downloads import MediaType, build_download_options
 from porchnote.core.fields import CalendarDate
 from porchnote.core.pagination import PageQuery
 from porchnote.timesheets import payroll_check, payroll_export, service, time_reports, travel
@@ -63,7 +63,7 @@ async def check_payroll(
     )
 
 
-@router.post("/payroll/exports", **describe_download(MediaType.CSV))
+@router.post("/payroll/exports", **build_download_options(MediaType.CSV))
 async def export_payroll(body: PayrollExportRequest, context: ManagerContext) -> Response:
     export_id = context.receipt.record_id
     if not context.is_replay:

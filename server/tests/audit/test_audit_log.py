@@ -107,3 +107,17 @@ async def test_cursor_continues_among_entries_with_equal_times(agency, submitted
     remaining_entries = await list_entries(agency, {"cursor": first_page["nextCursor"]})
 
     assert first_page["items"] + remaining_entries == await list_entries(agency, {})
+
+
+async def test_empty_filters_select_every_entry(agency):
+    entries = await list_entries(agency, {"uid": "", "action": "", "patientId": "", "from": "", "to": ""})
+
+    assert [entry["action"] for entry in entries] == ["organisation_created"]
+
+
+async def test_date_without_separators_is_not_read_as_a_timestamp(agency):
+    response = await agency.admin.get("/audit", params={"to": "20270112"})
+
+    assert response.json()["details"]["fields"] == [
+        {"field": "to", "code": "iso_8601_required", "limit": None}
+    ]

@@ -32,6 +32,11 @@ async def test_only_a_patient_with_a_reason_may_skip_signing(open_chart, signer,
     assert response.status_code == expected_status
 
 
+@pytest.mark.parametrize("svg_path", ["M10 10\nL200 150", "M10 10 L20 20 300 200", "M10 10 200 150"])
+async def test_signature_path_may_use_the_short_forms_of_svg(open_chart, svg_path):
+    assert (await open_chart.record_signature("staff", svgPath=svg_path)).status_code == 201
+
+
 async def test_submitted_chart_is_read_only(agency, scheduled_chart):
     await scheduled_chart.work_visit()
 

@@ -19,3 +19,9 @@ async def test_page_size_past_the_limit_is_rejected_with_the_limit(agency):
     assert response.json()["details"]["fields"] == [
         {"field": "limit", "code": "less_than_equal", "limit": 100}
     ]
+
+
+async def test_empty_cursor_selects_the_first_page(agency):
+    await agency.create_patient()
+
+    assert len((await agency.manager.get("/patients?cursor=")).json()["items"]) == 1

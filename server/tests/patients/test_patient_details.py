@@ -22,6 +22,7 @@ async def send_update(agency, patient, **changes):
         ("phone", "1.860.555.0142", "(860) 555-0142"),
         ("emergencyContactPhone", "860 555 0142 ext. 7", "(860) 555-0142 x7"),
         ("lastName", " de  la Cruz ", "de la Cruz"),
+        ("dob", " 1938-01-02 ", "1938-01-02"),
     ],
 )
 async def test_typed_value_is_normalised(agency, field, typed_value, expected_value):
@@ -37,6 +38,9 @@ async def test_typed_value_is_normalised(agency, field, typed_value, expected_va
         ("postalCode", "6106", "postal_code_invalid"),
         ("phone", "555-0142", "phone_invalid"),
         ("dob", "2027-01-13", "dob_in_future"),
+        ("dob", "1/2/1938", "iso_8601_required"),
+        ("dob", "86400", "iso_8601_required"),
+        ("dob", 0, "iso_8601_required"),
         ("lat", None, "coordinates_incomplete"),
     ],
 )
@@ -94,3 +98,11 @@ async def test_respelled_address_keeps_coordinates(agency):
     response = await send_update(agency, await agency.create_patient(), city="HARTFORD", state="Connecticut")
 
     assert response.json()["lat"] == HOME_POSITION["lat"]
+
+
+async def test_list_has_the_emergency_contact(agency):
+    await agency.create_patient(emergencyContact="Rosa, daughter")
+
+    [patient] = parse_success(await agency.manager.get("/patients"))["items"]
+
+    assert patient["emergencyContact"] == "Rosa, daughter"
