@@ -3,7 +3,12 @@ import {
   requireData,
   type TestAgency,
 } from '../../dev/testing/TestAgency';
-import { captureScreen, LONG_PATIENT_NAME } from '../support/captureScreen';
+import {
+  captureScreen,
+  captureSection,
+  captureWithText,
+  LONG_PATIENT_NAME,
+} from '../support/captureScreen';
 import {
   clockIn,
   clockOut,
@@ -46,11 +51,12 @@ test('today without visits', async ({ phone, agency }) => {
   await phone.restartApp();
   await phone.unlockApp();
   await captureScreen(phone, 'today-offline');
+});
 
+test('today after a server error', async ({ phone, agency }) => {
   await failRequests(phone, '**/visits/agenda');
-  await phone.updateDevice({ isAirplaneMode: false });
-  await expect(phone.getText(phone.t('loadFailed'))).toBeVisible();
-  await captureScreen(phone, 'today-error');
+  await phone.signIn(agency.caregiver, agency);
+  await captureWithText(phone, 'loadFailed', 'today-error');
 });
 
 test('before clock-in', async ({ phone, agency }) => {
@@ -63,6 +69,10 @@ test('before clock-in', async ({ phone, agency }) => {
   await phone.goBack();
   await phone.tapCard(visit.patientName);
   await captureScreen(phone, 'visit-scheduled');
+  await captureSection(phone, 'patients:homeLocation.title', 'visit-map');
+  await phone.tapButton(phone.t('charting:visit.patientProfile'));
+  await captureScreen(phone, 'visit-patient-profile');
+  await phone.goBack();
 
   await phone.updateDevice({ location: 'blocked' });
   await phone.tapButton(phone.t('charting:clock.clockIn'));
@@ -87,6 +97,9 @@ test('charting and sign-off', async ({ phone, agency }) => {
   await phone.tapButton(phone.t('actions.save'));
   await captureScreen(phone, 'chart-task-refused');
   await phone.tapButton(phone.t('charting:chart.complete'));
+  await expect(
+    phone.getButton(phone.t('charting:tasks.markRemainingDone')),
+  ).not.toBeInViewport();
   await captureScreen(phone, 'chart-tasks-blocked');
   for (const tabName of [
     'Overview',
@@ -97,6 +110,11 @@ test('charting and sign-off', async ({ phone, agency }) => {
     await openChartTab(phone, tabName);
     await captureScreen(phone, `chart-${tabName.toLowerCase()}`);
   }
+
+  await openChartTab(phone, 'Medications');
+  await phone.tapButton(phone.t('charting:chart.addMedication'));
+  await captureScreen(phone, 'chart-medication-form');
+  await phone.tapButton(phone.t('actions.close'));
 
   await writeNoteDraft(
     phone,
@@ -127,6 +145,12 @@ test('charting and sign-off', async ({ phone, agency }) => {
   await phone.updateDevice({ isAirplaneMode: true });
   await clockOut(phone);
   await captureScreen(phone, 'visit-submitted-offline');
+  await captureSection(phone, 'charting:times.title', 'visit-times');
+  await captureSection(
+    phone,
+    'charting:signature.sectionTitle',
+    'visit-signatures',
+  );
   await phone.goBack();
   await captureScreen(phone, 'today-pending');
 });

@@ -1,17 +1,14 @@
 import type { Phone } from './Phone';
 
-/** Answers later requests to `urlPattern` with the server's 500 reply. Its time matches the phone's clock. */
+/** Answers later requests to `urlPattern` with the server's 500 reply. */
 export async function failRequests(
   { page }: Phone,
   urlPattern: string | RegExp,
 ) {
-  const { clockErrorMs } = await page.evaluate(() =>
-    window.porchnotePreview!.device.settings.getValue(),
-  );
   await page.route(urlPattern, route =>
     route.fulfill({
       status: 500,
-      headers: { 'X-Server-Time': String(Date.now() + clockErrorMs) },
+      headers: { 'X-Server-Time': String(Date.now()) },
       json: { code: 'internal_error', message: 'Injected failure' },
     }),
   );

@@ -42,7 +42,7 @@ export function BottomSheet({
     <ModalLayer label={title} onClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, { paddingTop: insets.top + spacing.xl }]}
+        style={[styles.scrim, { paddingTop: insets.top + spacing.sm }]}
       >
         <Pressable
           aria-hidden
@@ -71,7 +71,9 @@ export function BottomSheet({
               {children}
             </ScrollView>
           )}
-          {actionBar ? <View style={styles.content}>{actionBar}</View> : null}
+          {actionBar ? (
+            <View style={[styles.content, styles.actionBar]}>{actionBar}</View>
+          ) : null}
         </View>
         {/* The modal's native window covers the app's own toast. */}
         <Toast />
@@ -97,6 +99,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     padding: spacing.sm,
+    paddingTop: spacing.md,
     paddingLeft: spacing.gutter,
   },
   content: {
@@ -104,5 +107,10 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingTop: spacing.xs,
     paddingBottom: spacing.card,
+  },
+  actionBar: {
+    paddingTop: spacing.md,
+    borderTopColor: colours.border,
+    borderTopWidth: 1,
   },
 });

@@ -24,13 +24,17 @@ export function EmptyState({
   return (
     <View style={styles.container}>
       <IconBadge source={icon} tone={tone} size={64} />
-      <Typography role="heading" variant="heading" align="center">
-        {title}
-      </Typography>
-      <Typography colour="secondaryText" align="center">
-        {message}
-      </Typography>
-      {action && <Button variant="secondary" {...action} />}
+      <View style={styles.text}>
+        <Typography role="heading" variant="heading" align="center">
+          {title}
+        </Typography>
+        <Typography colour="secondaryText" align="center">
+          {message}
+        </Typography>
+      </View>
+      {action && (
+        <Button variant="secondary" style={styles.action} {...action} />
+      )}
     </View>
   );
 }
@@ -38,8 +42,10 @@ export function EmptyState({
 const styles = StyleSheet.create({
   container: {
     alignItems: 'center',
-    gap: spacing.md,
+    gap: spacing.card,
     paddingHorizontal: spacing.card,
     paddingVertical: spacing.xl,
   },
+  text: { maxWidth: '100%', gap: spacing.xs },
+  action: { paddingHorizontal: spacing.xl },
 });

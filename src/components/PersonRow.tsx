@@ -29,14 +29,14 @@ export function PersonRow({ name, detail, chip }: PersonRowProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1, gap: 2 },
+  row: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, justifyContent: 'center', gap: 2 },
   titleRow: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: spacing.sm,
-    rowGap: 2,
+    rowGap: spacing.xs,
   },
   name: { maxWidth: '100%' },
 });

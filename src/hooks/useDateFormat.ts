@@ -7,6 +7,7 @@ import { selectTimeZone } from '../store/session/sessionSlice';
 
 type Instant = string | number;
 
+const NO_BREAK_SPACE = '\u00a0';
 const WEEKDAY_AND_DATE: Intl.DateTimeFormatOptions = {
   weekday: 'short',
   month: 'short',
@@ -25,13 +26,16 @@ export function useDateFormat() {
       options: Intl.DateTimeFormatOptions,
     ) => getZonedTime(instant, timeZone).toLocaleString(options, { locale });
     const formatTime = (instant: Instant) =>
-      formatZonedTime(instant, DateTime.TIME_SIMPLE);
+      formatZonedTime(instant, DateTime.TIME_SIMPLE).replace(
+        /\s/g,
+        NO_BREAK_SPACE,
+      );
     const formatDate = (instant: Instant) =>
       formatZonedTime(instant, WEEKDAY_AND_DATE);
 
     return {
       timeZone,
-      /** `9:30 AM` */
+      /** `9:30 AM`, which never wraps */
       formatTime,
       /** `Tue, Jan 12` */
       formatDate,

@@ -8,7 +8,7 @@ import { Card } from '../Card';
 import { StatusChip } from '../StatusChip';
 import { Typography } from '../Typography';
 
-const NOTE_TONES: Record<Note['type'], Tone> = {
+export const NOTE_TONES: Record<Note['type'], Tone> = {
   note: 'neutral',
   observation: 'info',
   incident: 'warning',

@@ -56,7 +56,7 @@ function useWeekVisitsQuery(localDate: string, timeZone: string) {
 }
 
 export function MyScheduleScreen() {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'charting']);
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { formatCalendarDate, timeZone } = useDateFormat();
@@ -95,6 +95,7 @@ export function MyScheduleScreen() {
           key={visit.id}
           visit={visit}
           detail={visit.serviceTypeName}
+          actionLabel={t('charting:today.action.view')}
           showsDate={
             getLocalDate(visit.scheduledStart, timeZone) !== selectedDate
           }

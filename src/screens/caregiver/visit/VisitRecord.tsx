@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { QaCommentList } from '../../../components/chart/QaCommentList';
 import { TaskSummary } from '../../../components/chart/TaskSummary';
 import { Notice } from '../../../components/Notice';
-import { HomeMap } from '../../../components/patients/HomeMap';
 import { Section } from '../../../components/Section';
 import { ConflictCards } from '../../../components/sync/ConflictCards';
 import {
   isVisitUnstarted,
   listCurrentComments,
 } from '../../../domain/chartRules';
+import { HomeLocationSection } from '../../common/patientProfile/HomeLocationSection';
 import type { VisitProps } from './types';
 import { VisitPatientCard } from './VisitPatientCard';
 import { VisitNoteList } from './VisitNoteList';
@@ -58,7 +58,9 @@ export function VisitRecord({ visit, patient }: VisitProps) {
       )}
       <SignaturesSection visit={visit} />
       {isUnstarted && <RecentNotesSection visit={visit} patient={patient} />}
-      {isUnstarted && patient && <HomeMap patient={patient} />}
+      {isUnstarted && patient && (
+        <HomeLocationSection patient={patient} isEditable={false} />
+      )}
     </>
   );
 }

@@ -1,4 +1,6 @@
+import Pill from 'lucide-react-native/icons/pill';
 import Plus from 'lucide-react-native/icons/plus';
+import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createUuid } from 'uuid';
@@ -7,6 +9,7 @@ import { DiagnosisList } from '../../../../components/clinical/DiagnosisList';
 import { DiagnosisSheet } from '../../../../components/clinical/DiagnosisSheet';
 import { MedicationList } from '../../../../components/clinical/MedicationList';
 import { MedicationSheet } from '../../../../components/clinical/MedicationSheet';
+import { EmptyState } from '../../../../components/EmptyState';
 import { useAppDispatch, useAppSelector } from '../../../../store/hooks';
 import { selectPendingClinicalOperations } from '../../../../store/sync/agendaSelectors';
 import { enqueueVisitOperation } from '../../../../store/sync/syncThunks';
@@ -42,11 +45,19 @@ export function DiagnosesTab({ visit, patient }: VisitProps) {
         label={t('chart.addDiagnosis')}
         onPress={addRecord}
       />
-      <DiagnosisList
-        records={patient?.diagnoses ?? []}
-        pendingIds={pendingIds}
-        onEdit={editRecord}
-      />
+      {patient?.diagnoses.length ? (
+        <DiagnosisList
+          records={patient.diagnoses}
+          pendingIds={pendingIds}
+          onEdit={editRecord}
+        />
+      ) : (
+        <EmptyState
+          icon={Stethoscope}
+          title={t('chart.noDiagnosesTitle')}
+          message={t('chart.noDiagnosesMessage')}
+        />
+      )}
       {target && (
         <DiagnosisSheet
           patientName={visit.patientName}
@@ -81,11 +92,19 @@ export function MedicationsTab({ visit, patient }: VisitProps) {
         label={t('chart.addMedication')}
         onPress={addRecord}
       />
-      <MedicationList
-        records={patient?.medications ?? []}
-        pendingIds={pendingIds}
-        onEdit={editRecord}
-      />
+      {patient?.medications.length ? (
+        <MedicationList
+          records={patient.medications}
+          pendingIds={pendingIds}
+          onEdit={editRecord}
+        />
+      ) : (
+        <EmptyState
+          icon={Pill}
+          title={t('chart.noMedicationsTitle')}
+          message={t('chart.noMedicationsMessage')}
+        />
+      )}
       {target && (
         <MedicationSheet
           patientName={visit.patientName}

@@ -2,10 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../../components/BottomSheet';
 import { Button } from '../../../../components/Button';
-import { FilterChips } from '../../../../components/FilterChips';
+import { NOTE_TONES } from '../../../../components/chart/NoteCard';
 import { TextField } from '../../../../components/form/TextField';
 import { Notice } from '../../../../components/Notice';
 import { PhotoAttachments } from '../../../../components/photos/PhotoAttachments';
+import { SegmentedControl } from '../../../../components/SegmentedControl';
 import { useAsyncAction } from '../../../../hooks/useAsyncAction';
 import { useNoteDraft } from '../../../../hooks/useNoteDraft';
 import type { Note, Visit } from '../../../../types/api';
@@ -45,13 +46,15 @@ export function NoteSheet({ visit, onClose }: NoteSheetProps) {
         />
       }
     >
-      <FilterChips
-        options={NOTE_TYPES.map(value => ({
+      <SegmentedControl
+        label={t('notes.type')}
+        segments={NOTE_TYPES.map(value => ({
           value,
           label: t(`common:noteTypes.${value}`),
+          tone: NOTE_TONES[value],
         }))}
         value={draft.type}
-        onChange={type => updateDraft({ type })}
+        onSelect={type => updateDraft({ type })}
       />
       {(draft.type === 'fall' || draft.type === 'incident') && (
         <Notice tone="warning" message={t('notes.urgentAdvice')} />
