@@ -55,6 +55,7 @@ test('sync screen', async ({ phone }) => {
   await phone.tapCard(phone.t('sync:banner.failed', { count: 1 }));
   await phone.page.unrouteAll();
   await phone.tapButton(phone.t('actions.retry'));
+  await phone.tapButton(phone.t('sync:conflict.dismiss.action'));
   await captureWithText(phone, 'sync:status.allSent', 'sync-empty');
 });
 
@@ -85,6 +86,8 @@ test('photos', async ({ phone, visit }) => {
     phone.t('sync:photos.position', { number: 1, total: 3 }),
   );
   await captureScreen(phone, 'photos-viewer');
+  await phone.tapButton(phone.t('sync:photos.zoomIn'));
+  await captureScreen(phone, 'photos-viewer-zoomed');
   await phone.tapButton(phone.t('actions.close'));
   await phone.tapButton(phone.t('actions.close'));
   await captureScreen(phone, 'chart-note-draft');

@@ -46,7 +46,7 @@ export function AuthLayout({
         ]}
       >
         <View style={styles.heading}>
-          {badge}
+          <View style={styles.badge}>{badge}</View>
           <Typography role="heading" variant="figure" align="center">
             {title}
           </Typography>
@@ -71,6 +71,7 @@ const styles = StyleSheet.create({
     padding: spacing.gutter,
   },
   heading: { alignItems: 'center', gap: spacing.sm, marginBottom: spacing.sm },
+  badge: { marginBottom: spacing.xs },
   accessory: { position: 'absolute', top: spacing.xs, right: spacing.card },
   card: { gap: spacing.card, padding: spacing.gutter },
 });

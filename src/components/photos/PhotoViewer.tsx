@@ -2,8 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Trash from 'lucide-react-native/icons/trash';
 import X from 'lucide-react-native/icons/x';
+import ZoomIn from 'lucide-react-native/icons/zoom-in';
+import ZoomOut from 'lucide-react-native/icons/zoom-out';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoUriQuery } from '../../store/api/photosApi';
 import { colours, spacing } from '../../theme/tokens';
@@ -12,10 +15,17 @@ import { ErrorState, LoadingState } from '../LoadStates';
 import { ModalLayer } from '../modal/ModalLayer';
 import { Typography } from '../Typography';
 import type { ChartPhoto } from './PhotoTile';
+import { ZoomableImage } from './ZoomableImage';
 
-const MAX_ZOOM_SCALE = 4;
+const ZOOM_SCALE = 2.5;
 
-function FullPhoto({ photo, label }: { photo: ChartPhoto; label: string }) {
+interface FullPhotoProps {
+  photo: ChartPhoto;
+  label: string;
+  scale: number;
+}
+
+function FullPhoto({ photo, label, scale }: FullPhotoProps) {
   const { t } = useTranslation('sync');
   const {
     data: uri,
@@ -25,20 +35,7 @@ function FullPhoto({ photo, label }: { photo: ChartPhoto; label: string }) {
   } = usePhotoUriQuery({ ...photo, size: 'full' });
 
   if (uri) {
-    return (
-      <ScrollView
-        maximumZoomScale={MAX_ZOOM_SCALE}
-        contentContainerStyle={styles.photo}
-      >
-        <Image
-          accessible
-          aria-label={label}
-          source={{ uri }}
-          resizeMode="contain"
-          style={styles.photo}
-        />
-      </ScrollView>
-    );
+    return <ZoomableImage uri={uri} label={label} scale={scale} />;
   }
   if (isFetching) {
     return <LoadingState />;
@@ -70,6 +67,7 @@ export function PhotoViewer({
 }: PhotoViewerProps) {
   const { t } = useTranslation(['sync', 'common']);
   const { top, bottom } = useSafeAreaInsets();
+  const [isZoomed, setIsZoomed] = useState(false);
   const title = t('photos.position', { number: index + 1, total: photoCount });
 
   return (
@@ -84,6 +82,11 @@ export function PhotoViewer({
           <Typography role="heading" variant="heading" style={styles.title}>
             {title}
           </Typography>
+          <IconButton
+            icon={isZoomed ? ZoomOut : ZoomIn}
+            label={t(isZoomed ? 'photos.zoomOut' : 'photos.zoomIn')}
+            onPress={() => setIsZoomed(!isZoomed)}
+          />
           {onRemove && (
             <IconButton
               icon={Trash}
@@ -94,7 +97,12 @@ export function PhotoViewer({
           )}
         </View>
         <View style={styles.content}>
-          <FullPhoto key={photo.photoId} photo={photo} label={title} />
+          <FullPhoto
+            key={photo.photoId}
+            photo={photo}
+            label={title}
+            scale={isZoomed ? ZOOM_SCALE : 1}
+          />
         </View>
         {photoCount > 1 && (
           <View style={styles.bar}>
@@ -128,5 +136,4 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { flex: 1, justifyContent: 'center' },
-  photo: { flex: 1, backgroundColor: colours.text },
 });

@@ -7,7 +7,7 @@ interface SyncCardHeaderProps {
   icon: IconSource;
   tone: Tone;
   title: string;
-  detail: string;
+  detail?: string;
 }
 
 export function SyncCardHeader({
@@ -23,13 +23,13 @@ export function SyncCardHeader({
         <Typography role="heading" variant="heading">
           {title}
         </Typography>
-        <Typography variant="caption">{detail}</Typography>
+        {detail ? <Typography variant="caption">{detail}</Typography> : null}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  text: { flex: 1 },
+  header: { flexDirection: 'row', gap: spacing.md },
+  text: { flex: 1, justifyContent: 'center' },
 });

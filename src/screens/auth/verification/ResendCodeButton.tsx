@@ -1,6 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Button } from '../../../components/Button';
+import { Typography } from '../../../components/Typography';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useLanguage } from '../../../hooks/useLanguage';
@@ -10,6 +12,7 @@ import {
   requestCode,
 } from '../../../store/session/accountThunks';
 import { showToast } from '../../../store/toastSlice';
+import { sizes } from '../../../theme/tokens';
 
 const SECOND_MS = 1_000;
 
@@ -27,7 +30,7 @@ export function ResendCodeButton({ purpose, email }: ResendCodeButtonProps) {
   const dispatch = useAppDispatch();
   const timeMs = useCurrentTime(SECOND_MS);
   const [requestedAtMs, setRequestedAtMs] = useState(timeMs);
-  const seconds = Math.ceil(
+  const remainingSeconds = Math.ceil(
     (requestedAtMs + RESEND_DELAY_MS - timeMs) / SECOND_MS,
   );
   const [resendCode, isSending] = useAsyncAction(async () => {
@@ -36,15 +39,25 @@ export function ResendCodeButton({ purpose, email }: ResendCodeButtonProps) {
     dispatch(showToast({ text: t('code.resent') }));
   });
 
+  if (remainingSeconds > 0) {
+    return (
+      <View style={styles.countdown}>
+        <Typography variant="caption" align="center">
+          {t('code.resendCountdown', { seconds: remainingSeconds })}
+        </Typography>
+      </View>
+    );
+  }
   return (
     <Button
       variant="link"
-      label={
-        seconds > 0 ? t('code.resendCountdown', { seconds }) : t('code.resend')
-      }
-      isDisabled={seconds > 0}
+      label={t('code.resend')}
       isLoading={isSending}
       onPress={resendCode}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  countdown: { minHeight: sizes.touchTarget, justifyContent: 'center' },
+});

@@ -49,23 +49,31 @@ function VisitContent({ visitId }: { visitId: string }) {
   }
   // A request for a reassigned or cancelled visit can get 403, which clears the cache.
   return wasInAgenda || hasConflict ? (
-    <RemovedVisitView visitId={visitId} />
+    <RemovedVisitView visitId={visitId} hasConflict={hasConflict} />
   ) : (
     <RemoteVisitView visitId={visitId} />
   );
 }
 
-function RemovedVisitView({ visitId }: { visitId: string }) {
+function RemovedVisitView({
+  visitId,
+  hasConflict,
+}: {
+  visitId: string;
+  hasConflict: boolean;
+}) {
   const { t } = useTranslation('charting');
   return (
     <Screen title={t('visit.title')}>
       <ConflictCards visitId={visitId} />
-      <EmptyState
-        icon={CalendarX}
-        tone="warning"
-        title={t('visit.removedTitle')}
-        message={t('visit.removedMessage')}
-      />
+      {!hasConflict && (
+        <EmptyState
+          icon={CalendarX}
+          tone="warning"
+          title={t('visit.removedTitle')}
+          message={t('visit.removedMessage')}
+        />
+      )}
       <CallOfficeButton />
     </Screen>
   );

@@ -10,8 +10,8 @@ import {
 } from '../../../domain/chartRules';
 import { HomeLocationSection } from '../../common/patientProfile/HomeLocationSection';
 import type { VisitProps } from './types';
-import { VisitPatientCard } from './VisitPatientCard';
 import { VisitNoteList } from './VisitNoteList';
+import { VisitPatientCard } from './VisitPatientCard';
 import {
   CareSection,
   RecentNotesSection,

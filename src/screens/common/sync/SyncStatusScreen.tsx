@@ -61,7 +61,7 @@ export function SyncStatusScreen() {
           title={title}
           detail={
             fetchedAtMs === null
-              ? t('status.neverSynced')
+              ? undefined
               : t('status.lastSync', { time: formatDateTime(fetchedAtMs) })
           }
         />

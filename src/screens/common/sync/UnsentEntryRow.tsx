@@ -82,10 +82,15 @@ export function UnsentEntryRow({
           tone={failure ? 'error' : 'neutral'}
         />
       </View>
+      {failure && operation.kind === 'note' && !isOtherOrganisation && (
+        <Typography>{operation.body.text}</Typography>
+      )}
       {failure && (
         <Notice
           tone="error"
-          message={getErrorMessage(failure)}
+          message={t('status.failureCause', {
+            cause: getErrorMessage(failure),
+          })}
           action={
             isDiscardable(entry)
               ? { label: t('discard.action'), onPress: confirmDiscard }

@@ -32,9 +32,10 @@ export function UnsentGroupCard({ groupKey, entries }: UnsentGroupCardProps) {
     if (!('visitId' in operation)) {
       return t(`groups.${operation.kind}`);
     }
-    return operation.orgId === orgId
-      ? operation.subject
-      : t('groups.otherOrganisation');
+    if (operation.orgId === orgId) {
+      return operation.subject;
+    }
+    return t(orgId ? 'groups.otherOrganisation' : 'groups.visit');
   }
 
   return (

@@ -52,10 +52,14 @@ export function NotesTab({ visit }: { visit: Visit }) {
       {hasDraft && !isSheetOpen ? (
         <Card>
           <StatusChip tone="warning" label={t('notes.draft')} />
-          <Typography numberOfLines={3}>
-            {draft.text.trim() ||
-              t('notes.photoCount', { count: draft.photoIds.length })}
-          </Typography>
+          {draft.text.trim() ? (
+            <Typography numberOfLines={3}>{draft.text.trim()}</Typography>
+          ) : null}
+          {draft.photoIds.length > 0 && (
+            <Typography variant="caption">
+              {t('notes.photoCount', { count: draft.photoIds.length })}
+            </Typography>
+          )}
           <ButtonRow>
             <Button
               variant="destructive"
