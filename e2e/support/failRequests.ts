@@ -4,11 +4,12 @@ import type { Phone } from './Phone';
 export async function failRequests(
   { page }: Phone,
   urlPattern: string | RegExp,
+  serverClockOffsetMs = 0,
 ) {
   await page.route(urlPattern, route =>
     route.fulfill({
       status: 500,
-      headers: { 'X-Server-Time': String(Date.now()) },
+      headers: { 'X-Server-Time': String(Date.now() + serverClockOffsetMs) },
       json: { code: 'internal_error', message: 'Injected failure' },
     }),
   );

@@ -6,7 +6,7 @@ import {
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colours, spacing } from '../theme/tokens';
+import { colours, fontScales, spacing } from '../theme/tokens';
 import { Card } from './Card';
 import { Logo } from './Logo';
 import { Typography } from './Typography';
@@ -47,7 +47,12 @@ export function AuthLayout({
       >
         <View style={styles.heading}>
           <View style={styles.badge}>{badge}</View>
-          <Typography role="heading" variant="figure" align="center">
+          <Typography
+            role="heading"
+            variant="figure"
+            maxFontSizeMultiplier={fontScales.limited}
+            align="center"
+          >
             {title}
           </Typography>
           <Typography colour="secondaryText" align="center">

@@ -10,6 +10,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colours, radii, spacing } from '../theme/tokens';
+import { FixedRegion } from './FixedRegion';
 import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 import { ModalLayer } from './modal/ModalLayer';
@@ -57,10 +58,10 @@ export function BottomSheet({
             { paddingBottom: insets.bottom },
           ]}
         >
-          <View style={styles.header}>
+          <FixedRegion style={styles.header}>
             <HeaderTitle title={title} subtitle={subtitle} />
             <IconButton icon={X} label={t('actions.close')} onPress={onClose} />
-          </View>
+          </FixedRegion>
           {hasList ? (
             children
           ) : (
@@ -72,7 +73,9 @@ export function BottomSheet({
             </ScrollView>
           )}
           {actionBar ? (
-            <View style={[styles.content, styles.actionBar]}>{actionBar}</View>
+            <FixedRegion style={[styles.content, styles.actionBar]}>
+              {actionBar}
+            </FixedRegion>
           ) : null}
         </View>
         {/* The modal's native window covers the app's own toast. */}

@@ -1,8 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Typography } from './Typography';
 
-/** A header does not scroll, so its height is bounded. */
-const TEXT_LIMITS = { numberOfLines: 2, maxFontSizeMultiplier: 1.4 };
 /** A longer title gets a smaller font, so that two lines hold a long name on a narrow phone. */
 const MAX_LARGE_TITLE_LENGTH = 26;
 
@@ -18,12 +16,12 @@ export function HeaderTitle({ title, subtitle }: HeaderTitleProps) {
       <Typography
         role="heading"
         variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'heading' : 'title'}
-        {...TEXT_LIMITS}
+        numberOfLines={2}
       >
         {title}
       </Typography>
       {subtitle ? (
-        <Typography variant="caption" {...TEXT_LIMITS}>
+        <Typography variant="caption" numberOfLines={2}>
           {subtitle}
         </Typography>
       ) : null}

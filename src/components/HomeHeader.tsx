@@ -33,7 +33,6 @@ export function HomeHeader() {
     useCurrentTime(),
     useAppSelector(selectTimeZone),
   );
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: 1.4 };
 
   return (
     <View style={styles.header}>
@@ -43,10 +42,10 @@ export function HomeHeader() {
         onPress={() => navigation.navigate('OrganisationPicker')}
         style={styles.identity}
       >
-        <Typography variant="caption" {...textProps}>
+        <Typography variant="caption" numberOfLines={1}>
           {t(`greeting.${getDayPeriod(hour)}`)}
         </Typography>
-        <Typography variant="heading" {...textProps}>
+        <Typography variant="heading" numberOfLines={1}>
           {displayName}
         </Typography>
         <View style={styles.organisation}>
@@ -54,7 +53,7 @@ export function HomeHeader() {
             variant="label"
             colour="primary"
             style={styles.organisationName}
-            {...textProps}
+            numberOfLines={1}
           >
             {organisationName}
           </Typography>

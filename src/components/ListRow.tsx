@@ -1,6 +1,7 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { sizes, spacing, type Tone } from '../theme/tokens';
 import { Icon, IconBadge, type IconSource } from './Icon';
 import { Touchable } from './Touchable';
@@ -24,9 +25,10 @@ export function ListRow({
   tone,
   accessory,
 }: ListRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <Touchable onPress={onPress} style={styles.row}>
-      {icon && <IconBadge source={icon} tone={tone} />}
+      {icon && !isLargeText && <IconBadge source={icon} tone={tone} />}
       <View style={styles.text}>
         <Typography variant="bodyStrong">{title}</Typography>
         {detail ? <Typography variant="caption">{detail}</Typography> : null}

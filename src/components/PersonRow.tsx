@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { spacing } from '../theme/tokens';
 import { Avatar } from './Avatar';
 import { Typography } from './Typography';
@@ -12,9 +13,10 @@ export interface PersonRowProps {
 
 /** An avatar, a name and a secondary line. The chip wraps under a long name. */
 export function PersonRow({ name, detail, chip }: PersonRowProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View style={styles.row}>
-      <Avatar name={name} />
+      {!isLargeText && <Avatar name={name} />}
       <View style={styles.text}>
         <View style={styles.titleRow}>
           <Typography variant="heading" style={styles.name}>

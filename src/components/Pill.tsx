@@ -48,6 +48,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
+    paddingVertical: spacing.xs,
     justifyContent: 'center',
   },
   pill: {
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: 9,
     backgroundColor: colours.surface,
     borderColor: colours.inputBorder,
-    borderRadius: radii.full,
+    borderRadius: radii.chip,
     borderWidth: 1,
   },
   selected: { backgroundColor: colours.primary, borderColor: colours.primary },

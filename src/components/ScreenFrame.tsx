@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTabScreen } from '../hooks/useIsTabScreen';
 import { colours, spacing } from '../theme/tokens';
+import { FixedRegion } from './FixedRegion';
 import { Notice } from './Notice';
 import { SyncBanner } from './sync/SyncBanner';
 
@@ -32,15 +33,19 @@ export function ScreenFrame({
         { paddingLeft: insets.left, paddingRight: insets.right },
       ]}
     >
-      <View style={[styles.header, { paddingTop: insets.top }]}>{header}</View>
-      <SyncBanner />
+      <FixedRegion>
+        <View style={[styles.header, { paddingTop: insets.top }]}>
+          {header}
+        </View>
+        <SyncBanner />
+      </FixedRegion>
       <View
         style={[styles.content, !actionBar && { marginBottom: bottomInset }]}
       >
         {children}
       </View>
       {actionBar ? (
-        <View
+        <FixedRegion
           style={[
             styles.actionBar,
             { paddingBottom: spacing.md + bottomInset },
@@ -48,7 +53,7 @@ export function ScreenFrame({
         >
           {errorMessage ? <Notice tone="error" message={errorMessage} /> : null}
           {actionBar}
-        </View>
+        </FixedRegion>
       ) : null}
     </KeyboardAvoidingView>
   );

@@ -30,7 +30,7 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: 10,
     paddingVertical: spacing.xs,
-    borderRadius: radii.full,
+    borderRadius: radii.chip,
   },
   label: { flexShrink: 1 },
 });

@@ -49,7 +49,7 @@ export const spacing = {
   xl: 32,
 } as const;
 
-export const radii = { input: 12, card: 16, full: 999 } as const;
+export const radii = { input: 12, card: 16, chip: 20, full: 999 } as const;
 
 export const sizes = {
   touchTarget: 48,
@@ -72,6 +72,9 @@ export const fontFamilies = {
   semibold: 'Inter-SemiBold',
   bold: 'Inter-Bold',
 } as const;
+
+/** Multiples of the system's default font size. */
+export const fontScales = { limited: 1.4, large: 1.5 } as const;
 
 export const textStyles = {
   figure: { fontFamily: fontFamilies.bold, fontSize: 24, lineHeight: 30 },

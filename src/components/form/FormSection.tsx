@@ -24,7 +24,7 @@ export function FormSection({
 }
 
 const styles = StyleSheet.create({
-  section: { gap: spacing.sm, marginBottom: spacing.sm },
+  section: { gap: spacing.sm, marginVertical: spacing.xs },
   title: { letterSpacing: 0.5, textTransform: 'uppercase' },
   card: { gap: spacing.card },
 });

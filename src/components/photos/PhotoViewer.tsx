@@ -10,6 +10,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePhotoUriQuery } from '../../store/api/photosApi';
 import { colours, spacing } from '../../theme/tokens';
+import { FixedRegion } from '../FixedRegion';
 import { IconButton } from '../IconButton';
 import { ErrorState, LoadingState } from '../LoadStates';
 import { ModalLayer } from '../modal/ModalLayer';
@@ -73,7 +74,7 @@ export function PhotoViewer({
   return (
     <ModalLayer label={title} onClose={onClose}>
       <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
-        <View style={styles.bar}>
+        <FixedRegion style={styles.bar}>
           <IconButton
             icon={X}
             label={t('common:actions.close')}
@@ -95,7 +96,7 @@ export function PhotoViewer({
               onPress={() => onRemove(photo.photoId)}
             />
           )}
-        </View>
+        </FixedRegion>
         <View style={styles.content}>
           <FullPhoto
             key={photo.photoId}

@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { spacing, type Tone } from '../../theme/tokens';
 import { IconBadge, type IconSource } from '../Icon';
 import { Typography } from '../Typography';
@@ -16,9 +17,10 @@ export function SyncCardHeader({
   title,
   detail,
 }: SyncCardHeaderProps) {
+  const isLargeText = useIsLargeText();
   return (
     <View aria-live="polite" style={styles.header}>
-      <IconBadge source={icon} tone={tone} />
+      {!isLargeText && <IconBadge source={icon} tone={tone} />}
       <View style={styles.text}>
         <Typography role="heading" variant="heading">
           {title}

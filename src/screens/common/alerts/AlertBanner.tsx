@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AlertIcon } from '../../../components/alerts/AlertIcon';
+import { FixedRegion } from '../../../components/FixedRegion';
 import { IconButton } from '../../../components/IconButton';
 import { Touchable } from '../../../components/Touchable';
 import { Typography } from '../../../components/Typography';
@@ -34,7 +35,7 @@ export function AlertBanner({
   }, [notification, onDismiss, title]);
 
   return (
-    <View style={[styles.banner, { top: insets.top + spacing.sm }]}>
+    <FixedRegion style={[styles.banner, { top: insets.top + spacing.sm }]}>
       <Touchable onPress={onOpen} style={styles.content}>
         <AlertIcon type={notification.type} />
         <View style={styles.text}>
@@ -50,7 +51,7 @@ export function AlertBanner({
         label={t('dismiss')}
         onPress={onDismiss}
       />
-    </View>
+    </FixedRegion>
   );
 }
 

@@ -6,6 +6,7 @@ import Pill from 'lucide-react-native/icons/pill';
 import Stethoscope from 'lucide-react-native/icons/stethoscope';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { FixedRegion } from '../../../../components/FixedRegion';
 import { Icon, type IconSource } from '../../../../components/Icon';
 import { Touchable } from '../../../../components/Touchable';
 import { Typography } from '../../../../components/Typography';
@@ -69,7 +70,6 @@ export function ChartTabBar({
         <Typography
           variant="chip"
           colour={isSelected ? 'text' : 'secondaryText'}
-          maxFontSizeMultiplier={1.4}
         >
           {label}
         </Typography>
@@ -78,7 +78,7 @@ export function ChartTabBar({
   });
 
   return (
-    <View style={styles.bar}>
+    <FixedRegion style={styles.bar}>
       <ScrollView
         horizontal
         alwaysBounceHorizontal={false}
@@ -88,7 +88,7 @@ export function ChartTabBar({
           {tabs}
         </View>
       </ScrollView>
-    </View>
+    </FixedRegion>
   );
 }
 

@@ -92,6 +92,7 @@ function ReasonSheet({
   return (
     <BottomSheet
       title={t('location.title')}
+      subtitle={visit.patientName}
       onClose={cancelAttempt}
       actionBar={
         <ButtonRow>
@@ -125,9 +126,7 @@ function ReasonSheet({
           }
         />
       )}
-      <Typography>
-        {t(`location.request.${type}`, { name: visit.patientName, time })}
-      </Typography>
+      <Typography>{t(`location.request.${type}`, { time })}</Typography>
       <ReasonField
         commonReasons={COMMON_REASONS.map(key => t(`location.reasons.${key}`))}
         value={reason}
