@@ -1,5 +1,6 @@
 import { runSql } from '../../dev/stack/database';
 import { MAX_NOTE_LENGTH } from '../../src/domain/limits';
+import type { Visit } from '../../src/types/api';
 import {
   captureScreen,
   captureSection,
@@ -17,7 +18,6 @@ import {
 } from '../support/chartingSteps';
 import { corruptRequests } from '../support/failRequests';
 import { expect, test as baseTest } from '../support/fixtures';
-import type { Visit } from '../../src/types/api';
 
 const NOTE_TEXT = 'Bruise on the left forearm, about 3 cm across.';
 const FILE_KEY_NAME = 'secure:file-key.v1';
