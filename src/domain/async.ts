@@ -16,6 +16,18 @@ export function waitForMs(delayMs: number): Promise<void> {
   return new Promise(resolve => setTimeout(resolve, delayMs));
 }
 
+/** Settles as `promise` does, or resolves to `timeoutResult` after `timeoutMs`. */
+export function resolveWithin<Result>(
+  promise: Promise<Result>,
+  timeoutMs: number,
+  timeoutResult: Result,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(() => resolve(timeoutResult), timeoutMs);
+    promise.then(resolve, reject).finally(() => clearTimeout(timer));
+  });
+}
+
 const READ_RETRY_DELAYS_MS = [50, 200, 800];
 
 /** Retries `read`, because the iOS keychain rejects reads at random. */

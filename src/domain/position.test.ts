@@ -85,6 +85,19 @@ test('does not count the permission prompt towards the timeout', async () => {
   expect((await result).status).toBe('found');
 });
 
+test('times out when the answer to the permission prompt is lost', async () => {
+  const provider = {
+    ...createProvider(),
+    requestPermission: () => new Promise(() => {}),
+  };
+  const onResult = jest.fn();
+
+  readFreshPosition(provider, TAP_TIME).then(onResult);
+  await jest.advanceTimersByTimeAsync(2 * MINUTE_MS);
+
+  expect(onResult).toHaveBeenCalledWith({ status: 'timeout' });
+});
+
 test('reports a denied permission', async () => {
   const provider = {
     ...createProvider(),
