@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../App';
 import type { AppServices } from '../src/services/types';
 import { createWebSocketPushGateway } from '../src/services/webSocketPushGateway';
+import { startApp } from '../src/store/startApp';
 import { canvasCamera } from './preview/canvasCamera';
 import { FakeDatePicker } from './services/FakeDatePicker';
 import { FakeDevice } from './services/FakeDevice';
@@ -45,4 +46,4 @@ window.porchnotePreview = { device, push };
 // An error that the app's boundary catches must still fail a browser test.
 createRoot(document.getElementById('root')!, {
   onCaughtError: error => reportError(error),
-}).render(<App services={services} />);
+}).render(<App services={services} store={startApp(services)} />);

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { startInMemoryServer } from '../in-memory-api/startInMemoryServer';
 import { TestAgency } from '../testing/TestAgency';
 import { configureScreenTests } from './configureScreenTests';
@@ -122,6 +122,16 @@ test('an offline clock-in is sent after reconnecting', async () => {
   await screen.findByText('Offline – 1 item pending');
 
   await act(async () => device.updateSettings({ isAirplaneMode: false }));
+
+  await waitForStoredVisit(visit, { status: 'in_progress' });
+});
+
+test('a clock-in is sent if Android destroys the activity while the position is read', async () => {
+  const visit = await agency.createVisit();
+  await signInAsCaregiver(agency);
+
+  fireEvent.press(await screen.findByRole('button', { name: 'Clock in' }));
+  screen.unmount();
 
   await waitForStoredVisit(visit, { status: 'in_progress' });
 });

@@ -9,7 +9,7 @@ export function configureScreenTests(): void {
   beforeEach(() => {
     // HTTP responses update the store at any time, which no `act` call can enclose.
     Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
-    // RTK Query's cache timers would keep Jest from exiting. These fake timers follow real time, and
+    // The app's timers would keep Jest from exiting. These fake timers follow real time, and
     // `waitFor` must not advance them, or requests would time out.
     process.env.RNTL_SKIP_AUTO_DETECT_FAKE_TIMERS = 'true';
     jest.useFakeTimers({

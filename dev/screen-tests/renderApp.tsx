@@ -3,6 +3,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { App } from '../../App';
 import type { AppServices } from '../../src/services/types';
+import { startApp } from '../../src/store/startApp';
 import type { InMemoryServer } from '../in-memory-api/startInMemoryServer';
 import { type DeviceSettings, FakeDevice } from '../services/FakeDevice';
 import { FakePush } from '../services/FakePush';
@@ -35,7 +36,7 @@ export function renderApp(
   };
   render(
     <SafeAreaProvider initialMetrics={SCREEN_METRICS}>
-      <App services={services} />
+      <App services={services} store={startApp(services)} />
     </SafeAreaProvider>,
   );
   return device;

@@ -1,5 +1,5 @@
 import type { AppServices, FileStore } from '../../src/services/types';
-import { createStore } from '../../src/store/createStore';
+import { type AppStore, createStore } from '../../src/store/createStore';
 import { createSyncEngine, type SyncEngine } from '../../src/sync/syncEngine';
 import { FakeDevice, type HeadlessServices } from '../services/FakeDevice';
 
@@ -15,7 +15,7 @@ function suspendForever(): Promise<never> {
 export class HeadlessPhone {
   readonly device = new FakeDevice();
   engine!: SyncEngine;
-  store!: ReturnType<typeof createStore>;
+  store!: AppStore;
   isDiskFull = false;
   /** How many of the next secure storage reads reject. */
   secureReadFailureCount = 0;
@@ -44,7 +44,8 @@ export class HeadlessPhone {
     if (!this.appProcess.isKilled) {
       this.appProcess.isKilled = true;
       this.scheduledKill = null;
-      this.engine.stopEngine();
+      this.engine.operationQueue.closeQueue();
+      this.engine.photoUploadQueue.closeQueue();
     }
   }
 

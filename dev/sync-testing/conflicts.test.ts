@@ -77,6 +77,18 @@ test('the note draft outlives a visit that a refusal removes', async () => {
   expect(selectHasNoteDraft(phone.store.getState(), 'visit-a')).toBe(true);
 });
 
+test('a visit that has left the agenda stays on the phone while it has a note draft', async () => {
+  const draft = { ...EMPTY_NOTE_DRAFT, text: 'Bruise on the left arm' };
+  await phone.store.dispatch(saveDraft(getNoteDraftName('visit-a'), draft));
+  phone.server.visits = [];
+
+  await phone.engine.refreshAgenda();
+
+  expect(Object.keys(phone.engine.cache.visits.getValue())).toEqual([
+    'visit-a',
+  ]);
+});
+
 test('a dismissed conflict stays dismissed after a restart', async () => {
   await saveRefusedOperation(buildClockInput('clock_in'));
 

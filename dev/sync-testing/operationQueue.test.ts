@@ -131,12 +131,44 @@ describe('a failed operation', () => {
     expect(phone.listUnsentEntries()).toEqual([]);
   });
 
+  test('does not keep a visit that has left the agenda on the phone', async () => {
+    server.visits = [];
+
+    await phone.engine.refreshAgenda();
+
+    expect(phone.getVisit()).toBeUndefined();
+  });
+
   test('cannot be discarded', async () => {
     const [entry] = phone.listUnsentEntries();
 
     await expect(
       phone.store.dispatch(discardFailedEntry(entry)),
     ).rejects.toThrow('cannot be discarded');
+  });
+});
+
+describe('a failed task result', () => {
+  beforeEach(async () => {
+    server.scriptNextReply('/bathing', replyWithError(403, 'forbidden'));
+    await phone.saveOperation(buildTaskInput('done'));
+  });
+
+  test('is not retried over a later result of that task', async () => {
+    await phone.saveOperation(buildTaskInput('refused'));
+
+    await phone.store.dispatch(retryFailedGroup('visit-a'));
+
+    expect(listSentWrites().at(-1).body.result).toBe('refused');
+  });
+
+  test('is kept after a result of another task', async () => {
+    await phone.saveOperation({
+      ...buildTaskInput('done'),
+      taskCode: 'laundry',
+    });
+
+    expect(phone.listUnsentEntries()).toHaveLength(1);
   });
 });
 

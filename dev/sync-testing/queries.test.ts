@@ -3,15 +3,21 @@ import {
   sendOrQueueWrite,
   sendRequest,
 } from '../../src/store/api/queryFunctions';
+import { buildListTags } from '../../src/store/api/tags';
 import { discardFailedEntry } from '../../src/store/sync/syncThunks';
+import { buildClockInput, buildTaskInput } from './operationInputs';
 import { dropReply, replyWithError } from './ScriptedServer';
 import { createSyncFixture, flushPendingWork } from './SyncFixture';
 
-const { readRecord, editRecord } = baseApi.injectEndpoints({
+const { readRecord, readList, editRecord } = baseApi.injectEndpoints({
   endpoints: build => ({
     readRecord: build.query({
       queryFn: sendRequest(client => client.GET('/visits/visit-a')),
       providesTags: ['Visit'],
+    }),
+    readList: build.query({
+      queryFn: sendRequest(client => client.GET('/visits')),
+      providesTags: buildListTags('Visit'),
     }),
     editRecord: build.mutation({
       queryFn: sendOrQueueWrite((client, { body }) =>
@@ -72,13 +78,48 @@ describe('a read whose screen has closed', () => {
   });
 });
 
-describe('a form', () => {
-  function submitForm(city) {
-    return phone.store.dispatch(
-      editRecord.initiate({ description: 'Edit', body: { city } }),
-    );
+function submitForm(city) {
+  return phone.store.dispatch(
+    editRecord.initiate({ description: 'Edit', body: { city } }),
+  );
+}
+
+describe('with a visit and a list of visits on screen', () => {
+  beforeEach(async () => {
+    await phone.store.dispatch(readRecord.initiate());
+    await phone.store.dispatch(readList.initiate());
+    phone.server.requests.length = 0;
+  });
+
+  function listRefetchedPaths() {
+    return phone.server.requests
+      .filter(({ method }) => method === 'GET')
+      .map(({ path }) => path);
   }
 
+  test('a task result refetches nothing', async () => {
+    await phone.saveOperation(buildTaskInput('done'));
+
+    expect(listRefetchedPaths()).toEqual([]);
+  });
+
+  test('a clock-in refetches the list', async () => {
+    await phone.saveOperation(buildClockInput('clock_in'));
+
+    expect(listRefetchedPaths()).toEqual(['/visits']);
+  });
+
+  test('a form that the queue has sent refetches both', async () => {
+    phone.server.scriptNextReply('/patients', dropReply);
+
+    await submitForm('Avon');
+    await flushPendingWork();
+
+    expect(listRefetchedPaths()).toEqual(['/visits/visit-a', '/visits']);
+  });
+});
+
+describe('a form', () => {
   test('joins the queue under the same key when its reply is lost', async () => {
     phone.server.scriptNextReply('/patients', dropReply);
 

@@ -1,5 +1,5 @@
 import type { AppServices } from '../../src/services/types';
-import { createStore } from '../../src/store/createStore';
+import { type AppStore, createStore } from '../../src/store/createStore';
 import { startIdleMonitor } from '../../src/store/lock/idleThunks';
 import { selectLockStatus } from '../../src/store/lock/lockSlice';
 import { signIn } from '../../src/store/session/sessionThunks';
@@ -16,7 +16,7 @@ export class LockFixture {
   serverPassword = INITIAL_PASSWORD;
   wallTimeMs = Date.UTC(2027, 0, 12);
   monotonicTimeMs = 0;
-  store!: ReturnType<typeof createStore>;
+  store!: AppStore;
   stopApp = () => {};
 
   static async createSignedIn(): Promise<LockFixture> {
@@ -42,11 +42,7 @@ export class LockFixture {
     };
     const engine = createSyncEngine(services);
     this.store = createStore({ services: services as AppServices, engine });
-    const stopIdleMonitor = this.store.dispatch(startIdleMonitor());
-    this.stopApp = () => {
-      stopIdleMonitor();
-      engine.stopEngine();
-    };
+    this.stopApp = this.store.dispatch(startIdleMonitor());
     await engine.loadStoredData();
   }
 

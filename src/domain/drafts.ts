@@ -20,6 +20,15 @@ export function hasNoteContent(draft: NoteDraft | undefined): boolean {
   return !!draft && (draft.text.trim() !== '' || draft.photoIds.length > 0);
 }
 
+export function hasNoteDraft(
+  drafts: Record<string, unknown>,
+  visitId: string,
+): boolean {
+  return hasNoteContent(
+    drafts[getNoteDraftName(visitId)] as NoteDraft | undefined,
+  );
+}
+
 /** A draft can have any shape, so this searches its JSON for the UUID `photoId`. */
 export function hasPhotoReference(draft: unknown, photoId: string): boolean {
   return JSON.stringify(draft ?? null).includes(photoId);

@@ -129,3 +129,15 @@ export function getOperationRoute(operation: Operation): {
       return { method: 'POST', path: `${visitPath}/resubmit` };
   }
 }
+
+/** Returns true if `other` is later than `operation` and replaces the same task result, diagnosis or medication. */
+export function isSupersededBy(
+  operation: Operation,
+  other: Operation,
+): boolean {
+  if (!isVisitOperation(other) || other.sequence <= operation.sequence) {
+    return false;
+  }
+  const { method, path } = getOperationRoute(other);
+  return method === 'PUT' && path === getOperationRoute(operation).path;
+}

@@ -1,5 +1,6 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { baseApi } from './api/baseApi';
+import { startQueryTriggers } from './api/queryTriggers';
 import { retainLoadedQueries } from './api/retainLoadedQueries';
 import { rootReducer } from './rootReducer';
 import { subscribeToEngine } from './sync/subscribeToEngine';
@@ -16,8 +17,10 @@ export function createStore(dependencies: StoreDependencies) {
         serializableCheck: false,
       }).concat(retainLoadedQueries, baseApi.middleware),
   });
-  subscribeToEngine(dependencies, store.dispatch);
+  subscribeToEngine(dependencies.engine, store.dispatch);
+  startQueryTriggers(dependencies, store.dispatch);
   return store;
 }
 
-export type AppDispatch = ReturnType<typeof createStore>['dispatch'];
+export type AppStore = ReturnType<typeof createStore>;
+export type AppDispatch = AppStore['dispatch'];

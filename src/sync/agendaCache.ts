@@ -10,7 +10,7 @@ export interface AgendaUpdate {
   /** `getRevision()` before the request. Records that a reply stored since then are newer than `agenda`. */
   revision: number;
   /** Visits that stay cached even if `agenda` omits them. */
-  hasQueuedOperations(visitId: string): boolean;
+  hasUnsentWork(visitId: string): boolean;
 }
 
 /**
@@ -110,7 +110,7 @@ export function createAgendaCache(): AgendaCache {
     agenda,
     fetchedAtMs,
     revision,
-    hasQueuedOperations,
+    hasUnsentWork,
   }: AgendaUpdate): Promise<void>[] {
     const isUpToDate = ({ id }: { id: string }) =>
       (revisionsByRecordId.get(id) ?? 0) <= revision;
@@ -124,7 +124,7 @@ export function createAgendaCache(): AgendaCache {
       updateMap(
         maps.visits,
         agenda.visits.filter(isUpToDate).map(mergeUploadedPhotoIds),
-        id => isObsolete(id) && !hasQueuedOperations(id),
+        id => isObsolete(id) && !hasUnsentWork(id),
       ),
       updateMap(maps.tasks, agenda.tasks.filter(isUpToDate), isObsolete),
       deleteUnusedPatients(),

@@ -1,6 +1,6 @@
 import type { ApiClient } from '../api/apiClient';
 import type { SyncConflict } from '../domain/conflicts';
-import { hasPhotoReference } from '../domain/drafts';
+import { hasNoteDraft, hasPhotoReference } from '../domain/drafts';
 import type { AppServices } from '../services/types';
 import { createAgendaCache } from './agendaCache';
 import {
@@ -49,13 +49,9 @@ export function createLocalData(
     );
   }
 
-  function closeQueues(): void {
+  async function closeUserData(): Promise<void> {
     operationQueue.closeQueue();
     photoUploadQueue.closeQueue();
-  }
-
-  async function closeUserData(): Promise<void> {
-    closeQueues();
     photoFiles.closeDirectory();
     await Promise.all([conflicts.closeDirectory(), closeOrganisationData()]);
   }
@@ -98,6 +94,15 @@ export function createLocalData(
     );
   }
 
+  /** A pending operation is shown on the cached visit, and a note draft is opened from it. */
+  function hasUnsentWork(visitId: string): boolean {
+    const entries = operationQueue.groups.getValue()[visitId] ?? [];
+    return (
+      entries.some(entry => !entry.failure) ||
+      hasNoteDraft(drafts.getValue(), visitId)
+    );
+  }
+
   return {
     stores: {
       cache,
@@ -110,11 +115,11 @@ export function createLocalData(
     openFiles,
     openUserData,
     closeUserData,
-    closeQueues,
     openCache,
     deleteCache,
     openOrganisationData,
     closeOrganisationData,
     deleteOrphanedPhotos,
+    hasUnsentWork,
   };
 }

@@ -5,10 +5,13 @@ import { addRefusedOperation, type SyncConflict } from '../domain/conflicts';
 import {
   getGroupKey,
   getOperationRoute,
+  isSupersededBy,
   isVisitOperation,
+  type Operation,
   type OperationContent,
   type OperationIdentity,
 } from '../domain/operations';
+import { createEmitter, type Emitter } from '../services/emitter';
 import type { AgencyTask, Schemas } from '../types/api';
 import type { AgendaCache } from './agendaCache';
 import type { PersistentMap } from './persistentMap';
@@ -22,7 +25,11 @@ import type {
 type Content = OperationContent & OperationIdentity;
 type VisitReply = Schemas['OperationResponse'];
 
-export type OperationQueue = PersistentQueue<Content>;
+interface OperationQueue extends PersistentQueue<Content> {
+  /** Emits each operation that the server has applied. */
+  acceptances: Emitter<Operation>;
+}
+
 export type QueueEntry = PersistentQueueEntry<Content>;
 export type QueueGroups = EntryGroups<Content>;
 
@@ -33,7 +40,8 @@ export function createOperationQueue(
   cache: AgendaCache,
   conflicts: PersistentMap<SyncConflict>,
 ): OperationQueue {
-  return createPersistentQueue<Content>(services, {
+  const acceptances = createEmitter<Operation>();
+  const queue = createPersistentQueue<Content>(services, {
     getGroupKey,
 
     sendOperation: (scope, operation) =>
@@ -52,6 +60,8 @@ export function createOperationQueue(
       } else if (operation.kind === 'task_completion') {
         await cache.storeTaskReply(reply as AgencyTask);
       }
+      await discardSupersededFailures(operation);
+      acceptances.emit(operation);
     },
 
     async handleRefusal(operation, failure) {
@@ -78,4 +88,18 @@ export function createOperationQueue(
       }
     },
   });
+
+  /** A manual retry of such a failed operation would undo `acceptedOperation`. */
+  async function discardSupersededFailures(
+    acceptedOperation: Operation,
+  ): Promise<void> {
+    const entries = queue.groups.getValue()[getGroupKey(acceptedOperation)];
+    for (const { operation } of entries ?? []) {
+      if (isSupersededBy(operation, acceptedOperation)) {
+        await queue.discardFailedOperation(operation.id);
+      }
+    }
+  }
+
+  return { ...queue, acceptances };
 }

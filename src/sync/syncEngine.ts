@@ -161,13 +161,11 @@ export function createSyncEngine(services: SyncServices) {
       { method: 'GET', path: '/visits/agenda' },
       readJson<Agenda>,
     );
-    const hasQueuedOperations = (visitId: string) =>
-      visitId in operationQueue.groups.getValue();
     return {
       agenda,
       revision,
       fetchedAtMs: services.clock.getTimeMs(),
-      hasQueuedOperations,
+      hasUnsentWork: localData.hasUnsentWork,
     };
   }
 
@@ -297,7 +295,5 @@ export function createSyncEngine(services: SyncServices) {
       runTransition(() => switchOrganisation(orgId)),
     dismissNotices: () =>
       updateStatus({ isKeyLost: false, isAccessDenied: false }),
-    /** Stops the retry timers, as when the app's process ends. */
-    stopEngine: localData.closeQueues,
   };
 }

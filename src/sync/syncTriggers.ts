@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '../domain/time';
-import type { AppServices, Unsubscribe } from '../services/types';
+import type { AppServices } from '../services/types';
 import type { SyncEngine } from './syncEngine';
 
 const POLL_INTERVAL_MS = 2 * MINUTE_MS;
@@ -8,22 +8,13 @@ const POLL_INTERVAL_MS = 2 * MINUTE_MS;
 export function startSyncTriggers(
   engine: SyncEngine,
   { connectivity, lifecycle }: Pick<AppServices, 'connectivity' | 'lifecycle'>,
-): Unsubscribe {
+): void {
   engine.loadStoredData().then(engine.synchroniseNow);
 
   // The connectivity hint only changes the banner. Requests are sent whatever it says.
-  const unsubscribeFromConnectivity = connectivity.subscribe(isConnected =>
+  connectivity.subscribe(isConnected =>
     isConnected ? engine.synchroniseNow() : engine.isReachable.setValue(false),
   );
-  const unsubscribeFromLifecycle = lifecycle.subscribe(
-    isActive => isActive && engine.synchroniseNow(),
-  );
-  const pollTimer = setInterval(engine.synchroniseNow, POLL_INTERVAL_MS);
-
-  return () => {
-    unsubscribeFromConnectivity();
-    unsubscribeFromLifecycle();
-    clearInterval(pollTimer);
-    engine.stopEngine();
-  };
+  lifecycle.subscribe(isActive => isActive && engine.synchroniseNow());
+  setInterval(engine.synchroniseNow, POLL_INTERVAL_MS);
 }

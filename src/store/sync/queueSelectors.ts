@@ -1,9 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import {
-  getNoteDraftName,
-  hasNoteContent,
-  type NoteDraft,
-} from '../../domain/drafts';
+import { hasNoteDraft } from '../../domain/drafts';
 import type { PhotoUpload } from '../../domain/operations';
 import type { QueueEntry } from '../../sync/operationQueue';
 import { listQueueEntries } from '../../sync/persistentQueue';
@@ -67,9 +63,7 @@ export function selectHasUnsentClockEvent(state: RootState): boolean {
 }
 
 export function selectHasNoteDraft(state: RootState, visitId: string): boolean {
-  return hasNoteContent(
-    state.sync.drafts[getNoteDraftName(visitId)] as NoteDraft | undefined,
-  );
+  return hasNoteDraft(state.sync.drafts, visitId);
 }
 
 /** Returns the undismissed conflicts of the selected organisation. */

@@ -1,30 +1,15 @@
 import type { Dispatch } from '@reduxjs/toolkit';
 import type { SyncEngine } from '../../sync/syncEngine';
-import { baseApi, TAG_TYPES } from '../api/baseApi';
 import { setSessionState, SIGNED_OUT_STATE } from '../session/sessionSlice';
-import type { StoreDependencies } from '../types';
 import { updateSyncState } from './syncSlice';
 
 const SEND_DELAY_THRESHOLD_MS = 5_000;
 
-/** Mirrors the engine's state into the store, and keeps the query cache in step with it. */
+/** Mirrors the engine's state into the store. */
 export function subscribeToEngine(
-  { engine, services }: StoreDependencies,
+  engine: SyncEngine,
   dispatch: Dispatch,
 ): void {
-  mirrorState(engine, dispatch);
-  trackSendDelay(engine, dispatch);
-  clearQueriesOnScopeChange(engine, dispatch);
-  refetchQueriesAfterSync(engine, dispatch);
-  services.connectivity.subscribe(
-    isConnected => isConnected && dispatch(baseApi.internalActions.onOnline()),
-  );
-  services.lifecycle.subscribe(
-    isActive => isActive && dispatch(baseApi.internalActions.onFocus()),
-  );
-}
-
-function mirrorState(engine: SyncEngine, dispatch: Dispatch): void {
   engine.session.subscribe(session => {
     const { user, organisation, clockOffsetMs } = session ?? SIGNED_OUT_STATE;
     dispatch(setSessionState({ user, organisation, clockOffsetMs }));
@@ -53,6 +38,7 @@ function mirrorState(engine: SyncEngine, dispatch: Dispatch): void {
   engine.cache.metadata.subscribe(({ fetchedAtMs = null }) =>
     dispatch(updateSyncState({ agendaFetchedAtMs: fetchedAtMs })),
   );
+  trackSendDelay(engine, dispatch);
 }
 
 function trackSendDelay(engine: SyncEngine, dispatch: Dispatch): void {
@@ -72,38 +58,4 @@ function trackSendDelay(engine: SyncEngine, dispatch: Dispatch): void {
     }
   }
   queues.forEach(queue => queue.groups.subscribe(updateTimer));
-}
-
-function clearQueriesOnScopeChange(
-  engine: SyncEngine,
-  dispatch: Dispatch,
-): void {
-  const getScopeKey = () =>
-    JSON.stringify([
-      engine.api.getCurrentScope(),
-      engine.session.getValue()?.organisation?.role,
-      engine.status.getValue().isAccessDenied,
-    ]);
-  let scopeKey = getScopeKey();
-
-  function clearQueriesIfChanged(): void {
-    if (scopeKey !== getScopeKey()) {
-      scopeKey = getScopeKey();
-      dispatch(baseApi.util.resetApiState());
-    }
-  }
-  engine.session.subscribe(clearQueriesIfChanged);
-  engine.status.subscribe(clearQueriesIfChanged);
-}
-
-/** When a group of operations has drained, any loaded list can be out of date. */
-function refetchQueriesAfterSync(engine: SyncEngine, dispatch: Dispatch): void {
-  let previousGroupCount = 0;
-  engine.operationQueue.groups.subscribe(groups => {
-    const groupCount = Object.keys(groups).length;
-    if (groupCount < previousGroupCount) {
-      dispatch(baseApi.util.invalidateTags([...TAG_TYPES]));
-    }
-    previousGroupCount = groupCount;
-  });
 }
