@@ -16,7 +16,7 @@ from porchnote.core.outbox import OutboxMessage
 from porchnote.core.runtime import Runtime
 from porchnote.core.settings import Settings
 from porchnote.main import create_app
-from porchnote.organisations.tenancy import run_for_organisation
+from porchnote.organisations.tenant_jobs import run_for_organisation
 from porchnote.scheduling.jobs import extend_visit_series
 
 

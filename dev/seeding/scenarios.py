@@ -4,7 +4,7 @@ from datetime import timedelta
 from uuid import UUID
 
 from dev.seeding.simulated_visit import SimulatedVisit
-from porchnote.organisations.tenancy import run_for_organisation
+from porchnote.organisations.tenant_jobs import run_for_organisation
 from porchnote.scheduling.jobs import mark_missed_visits
 
 OFFICE_DELAY = timedelta(hours=3)

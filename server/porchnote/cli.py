@@ -20,7 +20,7 @@ from porchnote.core.settings import DatabaseSettings, Settings
 from porchnote.diagnosis_codes.code_file import CodeFileError, read_code_file
 from porchnote.diagnosis_codes.importer import replace_diagnosis_codes
 from porchnote.migrations.runner import upgrade_database
-from porchnote.organisations.tenancy import create_job_context
+from porchnote.organisations.tenant_jobs import create_job_context
 from porchnote.worker import create_celery_app
 
 # Longer than a proxy's usual 60 seconds, so that a proxy never reuses a connection that is being closed.

@@ -6,11 +6,13 @@ import pytest
 
 from porchnote.core.settings import Settings
 from porchnote.main import create_app
+from porchnote.scheduling.jobs import mark_missed_visits
 from tests.support.agency import Agency
 from tests.support.chart import ChartClient
 from tests.support.clock import START_TIME, FakeClock
 from tests.support.database import create_temporary_database
 from tests.support.server import ApiClient, parse_success
+from tests.support.smtp import run_smtp_server
 
 
 @pytest.fixture(scope="session")
@@ -79,3 +81,16 @@ async def open_chart(scheduled_chart):
 @pytest.fixture
 async def submitted_visit(scheduled_chart):
     return await scheduled_chart.work_visit()
+
+
+@pytest.fixture
+async def missed_visit(agency, scheduled_chart, clock):
+    clock.advance_time(hours=3)
+    await agency.run_job(mark_missed_visits)
+    return await agency.get_visit(scheduled_chart.visit_id)
+
+
+@pytest.fixture
+def smtp_server():
+    with run_smtp_server() as server:
+        yield server

@@ -8,7 +8,8 @@ from porchnote.adjustments.models import AdjustmentKind, VisitAdjustment
 from porchnote.adjustments.recording import record_adjustment
 from porchnote.adjustments.schemas import ConflictConversionRequest
 from porchnote.adjustments.worked_visits import create_unscheduled_visit, start_worked_visit
-from porchnote.charting.models import Note, OperationKind, RefusedOperation, Signature
+from porchnote.charting.entries import build_caregiver_note, build_signature
+from porchnote.charting.models import Note, OperationKind, RefusedOperation
 from porchnote.charting.schemas import NoteRequest, SignatureRequest, TaskResultRequest
 from porchnote.charting.submissions import find_missing_signers, submit_chart
 from porchnote.core.context import RequestContext
@@ -94,13 +95,11 @@ async def _submit_refused_operations(context: RequestContext, visit: Visit, note
     await _copy_clock_events(context, visit, operations_by_kind[OperationKind.CLOCK_EVENT])
     _copy_task_results(visit, operations_by_kind[OperationKind.TASK_RESULT])
     retracted_note_ids = {operation.target for operation in operations_by_kind[OperationKind.NOTE_RETRACTION]}
-    context.session.add_all(
-        _build_note(visit, operation, retracted_note_ids)
-        for operation in operations_by_kind[OperationKind.NOTE]
-    )
-    context.session.add_all(
-        _build_signature(visit, operation) for operation in operations_by_kind[OperationKind.SIGNATURE]
-    )
+    for operation in operations_by_kind[OperationKind.NOTE]:
+        context.session.add(_build_note_copy(visit, operation, retracted_note_ids))
+    for operation in operations_by_kind[OperationKind.SIGNATURE]:
+        body = SignatureRequest.model_validate(operation.body)
+        context.session.add(build_signature(visit, body, operation.server_time))
     has_incomplete_task = not all(task.is_complete for task in visit.get_tasks())
     missing_signers = await find_missing_signers(context, visit)
     await submit_chart(context, visit, is_incomplete=has_incomplete_task or bool(missing_signers))
@@ -132,33 +131,9 @@ def _copy_task_results(visit: Visit, operations: list[RefusedOperation]) -> None
     visit.set_tasks(list(tasks.values()))
 
 
-def _build_note(visit: Visit, operation: RefusedOperation, retracted_note_ids: set[str | None]) -> Note:
-    body = NoteRequest.model_validate(operation.body)
-    return Note(
-        org_id=visit.org_id,
-        id=uuid4(),
-        visit_id=visit.id,
-        patient_id=visit.patient_id,
-        author_uid=visit.caregiver_uid,
-        type=body.type,
-        text=body.text,
-        photo_ids=body.photo_ids,
-        is_entered_in_error=str(body.id) in retracted_note_ids,
-        created_at=operation.effective_time,
-        server_time=operation.server_time,
-    )
-
-
-def _build_signature(visit: Visit, operation: RefusedOperation) -> Signature:
-    body = SignatureRequest.model_validate(operation.body)
-    return Signature(
-        org_id=visit.org_id,
-        id=uuid4(),
-        visit_id=visit.id,
-        submission_number=1,
-        signer=body.signer,
-        svg_path=body.svg_path,
-        unable_reason=body.unable_reason,
-        signed_at=operation.effective_time,
-        server_time=operation.server_time,
-    )
+def _build_note_copy(visit: Visit, operation: RefusedOperation, retracted_note_ids: set[str | None]) -> Note:
+    """The copy gets a new id, because a note can have been refused for an id that exists."""
+    note = build_caregiver_note(visit, NoteRequest.model_validate(operation.body), operation.server_time)
+    note.is_entered_in_error = str(note.id) in retracted_note_ids
+    note.id = uuid4()
+    return note

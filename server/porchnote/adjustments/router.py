@@ -2,7 +2,7 @@ from uuid import UUID
 
 from fastapi import APIRouter
 
-from porchnote.adjustments import reason_codes, service, verification
+from porchnote.adjustments import paper_visits, reason_codes, service, verification
 from porchnote.adjustments.schemas import (
     AdjustmentRequest,
     CreateReasonCodeRequest,
@@ -10,6 +10,7 @@ from porchnote.adjustments.schemas import (
     UnscheduledPaperVisitRequest,
     UpdateReasonCodeRequest,
 )
+from porchnote.adjustments.verification_schemas import VisitVerificationResponse
 from porchnote.auth.dependencies import AdminContext, ManagerContext
 from porchnote.core.pagination import PageQuery
 from porchnote.core.schemas import Page
@@ -24,9 +25,7 @@ async def list_exception_visits(page: PageQuery, context: ManagerContext) -> Pag
 
 
 @router.get("/visits/{visit_id}/verification")
-async def get_visit_verification(
-    visit_id: UUID, context: ManagerContext
-) -> verification.VisitVerificationResponse:
+async def get_visit_verification(visit_id: UUID, context: ManagerContext) -> VisitVerificationResponse:
     return await verification.read_visit_verification(context, visit_id)
 
 
@@ -41,7 +40,7 @@ async def adjust_visit(visit_id: UUID, body: AdjustmentRequest, context: Manager
 @router.post("/paper-visits", status_code=201)
 async def create_paper_visit(body: UnscheduledPaperVisitRequest, context: ManagerContext) -> VisitResponse:
     if not context.is_replay:
-        await service.create_paper_visit(context, body)
+        await paper_visits.create_paper_visit(context, body)
     return await service.get_adjusted_visit(context, context.receipt.record_id)
 
 

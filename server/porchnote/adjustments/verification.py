@@ -2,33 +2,18 @@
 
 from uuid import UUID
 
-from pydantic import Field
-
 from porchnote.adjustments.conflict_conversion import get_worked_visit_ids
+from porchnote.adjustments.verification_schemas import HomePosition, VisitVerificationResponse
 from porchnote.core.context import RequestContext
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.records import get_record
-from porchnote.core.schemas import ApiModel, Page
+from porchnote.core.schemas import Page
 from porchnote.evv.exceptions import HAS_OPEN_EXCEPTION, find_overlapping_visit_ids
 from porchnote.patients.models import Patient
 from porchnote.visits.documents import SELECT_VISIT_SUMMARIES
 from porchnote.visits.models import Visit
-from porchnote.visits.schemas import VisitResponse, VisitSummaryResponse
+from porchnote.visits.schemas import VisitSummaryResponse
 from porchnote.visits.service import read_visit
-
-
-class HomePosition(ApiModel):
-    lat: float
-    lng: float
-
-
-class VisitVerificationResponse(ApiModel):
-    visit: VisitResponse
-    home: HomePosition | None
-    overlapping_visits: list[VisitSummaryResponse]
-    worked_visit_ids: dict[UUID, UUID | None] = Field(
-        description="By conflict note id, the visit that the note was converted into."
-    )
 
 
 async def list_exception_visits(context: RequestContext, page: PageRequest) -> Page[VisitSummaryResponse]:

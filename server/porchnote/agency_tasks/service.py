@@ -15,12 +15,18 @@ from porchnote.core.context import RequestContext
 from porchnote.core.operations import OperationRequest
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
-from porchnote.core.records import apply_changes, build_access_error, get_record, lock_record
+from porchnote.core.records import (
+    apply_changes,
+    build_access_error,
+    fetch_record_row,
+    get_record,
+    lock_record,
+)
 from porchnote.core.schemas import Page
 from porchnote.dashboard.filters import build_overdue_task_filter
 from porchnote.notifications.models import NotificationType
 from porchnote.notifications.service import create_notification, publish_change
-from porchnote.organisations.service import require_active_member
+from porchnote.organisations.members import require_active_member
 from porchnote.visits.models import Visit
 
 _SELECT_TASKS = select_fields(
@@ -51,9 +57,8 @@ async def list_agency_tasks(
 
 async def get_agency_task(context: RequestContext, task_id: UUID) -> AgencyTaskResponse:
     """Return the task. The caller has checked that a caregiver may read it."""
-    row = (await context.session.execute(_SELECT_TASKS.where(AgencyTask.id == task_id))).first()
-    if row is None:
-        raise build_access_error(AgencyTask, task_id)
+    statement = _SELECT_TASKS.where(AgencyTask.id == task_id)
+    row = await fetch_record_row(context, statement, AgencyTask, task_id)
     return AgencyTaskResponse.model_validate(row)
 
 

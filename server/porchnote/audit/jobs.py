@@ -13,9 +13,9 @@ from porchnote.auth.models import User
 from porchnote.core.context import TenantContext
 from porchnote.core.outbox import queue_mail
 from porchnote.organisations.locks import lock_organisation
+from porchnote.organisations.members import list_active_admins
 from porchnote.organisations.models import Membership
-from porchnote.organisations.tenancy import create_tenant_job
-from porchnote.staff.queries import list_active_admins
+from porchnote.organisations.tenant_jobs import create_tenant_job
 
 MIN_BURST_FAILURE_COUNT = 5
 MAX_BURST_GAP = timedelta(minutes=30)

@@ -1,6 +1,6 @@
 """Reads the audit log, with the current names of the users and records in it."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from typing import Any
 
 from sqlalchemy import ColumnElement, Select, case, func, select
@@ -13,14 +13,14 @@ from porchnote.audit.schemas import AuditEntryResponse
 from porchnote.auth.models import User, select_display_name
 from porchnote.core.context import TenantContext
 from porchnote.core.errors import FieldError
-from porchnote.core.local_time import get_day_start
+from porchnote.core.local_time import get_day_end, get_day_start
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import Expression, select_fields
 from porchnote.core.records import get_record
 from porchnote.core.schemas import Page
 from porchnote.exports.models import WorkerProfile
+from porchnote.organisations.members import get_membership_status
 from porchnote.organisations.models import Membership, ServiceType
-from porchnote.organisations.service import get_membership_status
 from porchnote.patients.models import Patient
 from porchnote.referrals.models import Referral
 
@@ -99,4 +99,4 @@ def _get_first_instant(bound: datetime | date, time_zone: str) -> datetime:
 def _get_last_instant(bound: datetime | date, time_zone: str) -> datetime:
     if isinstance(bound, datetime):
         return bound
-    return get_day_start(bound + timedelta(days=1), time_zone) - datetime.resolution
+    return get_day_end(bound, time_zone) - datetime.resolution

@@ -1,6 +1,5 @@
 """Reads what a chart PDF shows."""
 
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Text, and_, cast, func, select
@@ -10,7 +9,7 @@ from porchnote.chart_pdf.schemas import DateRange, DocumentHeader, VisitRecord
 from porchnote.charting.models import ChartSubmission
 from porchnote.core.context import RequestContext, TenantContext
 from porchnote.core.downloads import stream_row_batches
-from porchnote.core.local_time import get_day_start
+from porchnote.core.local_time import get_day_end, get_day_start
 from porchnote.core.projection import build_json_array, build_json_object, select_fields
 from porchnote.exports.models import ExportSettings, WorkerProfile
 from porchnote.organisations.models import Organisation, ServiceType
@@ -71,7 +70,7 @@ _SELECT_VISIT_RECORDS = (
 def build_range_filter(patient_id: UUID, date_range: DateRange, time_zone: str) -> ColumnElement[bool]:
     """Select the visits that start in `date_range`, except those that are still only scheduled."""
     start = get_day_start(date_range.start, time_zone)
-    end = get_day_start(date_range.end + timedelta(days=1), time_zone)
+    end = get_day_end(date_range.end, time_zone)
     return and_(
         Visit.patient_id == patient_id,
         Visit.status != VisitStatus.SCHEDULED,

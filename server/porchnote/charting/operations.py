@@ -15,13 +15,12 @@ from porchnote.core.context import RequestContext
 from porchnote.core.errors import ConflictError, RuleError
 from porchnote.core.idempotency import Refusal
 from porchnote.core.operations import VisitOperationRequest
-from porchnote.core.records import build_access_error
 from porchnote.evv.schemas import EvvEventRequest
 from porchnote.evv.service import record_clock_in
 from porchnote.evv.statements import lock_visit_for_clock_in
 from porchnote.notifications.service import publish_change
 from porchnote.visits.models import Visit
-from porchnote.visits.service import lock_visit
+from porchnote.visits.service import lock_visit, require_current_or_previous_assignee
 
 BodyT = TypeVar("BodyT", bound=VisitOperationRequest)
 
@@ -34,11 +33,6 @@ class Operation(Generic[BodyT]):
     body: BodyT
     apply: Callable[[RequestContext, Visit, BodyT], Awaitable[None]]
     target: str | None = None
-
-
-def require_current_or_previous_assignee(context: RequestContext, visit: Visit) -> None:
-    if context.uid != visit.caregiver_uid and context.uid not in visit.previous_caregiver_uids:
-        raise build_access_error(Visit, visit.id)
 
 
 async def run_operation(

@@ -1,10 +1,11 @@
 """Chart operations. Each checks every rule before it changes anything; see `run_operation`."""
 
-from uuid import UUID, uuid4
+from uuid import UUID
 
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
-from porchnote.charting.models import URGENT_NOTE_TYPES, Note, Signature, Signer
+from porchnote.charting.entries import add_note, build_caregiver_note, build_signature
+from porchnote.charting.models import Note, Signer
 from porchnote.charting.schemas import (
     DiagnosisOperationRequest,
     MedicationOperationRequest,
@@ -15,8 +16,6 @@ from porchnote.charting.schemas import (
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import RuleError
 from porchnote.core.operations import VisitOperationRequest
-from porchnote.notifications.models import NotificationType
-from porchnote.notifications.service import notify_managers
 from porchnote.patients.clinical_records import save_clinical_record
 from porchnote.patients.models import ClinicalRecord
 from porchnote.visits.models import OPEN_CHART_STATUSES, Visit, VisitStatus
@@ -47,22 +46,7 @@ async def create_note(context: RequestContext, visit: Visit, body: NoteRequest) 
     require_visit_status(visit, *OPEN_CHART_STATUSES)
     if saved_note:
         raise RuleError("note_exists", f"A saved note is immutable: id={body.id}")
-    note = Note(
-        org_id=context.org_id,
-        id=body.id,
-        visit_id=visit.id,
-        patient_id=visit.patient_id,
-        author_uid=context.uid,
-        type=body.type,
-        text=body.text,
-        photo_ids=body.photo_ids,
-        created_at=body.effective_time,
-        server_time=context.now,
-    )
-    context.session.add(note)
-    record_audit_entry(context, AuditAction.NOTE_CREATED, note)
-    if note.type in URGENT_NOTE_TYPES:
-        await notify_managers(context, NotificationType.EVENT_REPORTED, visit.id)
+    await add_note(context, build_caregiver_note(visit, body, context.now))
 
 
 async def mark_note_in_error(
@@ -80,19 +64,7 @@ async def record_signature(context: RequestContext, visit: Visit, body: Signatur
     require_visit_status(visit, *OPEN_CHART_STATUSES)
     if body.signer is Signer.PATIENT:
         require_visit_status(visit, VisitStatus.IN_PROGRESS)
-    context.session.add(
-        Signature(
-            org_id=context.org_id,
-            id=uuid4(),
-            visit_id=visit.id,
-            submission_number=visit.submission_count + 1,
-            signer=body.signer,
-            svg_path=body.svg_path,
-            unable_reason=body.unable_reason,
-            signed_at=body.effective_time,
-            server_time=context.now,
-        )
-    )
+    context.session.add(build_signature(visit, body, context.now))
     record_audit_entry(context, AuditAction.SIGNATURE_RECORDED, visit)
 
 

@@ -24,10 +24,6 @@ class ForbiddenError(ApiError):
         super().__init__("forbidden", message)
 
 
-class NotFoundError(ApiError):
-    status = 404
-
-
 class ConflictError(ApiError):
     """The request conflicts with another user's edit."""
 

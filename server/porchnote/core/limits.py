@@ -1,5 +1,7 @@
 """Input limits. The app enforces the same values before it queues a write."""
 
+from datetime import timedelta
+
 MAX_JSON_BYTES = 1024 * 1024
 MAX_PHOTO_BYTES = 15 * 1024 * 1024
 MAX_PHOTO_PIXELS = 50_000_000
@@ -9,4 +11,5 @@ MAX_SHORT_TEXT_LENGTH = 500
 MAX_NOTE_LENGTH = 10_000
 MAX_SIGNATURE_PATH_LENGTH = 100_000
 MAX_VISIT_HOURS = 24
+MAX_VISIT_DURATION = timedelta(hours=MAX_VISIT_HOURS)
 MAX_PAGE_SIZE = 100

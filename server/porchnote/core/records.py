@@ -5,9 +5,9 @@ from typing import Any, TypeVar
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Select, bindparam, select
+from sqlalchemy import Row, Select, bindparam, select
 
-from porchnote.core.context import TenantContext
+from porchnote.core.context import BaseContext, TenantContext
 from porchnote.core.errors import ForbiddenError
 from porchnote.core.models import Base, TenantModel
 
@@ -24,6 +24,16 @@ async def get_record(context: TenantContext, model: type[ModelT], record_id: UUI
     if record is None:
         raise build_access_error(model, record_id)
     return record
+
+
+async def fetch_record_row(
+    context: BaseContext, statement: Select[*tuple[Any, ...]], model: type[Base], record_id: UUID
+) -> Row[*tuple[Any, ...]]:
+    """Return the row of `statement`, or raise the access error for `model` and `record_id`."""
+    row = (await context.session.execute(statement)).first()
+    if row is None:
+        raise build_access_error(model, record_id)
+    return row
 
 
 async def lock_record(context: TenantContext, model: type[ModelT], record_id: UUID) -> ModelT:

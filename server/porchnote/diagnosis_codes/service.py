@@ -5,6 +5,7 @@ from sqlalchemy import func
 
 from porchnote.core.context import BaseContext
 from porchnote.core.projection import select_fields
+from porchnote.core.text_search import IGNORED_CHARACTER_PATTERN
 from porchnote.diagnosis_codes.models import Icd10Code
 from porchnote.diagnosis_codes.schemas import DiagnosisCodeResponse
 from porchnote.patients.fields import parse_diagnosis_code
@@ -32,7 +33,7 @@ async def _search_by_code(context: BaseContext, query: str) -> list[DiagnosisCod
 
 async def _search_by_words(context: BaseContext, query: str) -> list[DiagnosisCodeResponse]:
     """Match each word as a prefix. Shorter descriptions are more general, so they sort first."""
-    folded_query = re.sub("[\u0300-\u036f'\u2019]", "", unicodedata.normalize("NFKD", query)).lower()
+    folded_query = re.sub(IGNORED_CHARACTER_PATTERN, "", unicodedata.normalize("NFKD", query)).lower()
     words = re.findall(r"[a-z0-9]+", folded_query)
     if not words:
         return []

@@ -4,10 +4,10 @@ from collections.abc import Collection, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
-from sqlalchemy import and_, select
+from sqlalchemy import ColumnElement, and_, select
 
 from porchnote.core.context import TenantContext
-from porchnote.core.limits import MAX_VISIT_HOURS
+from porchnote.core.limits import MAX_VISIT_DURATION
 from porchnote.core.records import get_record, lock_record
 from porchnote.evv.models import EvvEvent, EvvExceptionCode
 from porchnote.notifications.service import publish_change
@@ -20,6 +20,11 @@ CLOCK_OUT_GRACE_PERIOD = timedelta(hours=2)
 
 # The predicate of the partial index `ix_visits_open_exceptions`.
 HAS_OPEN_EXCEPTION = ~Visit.exception_codes.contained_by(Visit.acknowledged_exception_codes)
+
+
+def build_open_exception_filter(code: EvvExceptionCode) -> ColumnElement[bool]:
+    """Return the condition that `code` is raised and not acknowledged."""
+    return Visit.exception_codes.contains([code]) & ~Visit.acknowledged_exception_codes.contains([code])
 
 
 def compute_evv_exceptions(
@@ -35,7 +40,7 @@ def compute_evv_exceptions(
         EvvExceptionCode.CLOCK_SKEW: duration < timedelta(),
         EvvExceptionCode.MISSING_CLOCK_IN: visit.status is VisitStatus.MISSED,
         # A clock-out after more than `MAX_VISIT_HOURS` is recorded, but is not the real end of the visit.
-        EvvExceptionCode.MISSING_CLOCK_OUT: is_overdue or duration > timedelta(hours=MAX_VISIT_HOURS),
+        EvvExceptionCode.MISSING_CLOCK_OUT: is_overdue or duration > MAX_VISIT_DURATION,
         EvvExceptionCode.OVERLAPPING_VISIT: has_overlap,
         EvvExceptionCode.SYNC_CONFLICT: visit.has_sync_conflict,
     }

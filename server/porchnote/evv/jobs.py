@@ -3,11 +3,10 @@ from datetime import timedelta
 from sqlalchemy import select
 
 from porchnote.core.context import TenantContext
-from porchnote.core.jobs import PeriodicJob
 from porchnote.evv.exceptions import CLOCK_OUT_GRACE_PERIOD, refresh_evv_exceptions
 from porchnote.evv.models import EvvExceptionCode
 from porchnote.notifications.service import publish_change
-from porchnote.organisations.tenancy import create_tenant_job
+from porchnote.organisations.tenant_jobs import create_tenant_job
 from porchnote.visits.models import Visit, VisitStatus
 
 
@@ -27,4 +26,4 @@ async def flag_missing_clock_outs(context: TenantContext) -> None:
         publish_change(context, visit)
 
 
-JOBS: tuple[PeriodicJob, ...] = (create_tenant_job(flag_missing_clock_outs, timedelta(minutes=1)),)
+JOBS = (create_tenant_job(flag_missing_clock_outs, timedelta(minutes=1)),)

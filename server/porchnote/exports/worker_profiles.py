@@ -11,7 +11,7 @@ from porchnote.core.context import TenantContext
 from porchnote.core.errors import FieldError
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
-from porchnote.core.records import apply_changes, build_access_error
+from porchnote.core.records import apply_changes, fetch_record_row
 from porchnote.core.schemas import Page
 from porchnote.core.text_search import build_search_filter, fold_text
 from porchnote.exports.agency_settings import lock_export_settings
@@ -22,8 +22,8 @@ from porchnote.exports.schemas import (
     WorkerProfileResponse,
 )
 from porchnote.notifications.service import publish_change
+from porchnote.organisations.members import get_membership_status
 from porchnote.organisations.models import Membership
-from porchnote.organisations.service import get_membership_status
 
 _WORKERS = (
     select_fields(
@@ -63,10 +63,8 @@ async def search_worker_profiles(
 
 
 async def get_worker_profile(context: TenantContext, uid: UUID) -> WorkerProfileResponse:
-    result = await context.session.execute(select(_WORKERS).filter_by(org_id=context.org_id, uid=uid))
-    row = result.first()
-    if row is None:
-        raise build_access_error(User, uid)
+    statement = select(_WORKERS).filter_by(org_id=context.org_id, uid=uid)
+    row = await fetch_record_row(context, statement, User, uid)
     return WorkerProfileResponse.model_validate(row)
 
 

@@ -12,7 +12,7 @@ from porchnote.auth.models import select_display_name
 from porchnote.core.context import RequestContext
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import build_json_object, select_fields
-from porchnote.core.records import build_access_error
+from porchnote.core.records import fetch_record_row
 from porchnote.core.schemas import Page
 from porchnote.notifications.models import MANAGER_NOTIFICATION_TYPES, Notification
 from porchnote.notifications.schemas import MAX_UNREAD_COUNT, NotificationResponse, NotificationVisitResponse
@@ -33,12 +33,8 @@ async def list_notifications(context: RequestContext, page: PageRequest) -> Page
 
 
 async def get_notification(context: RequestContext, notification_id: UUID) -> NotificationResponse:
-    rows = await context.session.execute(
-        _select_notifications(context).where(Notification.id == notification_id)
-    )
-    row = rows.first()
-    if row is None:
-        raise build_access_error(Notification, notification_id)
+    statement = _select_notifications(context).where(Notification.id == notification_id)
+    row = await fetch_record_row(context, statement, Notification, notification_id)
     return NotificationResponse.model_validate(row)
 
 

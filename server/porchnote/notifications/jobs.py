@@ -9,7 +9,7 @@ from porchnote.auth.models import User
 from porchnote.core.context import Role, TenantContext
 from porchnote.core.outbox import queue_mail
 from porchnote.dashboard.filters import build_late_visit_filter
-from porchnote.notifications.mail import UNREAD_ALERTS_TEMPLATES
+from porchnote.notifications.mail import UNREAD_ALERTS_MAIL
 from porchnote.notifications.models import (
     MANAGER_NOTIFICATION_TYPES,
     LateVisitAlert,
@@ -18,7 +18,7 @@ from porchnote.notifications.models import (
 )
 from porchnote.notifications.service import notify_managers
 from porchnote.organisations.models import Membership, MembershipStatus, Organisation
-from porchnote.organisations.tenancy import create_tenant_job
+from porchnote.organisations.tenant_jobs import create_tenant_job
 from porchnote.visits.models import Visit
 
 UNREAD_MAIL_DELAY = timedelta(minutes=5)
@@ -74,7 +74,7 @@ async def mail_unread_notifications(context: TenantContext) -> None:
         .group_by(User.uid, Organisation.id)
     )
     for email, language, organisation_name, alert_count in recipients:
-        template = UNREAD_ALERTS_TEMPLATES[language]
+        template = UNREAD_ALERTS_MAIL[language]
         queue_mail(context, email, template, organisation_name=organisation_name, alert_count=alert_count)
 
 

@@ -1,7 +1,7 @@
 from porchnote.auth.models import Language
 from porchnote.core.outbox import MailTemplate
 
-UNREAD_ALERTS_TEMPLATES = {
+UNREAD_ALERTS_MAIL = {
     Language.ENGLISH: MailTemplate(
         subject="Unread alerts from {organisation_name}",
         body=(

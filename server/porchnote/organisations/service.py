@@ -9,12 +9,11 @@ from porchnote.adjustments.reason_codes import create_default_reason_codes
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.auth.models import User
-from porchnote.core.context import RequestContext, Role, TenantContext, UserContext
-from porchnote.core.errors import FieldError
+from porchnote.core.context import RequestContext, Role, UserContext
 from porchnote.core.idempotency import IdempotencyKey, claim_idempotency_key
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
-from porchnote.core.records import apply_changes, build_access_error
+from porchnote.core.records import apply_changes, build_access_error, fetch_record_row
 from porchnote.core.schemas import Page
 from porchnote.notifications.service import publish_change
 from porchnote.organisations.locks import lock_organisation
@@ -48,12 +47,8 @@ async def list_organisations(context: UserContext, page: PageRequest) -> Page[Or
 
 
 async def get_organisation(context: UserContext | RequestContext, org_id: UUID) -> OrganisationResponse:
-    result = await context.session.execute(
-        _SELECT_ORGANISATIONS.where(User.uid == context.uid, Organisation.id == org_id)
-    )
-    row = result.first()
-    if row is None:
-        raise build_access_error(Organisation, org_id)
+    statement = _SELECT_ORGANISATIONS.where(User.uid == context.uid, Organisation.id == org_id)
+    row = await fetch_record_row(context, statement, Organisation, org_id)
     return OrganisationResponse.model_validate(row)
 
 
@@ -122,20 +117,3 @@ async def accept_invitation(context: UserContext, org_id: UUID) -> None:
     tenant_context = await enter_organisation(context, organisation, user.uid)
     record_audit_entry(tenant_context, AuditAction.INVITATION_ACCEPTED, membership)
     publish_change(tenant_context, membership, user.uid)
-
-
-async def get_membership_status(context: TenantContext, uid: UUID) -> MembershipStatus:
-    """Raise the access error if `uid` never joined the organisation."""
-    status = await context.session.scalar(
-        select(Membership.status).where(Membership.org_id == context.org_id, Membership.uid == uid)
-    )
-    if status is None:
-        raise build_access_error(User, uid)
-    return status
-
-
-async def require_active_member(context: TenantContext, uid: UUID, *, field: str) -> None:
-    """Check that `uid`, the value of the request field `field`, can be assigned work."""
-    status = await get_membership_status(context, uid)
-    if status is not MembershipStatus.ACTIVE:
-        raise FieldError(field, "member_inactive", f'Member is not active: uid={uid}, status="{status}"')

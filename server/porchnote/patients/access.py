@@ -7,7 +7,7 @@ from sqlalchemy import ColumnElement, SQLColumnExpression, select, true, union_a
 from sqlalchemy.orm import aliased
 
 from porchnote.core.context import RequestContext
-from porchnote.core.limits import MAX_VISIT_HOURS
+from porchnote.core.limits import MAX_VISIT_DURATION
 from porchnote.core.records import build_access_error
 from porchnote.patients.models import Patient
 from porchnote.visits.models import OPEN_CHART_STATUSES, Visit, VisitStatus
@@ -28,7 +28,7 @@ def build_patient_access_filter(
     recent_patients = assigned_patients.where(
         _AssignedVisit.status != VisitStatus.CANCELLED,
         _AssignedVisit.scheduled_end >= period_start,
-        _AssignedVisit.scheduled_start >= period_start - timedelta(hours=MAX_VISIT_HOURS),
+        _AssignedVisit.scheduled_start >= period_start - MAX_VISIT_DURATION,
     )
     open_chart_patients = [
         assigned_patients.where(_AssignedVisit.status == status) for status in OPEN_CHART_STATUSES

@@ -8,13 +8,13 @@ from porchnote.core.context import RequestContext
 from porchnote.core.records import lock_record
 from porchnote.patients.changes import publish_patient_change
 from porchnote.patients.models import Patient, PatientStatus
-from porchnote.scheduling.bulk import cancel_future_visits
+from porchnote.scheduling.bulk import cancel_discharged_patient_visits
 
 
 async def discharge_patient(context: RequestContext, patient_id: UUID) -> None:
     """A visit in progress continues, so that its caregiver can finish the chart."""
     await _set_status(context, patient_id, PatientStatus.DISCHARGED, AuditAction.PATIENT_DISCHARGED)
-    await cancel_future_visits(context, patient_id)
+    await cancel_discharged_patient_visits(context, patient_id)
 
 
 async def readmit_patient(context: RequestContext, patient_id: UUID) -> None:

@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
 
-from sqlalchemy import Select, and_, select
+from sqlalchemy import Select, and_
 
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
@@ -19,6 +19,7 @@ from porchnote.evv.models import EvvEvent, EvvEventType, EvvExceptionCode, Locat
 from porchnote.patients.models import Patient
 from porchnote.patients.schemas import ClockInPositionResponse
 from porchnote.visits.models import Visit
+from porchnote.visits.service import lock_visits
 
 
 async def list_clock_in_positions(
@@ -52,17 +53,8 @@ async def get_clock_in_position(
 
 
 async def lock_visits_without_home_location(context: TenantContext, patient_id: UUID) -> Sequence[Visit]:
-    visits = await context.session.scalars(
-        select(Visit)
-        .where(
-            Visit.patient_id == patient_id,
-            Visit.exception_codes.contains([EvvExceptionCode.HOME_LOCATION_UNSET]),
-        )
-        .order_by(Visit.scheduled_start, Visit.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return visits.all()
+    is_flagged = Visit.exception_codes.contains([EvvExceptionCode.HOME_LOCATION_UNSET])
+    return await lock_visits(context, Visit.patient_id == patient_id, is_flagged)
 
 
 def _select_usable_positions(patient_id: UUID) -> Select[*tuple[Any, ...]]:

@@ -10,7 +10,6 @@ from sqlalchemy.dialects.postgresql import insert
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.charting.models import Note, Photo
-from porchnote.charting.operations import require_current_or_previous_assignee
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import ApiError, PayloadTooLargeError
 from porchnote.core.limits import MAX_PHOTO_BYTES
@@ -19,7 +18,7 @@ from porchnote.notifications.service import publish_change
 from porchnote.photos.images import convert_image
 from porchnote.photos.storage import PhotoSize, read_photo_file, write_photo_files
 from porchnote.visits.models import Visit
-from porchnote.visits.service import get_readable_visit
+from porchnote.visits.service import get_readable_visit, require_current_or_previous_assignee
 
 logger = structlog.get_logger()
 

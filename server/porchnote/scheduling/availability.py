@@ -53,9 +53,8 @@ async def search_caregivers(
         )
         .join(Membership, Membership.uid == User.uid)
         .where(Membership.org_id == context.org_id, Membership.status == MembershipStatus.ACTIVE)
+        .where(build_search_filter(fold_text(User.display_name), body.query))
     )
-    if body.query:
-        statement = statement.where(build_search_filter(fold_text(User.display_name), body.query))
     return await fetch_page(
         context.session,
         statement,

@@ -11,11 +11,11 @@ from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import TenantContext
 from porchnote.core.errors import RuleError
-from porchnote.core.local_time import get_day_start, get_local_date
+from porchnote.core.local_time import get_day_end, get_day_start, get_local_date
 from porchnote.core.records import apply_changes, get_record
-from porchnote.organisations.service import get_membership_status, require_active_member
+from porchnote.organisations.members import get_membership_status, require_active_member
 from porchnote.patients.models import Patient
-from porchnote.scheduling.changes import ScheduleChange, lock_visits
+from porchnote.scheduling.changes import ScheduleChange
 from porchnote.scheduling.generation import extend_series, list_ungenerated_dates
 from porchnote.scheduling.queries import build_booking_filter
 from porchnote.scheduling.recurrence import ONE_DAY
@@ -29,6 +29,7 @@ from porchnote.scheduling.schemas import (
 from porchnote.scheduling.series import end_series
 from porchnote.scheduling.validation import validate_date_offset, validate_date_order
 from porchnote.visits.models import Visit, VisitSeries, VisitStatus
+from porchnote.visits.service import lock_visits
 
 PATIENT_DISCHARGED_REASON = "Patient discharged"
 
@@ -100,10 +101,8 @@ async def reassign_visits(context: TenantContext, body: BulkReassignRequest) -> 
                 record_audit_entry(context, AuditAction.VISIT_SERIES_UPDATED, series, changed_fields)
 
 
-async def cancel_future_visits(
-    context: TenantContext, patient_id: UUID, reason: str = PATIENT_DISCHARGED_REASON
-) -> int:
-    """End the series of the locked patient and cancel the upcoming visits. Return the visit count."""
+async def cancel_discharged_patient_visits(context: TenantContext, patient_id: UUID) -> None:
+    """End the series of the locked patient and cancel the upcoming visits."""
     today = get_local_date(context.now, context.time_zone)
     for series in await _lock_series(context, VisitSelection(patient_id=patient_id, start_date=today)):
         end_series(context, series, today - ONE_DAY)
@@ -115,8 +114,7 @@ async def cancel_future_visits(
     )
     schedule_change = ScheduleChange(context)
     for visit in visits:
-        await schedule_change.drop_occurrence(visit, reason)
-    return len(visits)
+        await schedule_change.drop_occurrence(visit, PATIENT_DISCHARGED_REASON)
 
 
 async def _validate_selection(context: TenantContext, selection: VisitSelection) -> None:
@@ -171,9 +169,7 @@ def _build_visit_filter(context: TenantContext, selection: VisitSelection) -> Co
         Visit.scheduled_start >= get_day_start(selection.start_date, context.time_zone),
     ]
     if selection.end_date:
-        conditions.append(
-            Visit.scheduled_start < get_day_start(selection.end_date + ONE_DAY, context.time_zone)
-        )
+        conditions.append(Visit.scheduled_start < get_day_end(selection.end_date, context.time_zone))
     return and_(*conditions)
 
 

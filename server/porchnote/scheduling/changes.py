@@ -1,13 +1,11 @@
 """Adds, edits and cancels visits that the caller has validated and locked.
 
-Locks are taken in this order: patient, series, visits.
+Changes to many visits lock in this order: patient, series, visits.
 """
 
 from collections.abc import Sequence
 from typing import Any
 from uuid import UUID
-
-from sqlalchemy import ColumnElement, select
 
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
@@ -22,18 +20,6 @@ from porchnote.scheduling.validation import require_active_patient
 from porchnote.visits.models import NOT_STARTED_STATUSES, Visit, VisitStatus
 from porchnote.visits.tasks import build_task_item, merge_task_items
 from porchnote.visits.transitions import require_visit_status, transition_visit
-
-
-async def lock_visits(context: TenantContext, *conditions: ColumnElement[bool]) -> Sequence[Visit]:
-    """Return the visits that satisfy `conditions` once they are locked, in start-time order."""
-    visits = await context.session.scalars(
-        select(Visit)
-        .where(*conditions)
-        .order_by(Visit.scheduled_start, Visit.id)
-        .with_for_update(key_share=True)
-        .execution_options(populate_existing=True)
-    )
-    return visits.all()
 
 
 def add_visit(context: TenantContext, visit_id: UUID, values: CreateVisitRequest) -> Visit:

@@ -7,11 +7,10 @@ from sqlalchemy import and_, or_, select
 from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import TenantContext
-from porchnote.core.jobs import PeriodicJob
 from porchnote.evv.exceptions import refresh_evv_exceptions
 from porchnote.notifications.service import publish_change
 from porchnote.organisations.models import Membership, MembershipStatus
-from porchnote.organisations.tenancy import create_tenant_job
+from porchnote.organisations.tenant_jobs import create_tenant_job
 from porchnote.scheduling.generation import extend_series, get_horizon_date
 from porchnote.visits.models import Visit, VisitSeries, VisitStatus
 from porchnote.visits.transitions import transition_visit
@@ -64,7 +63,7 @@ async def extend_visit_series(context: TenantContext) -> None:
         publish_change(context, new_visits[0])
 
 
-JOBS: tuple[PeriodicJob, ...] = (
+JOBS = (
     create_tenant_job(mark_missed_visits, timedelta(minutes=1)),
     create_tenant_job(extend_visit_series, timedelta(minutes=5)),
 )

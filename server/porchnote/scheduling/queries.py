@@ -1,19 +1,19 @@
 """Lists of visits, and of the visits that need a manager's decision."""
 
-from datetime import datetime, timedelta
+from datetime import datetime
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, and_, exists, false, or_, true
 
 from porchnote.auth.models import User
 from porchnote.core.context import RequestContext, TenantContext
-from porchnote.core.limits import MAX_VISIT_HOURS
+from porchnote.core.limits import MAX_VISIT_DURATION
 from porchnote.core.local_time import get_local_date
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import select_fields
 from porchnote.core.records import get_record
 from porchnote.core.schemas import Page
+from porchnote.organisations.members import get_membership_status
 from porchnote.organisations.models import Membership, MembershipStatus
-from porchnote.organisations.service import get_membership_status
 from porchnote.patients.access import build_patient_access_filter, get_readable_patient
 from porchnote.patients.models import Patient
 from porchnote.scheduling.recurrence import (
@@ -39,7 +39,7 @@ def build_period_filter(
         # The bound on scheduled_start is implied by the other, and limits the index scan.
         conditions += [
             model.scheduled_end > start,
-            model.scheduled_start > start - timedelta(hours=MAX_VISIT_HOURS),
+            model.scheduled_start > start - MAX_VISIT_DURATION,
         ]
     if end is not None:
         conditions.append(model.scheduled_start < end)

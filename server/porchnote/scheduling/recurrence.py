@@ -4,7 +4,7 @@ from collections.abc import Sequence
 from datetime import UTC, date, datetime, time, timedelta
 from zoneinfo import ZoneInfo
 
-from porchnote.core.limits import MAX_VISIT_HOURS
+from porchnote.core.limits import MAX_VISIT_DURATION
 
 ONE_DAY = timedelta(days=1)
 GENERATION_HORIZON = timedelta(weeks=8)
@@ -35,4 +35,4 @@ def compute_occurrence_period(
     start, end = local_start.astimezone(UTC), local_end.astimezone(UTC)
     if end <= start:
         end = start + (local_end - local_start)
-    return start, min(end, start + timedelta(hours=MAX_VISIT_HOURS))
+    return start, min(end, start + MAX_VISIT_DURATION)

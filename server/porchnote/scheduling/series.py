@@ -13,8 +13,8 @@ from porchnote.core.errors import FieldError, RuleError
 from porchnote.core.local_time import get_local_date
 from porchnote.core.records import apply_changes, get_record, lock_record
 from porchnote.notifications.service import publish_change
-from porchnote.organisations.service import require_active_member
-from porchnote.scheduling.changes import ScheduleChange, lock_visits
+from porchnote.organisations.members import require_active_member
+from porchnote.scheduling.changes import ScheduleChange
 from porchnote.scheduling.generation import add_series_visits, get_horizon_date
 from porchnote.scheduling.recurrence import (
     ONE_DAY,
@@ -38,7 +38,7 @@ from porchnote.scheduling.validation import (
     validate_date_order,
 )
 from porchnote.visits.models import NOT_STARTED_STATUSES, Visit, VisitSeries, VisitStatus
-from porchnote.visits.service import lock_visit
+from porchnote.visits.service import lock_visit, lock_visits
 from porchnote.visits.transitions import require_visit_status
 
 SERIES_CHANGED_REASON = "Removed from the weekly schedule"

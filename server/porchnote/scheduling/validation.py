@@ -1,16 +1,16 @@
 """Checks that are shared by single visits, series and bulk changes."""
 
-from datetime import date, datetime, timedelta
+from datetime import date, datetime
 from typing import Any
 from uuid import UUID
 
 from porchnote.core.context import TenantContext
 from porchnote.core.errors import ConflictError, FieldError
-from porchnote.core.limits import MAX_VISIT_HOURS
+from porchnote.core.limits import MAX_VISIT_DURATION, MAX_VISIT_HOURS
 from porchnote.core.local_time import get_local_date
 from porchnote.core.records import get_record, lock_record
+from porchnote.organisations.members import require_active_member
 from porchnote.organisations.models import ServiceType
-from porchnote.organisations.service import require_active_member
 from porchnote.patients.models import Patient, PatientStatus
 from porchnote.scheduling.schemas import VisitAssignment
 from porchnote.visits.models import Visit, VisitSeries
@@ -21,7 +21,7 @@ MAX_DATE_OFFSET_DAYS = 366
 def validate_visit_period(start: datetime, end: datetime, *, end_field: str) -> None:
     if end <= start:
         raise FieldError(end_field, "end_before_start", f"{end_field} must be after the start")
-    if end - start > timedelta(hours=MAX_VISIT_HOURS):
+    if end - start > MAX_VISIT_DURATION:
         raise FieldError(
             end_field,
             "visit_too_long",

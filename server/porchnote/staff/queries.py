@@ -1,14 +1,13 @@
 """Reads an organisation's memberships. Lists are in name order."""
 
-from collections.abc import Sequence
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, func, or_, select
 
 from porchnote.auth.models import User
-from porchnote.core.context import Role, TenantContext
+from porchnote.core.context import TenantContext
 from porchnote.core.pagination import PageRequest, SchemaT, fetch_page
-from porchnote.core.records import build_access_error
+from porchnote.core.records import fetch_record_row
 from porchnote.core.schemas import Page
 from porchnote.core.text_search import build_search_filter, fold_text
 from porchnote.organisations.models import Membership, MembershipStatus
@@ -59,29 +58,14 @@ async def search_staff(
 
 
 async def get_membership(context: TenantContext, membership_id: UUID) -> MembershipResponse:
-    result = await context.session.execute(select(_STAFF).filter_by(org_id=context.org_id, id=membership_id))
-    row = result.first()
-    if row is None:
-        raise build_access_error(Membership, membership_id)
+    statement = select(_STAFF).filter_by(org_id=context.org_id, id=membership_id)
+    row = await fetch_record_row(context, statement, Membership, membership_id)
     return MembershipResponse.model_validate(row)
 
 
 async def get_membership_by_email(context: TenantContext, email: str) -> MembershipResponse:
     result = await context.session.execute(select(_STAFF).filter_by(org_id=context.org_id, email=email))
     return MembershipResponse.model_validate(result.one())
-
-
-async def list_active_admins(context: TenantContext) -> Sequence[User]:
-    admins = await context.session.scalars(
-        select(User)
-        .join(Membership, Membership.uid == User.uid)
-        .where(
-            Membership.org_id == context.org_id,
-            Membership.role == Role.ADMIN,
-            Membership.status == MembershipStatus.ACTIVE,
-        )
-    )
-    return admins.all()
 
 
 async def _fetch_staff_page(

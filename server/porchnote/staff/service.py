@@ -14,9 +14,9 @@ from porchnote.core.outbox import queue_mail
 from porchnote.core.records import apply_changes, build_access_error
 from porchnote.notifications.service import publish_change
 from porchnote.organisations.locks import lock_organisation
+from porchnote.organisations.members import list_active_admins
 from porchnote.organisations.models import Membership, MembershipStatus, Organisation
 from porchnote.staff.mail import BILINGUAL_INVITATION_MAIL, INVITATION_MAIL
-from porchnote.staff.queries import list_active_admins
 from porchnote.staff.schemas import InviteStaffRequest, UpdateMembershipRequest
 
 _DUPLICATE_ADDRESS_CODES = {

@@ -7,7 +7,7 @@ from functools import cached_property
 from itertools import pairwise
 from typing import NamedTuple
 
-from porchnote.core.local_time import get_day_start
+from porchnote.core.local_time import get_day_end, get_day_start
 
 DAYS_PER_WEEK = 7
 MINUTE = timedelta(minutes=1)
@@ -49,7 +49,7 @@ class PayPeriod:
 
     @cached_property
     def end(self) -> datetime:
-        return get_day_start(self.last_date + timedelta(days=1), self.time_zone)
+        return get_day_end(self.last_date, self.time_zone)
 
     @cached_property
     def weeks(self) -> list["PayPeriod"]:

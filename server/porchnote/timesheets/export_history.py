@@ -7,10 +7,10 @@ from uuid import UUID
 from sqlalchemy import Select, select
 
 from porchnote.core.context import TenantContext
+from porchnote.core.filters import build_uid_filter
 from porchnote.timesheets.calculation import PayPeriod, Totals, compute_difference
 from porchnote.timesheets.models import PayrollExport, PayrollLine
 from porchnote.timesheets.schemas import TimesheetTotals
-from porchnote.timesheets.worked_time import build_uid_filter
 
 
 @dataclass(frozen=True)

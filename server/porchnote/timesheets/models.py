@@ -13,6 +13,15 @@ class PayrollFormat(StrEnum):
     ADP = auto()
 
 
+class TravelStatus(StrEnum):
+    PROPOSED = auto()
+    CONFIRMED = auto()
+    # A visit's time changed after the confirmation.
+    OUTDATED = auto()
+    # The gap exceeds `MAX_PROPOSED_TRAVEL_MINUTES`. A manager can still enter the part that was travel.
+    NOT_PROPOSED = auto()
+
+
 class TravelConfirmation(TenantModel):
     """A manager's immutable decision on the gap between two visits. A pair's last `sequence` counts."""
 

@@ -10,8 +10,7 @@ from porchnote.agency_tasks.models import AgencyTaskStatus
 from porchnote.core.fields import CalendarDate, Instant, build_text_constraints
 from porchnote.core.operations import OperationRequest
 from porchnote.core.schemas import ApiModel, Page
-from porchnote.timesheets.models import PayrollFormat
-from porchnote.timesheets.travel_gaps import TravelStatus
+from porchnote.timesheets.models import PayrollFormat, TravelStatus
 
 # With the caregiver's name and the date, the text fits in a task's title.
 MAX_TIME_REPORT_LENGTH = 300

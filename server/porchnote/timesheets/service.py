@@ -7,6 +7,7 @@ from sqlalchemy import func, or_, select
 
 from porchnote.auth.models import User
 from porchnote.core.context import RequestContext
+from porchnote.core.filters import build_uid_filter
 from porchnote.core.live_events import LiveEvent
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.records import build_access_error
@@ -14,6 +15,7 @@ from porchnote.core.text_search import fold_text
 from porchnote.organisations.models import Membership
 from porchnote.timesheets.calculation import PayPeriod, count_daily_minutes
 from porchnote.timesheets.export_history import find_week_export, load_exported_totals, select_exported_uids
+from porchnote.timesheets.filters import build_open_visit_filter, filter_worked_visits
 from porchnote.timesheets.models import PayrollExport, TimeReport
 from porchnote.timesheets.schemas import (
     TimesheetCaregiver,
@@ -25,14 +27,7 @@ from porchnote.timesheets.schemas import (
 )
 from porchnote.timesheets.time_reports import list_time_reports
 from porchnote.timesheets.week_visits import list_week_visits
-from porchnote.timesheets.worked_time import (
-    WorkedTime,
-    build_open_visit_filter,
-    build_uid_filter,
-    filter_worked_visits,
-    list_member_uids,
-    load_worked_time,
-)
+from porchnote.timesheets.worked_time import WorkedTime, list_member_uids, load_worked_time
 from porchnote.visits.models import Visit
 
 CAREGIVERS = (

@@ -11,12 +11,13 @@ from porchnote.agency_tasks.service import create_agency_task
 from porchnote.auth.models import Language, User, select_display_name
 from porchnote.core.context import RequestContext, Role
 from porchnote.core.projection import select_fields
-from porchnote.core.records import build_access_error, get_record
+from porchnote.core.records import get_record
 from porchnote.organisations.models import Membership, MembershipStatus
 from porchnote.timesheets.calculation import PayPeriod
 from porchnote.timesheets.models import TimeReport
 from porchnote.timesheets.schemas import TimeReportRequest, TimeReportResponse
 from porchnote.visits.models import Visit
+from porchnote.visits.service import require_current_or_previous_assignee
 
 TASK_DUE_DELAY = timedelta(days=1)
 TASK_TITLES = {
@@ -34,9 +35,7 @@ _SELECT_REPORTS = select_fields(
 
 async def create_time_report(context: RequestContext, report_id: UUID, body: TimeReportRequest) -> None:
     if body.visit_id:
-        visit = await get_record(context, Visit, body.visit_id)
-        if context.uid not in (visit.caregiver_uid, *visit.previous_caregiver_uids):
-            raise build_access_error(Visit, visit.id)
+        require_current_or_previous_assignee(context, await get_record(context, Visit, body.visit_id))
     reporter = await context.session.get_one(User, context.uid)
     assignee = await _choose_assignee(context)
     title = TASK_TITLES[assignee.language].format(

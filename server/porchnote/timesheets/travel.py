@@ -10,6 +10,7 @@ from porchnote.audit.models import AuditAction
 from porchnote.audit.service import record_audit_entry
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import ConflictError, FieldError
+from porchnote.core.filters import build_uid_filter
 from porchnote.core.local_time import get_local_date
 from porchnote.organisations.locks import lock_organisation
 from porchnote.organisations.models import Membership
@@ -17,12 +18,7 @@ from porchnote.timesheets.models import TravelConfirmation
 from porchnote.timesheets.schemas import ConfirmAllTravelRequest, ConfirmTravelRequest
 from porchnote.timesheets.service import get_caregiver, publish_timesheet_change
 from porchnote.timesheets.travel_gaps import TravelGap
-from porchnote.timesheets.worked_time import (
-    build_uid_filter,
-    get_pay_period,
-    list_member_uids,
-    load_worked_time,
-)
+from porchnote.timesheets.worked_time import get_pay_period, list_member_uids, load_worked_time
 
 
 async def confirm_travel(context: RequestContext, uid: UUID, body: ConfirmTravelRequest) -> None:

@@ -2,23 +2,14 @@
 
 from collections.abc import Iterable, Iterator, Mapping
 from datetime import datetime
-from enum import StrEnum, auto
 from typing import NamedTuple
 from uuid import UUID
 
 from porchnote.core.local_time import get_local_date
 from porchnote.timesheets.calculation import round_to_minutes
+from porchnote.timesheets.models import TravelStatus
 
 MAX_PROPOSED_TRAVEL_MINUTES = 60
-
-
-class TravelStatus(StrEnum):
-    PROPOSED = auto()
-    CONFIRMED = auto()
-    # A visit's time changed after the confirmation.
-    OUTDATED = auto()
-    # The gap exceeds `MAX_PROPOSED_TRAVEL_MINUTES`. A manager can still enter the part that was travel.
-    NOT_PROPOSED = auto()
 
 
 UNCONFIRMED_STATUSES = (TravelStatus.PROPOSED, TravelStatus.OUTDATED)

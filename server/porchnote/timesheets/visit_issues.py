@@ -1,18 +1,19 @@
 """Finds the visits of a pay period whose time is absent or cannot be right."""
 
-from sqlalchemy import ColumnElement, and_, func, literal, text, union_all
+from sqlalchemy import and_, func, literal, text, union_all
 
 from porchnote.adjustments.models import IS_CONVERTED_NOTE
 from porchnote.auth.models import select_display_name
 from porchnote.charting.models import Note, RefusedOperation
 from porchnote.core.context import RequestContext
+from porchnote.core.limits import MAX_VISIT_DURATION
 from porchnote.core.projection import select_fields
-from porchnote.evv.exceptions import HAS_OPEN_EXCEPTION
+from porchnote.evv.exceptions import HAS_OPEN_EXCEPTION, build_open_exception_filter
 from porchnote.evv.models import EvvExceptionCode
 from porchnote.patients.models import Patient
 from porchnote.timesheets.calculation import PayPeriod
+from porchnote.timesheets.filters import build_open_visit_filter
 from porchnote.timesheets.schemas import PayrollVisitIssue, VisitIssueCode
-from porchnote.timesheets.worked_time import MAX_VISIT_DURATION, build_open_visit_filter
 from porchnote.visits.models import INVALID_DURATION_CONDITION, NOT_STARTED_STATUSES, Visit, VisitStatus
 
 
@@ -27,14 +28,14 @@ async def list_open_visits(context: RequestContext, period: PayPeriod) -> list[P
             Visit.scheduled_end > period.start,
             Visit.scheduled_end < context.now,
             (Visit.status == VisitStatus.SCHEDULED)
-            | _build_exception_filter(EvvExceptionCode.MISSING_CLOCK_IN),
+            | build_open_exception_filter(EvvExceptionCode.MISSING_CLOCK_IN),
         ),
         VisitIssueCode.INVALID_DURATION: and_(
             text(INVALID_DURATION_CONDITION),
             Visit.actual_start < period.end,
             func.greatest(Visit.actual_start, Visit.actual_end) >= period.start,
             (Visit.actual_end < Visit.actual_start)
-            | _build_exception_filter(EvvExceptionCode.MISSING_CLOCK_OUT),
+            | build_open_exception_filter(EvvExceptionCode.MISSING_CLOCK_OUT),
         ),
     }
     statements = [
@@ -72,7 +73,7 @@ async def list_conflicts(context: RequestContext, period: PayPeriod) -> list[Pay
         .join(Patient, Patient.id == Visit.patient_id)
         .where(
             HAS_OPEN_EXCEPTION,
-            _build_exception_filter(EvvExceptionCode.SYNC_CONFLICT),
+            build_open_exception_filter(EvvExceptionCode.SYNC_CONFLICT),
             ~IS_CONVERTED_NOTE,
             RefusedOperation.effective_time.between(period.start, period.end),
         )
@@ -80,8 +81,3 @@ async def list_conflicts(context: RequestContext, period: PayPeriod) -> list[Pay
         .order_by("start")
     )
     return [PayrollVisitIssue.model_validate(row) for row in rows]
-
-
-def _build_exception_filter(code: EvvExceptionCode) -> ColumnElement[bool]:
-    """Return the condition that `code` is raised and not acknowledged."""
-    return Visit.exception_codes.contains([code]) & ~Visit.acknowledged_exception_codes.contains([code])

@@ -8,12 +8,13 @@ from sqlalchemy import case, select, union_all
 from porchnote.adjustments.documents import VISIT_ADJUSTMENTS
 from porchnote.adjustments.schemas import VisitAdjustmentResponse
 from porchnote.core.context import RequestContext
+from porchnote.core.limits import MAX_VISIT_DURATION
 from porchnote.organisations.models import ServiceType
 from porchnote.patients.access import build_patient_access_filter
 from porchnote.patients.models import Patient
 from porchnote.timesheets.calculation import Interval, PayPeriod, count_minutes
+from porchnote.timesheets.filters import build_open_visit_filter, filter_worked_visits
 from porchnote.timesheets.schemas import TimesheetVisit
-from porchnote.timesheets.worked_time import MAX_VISIT_DURATION, build_open_visit_filter, filter_worked_visits
 from porchnote.visits.models import Visit
 
 

@@ -4,28 +4,17 @@ import asyncio
 from collections import defaultdict
 from collections.abc import Iterable, Sequence
 from dataclasses import dataclass
-from datetime import date, datetime, timedelta
+from datetime import date, timedelta
 from typing import Any
 from uuid import UUID
 
 from sqlalchemy import (
-    ColumnElement,
-    CompoundSelect,
-    Select,
-    SQLColumnExpression,
-    Uuid,
-    and_,
-    any_,
     func,
-    literal,
     select,
-    text,
-    union_all,
 )
-from sqlalchemy.dialects.postgresql import ARRAY
 
 from porchnote.core.context import TenantContext
-from porchnote.core.limits import MAX_VISIT_HOURS
+from porchnote.core.filters import build_uid_filter
 from porchnote.organisations.models import Membership, Organisation
 from porchnote.organisations.workweek import get_workweek_start_date
 from porchnote.patients.models import Patient
@@ -37,19 +26,18 @@ from porchnote.timesheets.calculation import (
     compute_totals,
     merge_intervals,
 )
-from porchnote.timesheets.models import TravelConfirmation
+from porchnote.timesheets.filters import filter_worked_visits
+from porchnote.timesheets.models import TravelConfirmation, TravelStatus
 from porchnote.timesheets.travel_gaps import (
     UNCONFIRMED_STATUSES,
     ConfirmedTravel,
     TravelGap,
-    TravelStatus,
     VisitIdPair,
     WorkedVisit,
     find_travel_gaps,
 )
-from porchnote.visits.models import INVALID_DURATION_CONDITION, Visit, VisitStatus
+from porchnote.visits.models import Visit
 
-MAX_VISIT_DURATION = timedelta(hours=MAX_VISIT_HOURS)
 # Exceeds the longest gap that can cross midnight, so that both of its visits are loaded.
 VISIT_MARGIN = timedelta(hours=2)
 # An outdated confirmation has the times from before the adjustment.
@@ -90,35 +78,6 @@ async def get_pay_period(context: TenantContext, local_date: date, week_count: i
         week_count=week_count,
         time_zone=organisation.time_zone,
         overtime_threshold_minutes=organisation.overtime_threshold_hours * 60,
-    )
-
-
-def build_uid_filter(column: SQLColumnExpression[UUID | None], uids: Iterable[UUID]) -> ColumnElement[bool]:
-    """Unlike IN, this binds one parameter for any number of `uids`."""
-    return column == any_(literal(list(uids), ARRAY(Uuid)))
-
-
-def filter_worked_visits(
-    statement: Select[*tuple[Any, ...]], start: datetime, end: datetime
-) -> CompoundSelect[*tuple[Any, ...]]:
-    """Restrict `statement` to the finished visits that overlap the time from `start` to `end`.
-
-    The first branch bounds `actual_end` on both sides, so its cost is independent of later history. The
-    second finds the visits that this bound excludes, through `ix_visits_invalid_duration`.
-    """
-    overlapping = statement.where(Visit.actual_start < end, Visit.actual_end > start)
-    return union_all(
-        overlapping.where(Visit.actual_end <= end + MAX_VISIT_DURATION),
-        overlapping.where(Visit.actual_end > end + MAX_VISIT_DURATION, text(INVALID_DURATION_CONDITION)),
-    )
-
-
-def build_open_visit_filter(period: PayPeriod) -> ColumnElement[bool]:
-    """Return the condition that a visit has no clock-out yet and can have time in `period`."""
-    return and_(
-        Visit.status == VisitStatus.IN_PROGRESS,
-        Visit.actual_start < period.end,
-        func.greatest(Visit.actual_start, Visit.scheduled_end) > period.start,
     )
 
 

@@ -11,7 +11,7 @@ from porchnote.audit.models import AuditAction, AuditEntry
 from porchnote.auth.models import select_display_name
 from porchnote.core.compiled_statement import CompiledStatement
 from porchnote.core.context import RequestContext
-from porchnote.core.limits import MAX_VISIT_HOURS
+from porchnote.core.limits import MAX_VISIT_DURATION
 from porchnote.core.local_time import get_day_start, get_local_date
 from porchnote.core.projection import Expression, build_json_array, build_json_object
 from porchnote.organisations.models import Membership, Organisation
@@ -113,6 +113,6 @@ async def read_agenda_json(context: RequestContext) -> str:
         access_start=context.now - CAREGIVER_ACCESS_PERIOD,
         range_start=range_start,
         range_end=get_day_start(today + timedelta(days=AGENDA_DAY_COUNT), context.time_zone),
-        earliest_start=range_start - timedelta(hours=MAX_VISIT_HOURS),
+        earliest_start=range_start - MAX_VISIT_DURATION,
     )
     return str(agenda_json)

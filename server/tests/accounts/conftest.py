@@ -3,7 +3,7 @@ from uuid import uuid4
 import pytest
 
 from tests.support.accounts import AccountClient
-from tests.support.smtp import reserve_closed_port, run_smtp_server
+from tests.support.smtp import reserve_closed_port
 
 
 @pytest.fixture
@@ -15,12 +15,6 @@ def account(app, clock, agency):
 @pytest.fixture
 def unregistered_account(app, clock):
     return AccountClient(app, clock, f"{uuid4().hex}@example.com")
-
-
-@pytest.fixture
-def smtp_server():
-    with run_smtp_server() as server:
-        yield server
 
 
 @pytest.fixture

@@ -24,13 +24,6 @@ async def acknowledged_chart(agency, scheduled_chart):
     return scheduled_chart
 
 
-@pytest.fixture
-async def missed_visit(agency, scheduled_chart, clock):
-    clock.advance_time(hours=3)
-    await agency.run_job(mark_missed_visits)
-    return await agency.get_visit(scheduled_chart.visit_id)
-
-
 async def test_acknowledged_exception_stays_on_the_visit(agency, acknowledged_chart):
     visit = await agency.get_visit(acknowledged_chart.visit_id)
 

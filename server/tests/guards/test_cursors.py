@@ -1,4 +1,4 @@
-"""A cursor that names a stranger's row must not reveal where that row sorts."""
+"""A cursor that names an inaccessible row must not reveal where that row sorts."""
 
 from uuid import uuid4
 
@@ -23,12 +23,12 @@ PAGED_ROUTES = [
 async def global_row_ids(app, session_clock):
     """A user, session, organisation and membership, each of which sorts before those of a scenario."""
     session_clock.advance_time(days=1)
-    stranger = await create_user_client(app, "Aaron Aaronson")
-    organisation = parse_success(await stranger.post("/orgs", json={"name": "AAA Care", "timeZone": "UTC"}))
-    stranger.headers["X-Org-Id"] = organisation["id"]
-    (membership,) = parse_success(await stranger.get("/staff"))["items"]
-    (session,) = parse_success(await stranger.get("/me/sessions"))["items"]
-    return [stranger.uid, session["id"], organisation["id"], membership["id"]]
+    non_member = await create_user_client(app, "Aaron Aaronson")
+    organisation = parse_success(await non_member.post("/orgs", json={"name": "AAA Care", "timeZone": "UTC"}))
+    non_member.headers["X-Org-Id"] = organisation["id"]
+    (membership,) = parse_success(await non_member.get("/staff"))["items"]
+    (session,) = parse_success(await non_member.get("/me/sessions"))["items"]
+    return [non_member.uid, session["id"], organisation["id"], membership["id"]]
 
 
 @pytest.mark.parametrize("route", PAGED_ROUTES, ids=str)

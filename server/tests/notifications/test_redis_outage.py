@@ -1,12 +1,9 @@
 """Each test stops a Redis server of its own, and most start it again."""
 
 import asyncio
-import socket
-from types import SimpleNamespace
 from uuid import UUID
 
 import pytest
-from aiosmtpd.smtp import SMTP
 
 from porchnote.audit.models import AuditEntry
 from porchnote.core.live_events import REDIS_TIMEOUT_SECONDS
@@ -16,53 +13,19 @@ from porchnote.notifications.connection import CloseCode
 from porchnote.notifications.jobs import notify_late_visits
 from porchnote.notifications.models import Notification
 from tests.support.database import create_temporary_database
-from tests.support.live import TIMEOUT_SECONDS, EventClient, serve_app
+from tests.support.live import EventClient, serve_app
+from tests.support.processes import ServerProcess, find_free_port
 from tests.support.server import parse_success
 
 INVITATION = {"email": "new.hire@example.com", "role": "caregiver"}
 
 
-class RedisServer:
-    def __init__(self, working_directory):
-        self.working_directory = working_directory
-        with socket.create_server(("127.0.0.1", 0)) as listener:
-            self.port = listener.getsockname()[1]
-
-    async def start_process(self):
-        self.process = await asyncio.create_subprocess_exec(
-            *("redis-server", "--bind", "127.0.0.1", "--port", str(self.port), "--save", ""),
-            cwd=self.working_directory,
-            stdout=asyncio.subprocess.PIPE,
-        )
-        async with asyncio.timeout(TIMEOUT_SECONDS):
-            await self.process.stdout.readuntil(b"Ready to accept connections")
-
-    async def stop_process(self):
-        if self.process.returncode is None:
-            self.process.kill()
-            await self.process.wait()
-
-
 @pytest.fixture
 async def redis_server(tmp_path):
-    server = RedisServer(tmp_path)
-    await server.start_process()
-    yield server
-    await server.stop_process()
-
-
-@pytest.fixture
-async def smtp_server():
-    recipients = []
-
-    async def record_recipients(_server, _session, envelope):
-        recipients.extend(envelope.rcpt_tos)
-        return "250 OK"
-
-    handler = SimpleNamespace(handle_DATA=record_recipients)
-    loop = asyncio.get_running_loop()
-    async with await loop.create_server(lambda: SMTP(handler, hostname="test"), "127.0.0.1", 0) as server:
-        yield SimpleNamespace(port=server.sockets[0].getsockname()[1], recipients=recipients)
+    port = find_free_port()
+    command = ["redis-server", "--bind", "127.0.0.1", "--port", port, "--save", ""]
+    async with ServerProcess(command, tmp_path / "redis.log", port, cwd=tmp_path) as server:
+        yield server
 
 
 @pytest.fixture(scope="module")
@@ -121,7 +84,7 @@ async def test_invitation_from_the_outage_is_mailed_afterwards(agency, runtime, 
     await redis_server.start_process()
     await send_outbox_mail(runtime)
 
-    assert smtp_server.recipients.count(email) == 1
+    assert [message["To"] for message in smtp_server.handler.messages].count(email) == 1
 
 
 async def test_visit_that_became_late_in_the_outage_gets_one_alert(agency, scheduled_chart, redis_server):

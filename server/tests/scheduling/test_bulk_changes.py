@@ -1,9 +1,5 @@
-from functools import partial
-from uuid import UUID
-
 import pytest
 
-from porchnote.scheduling.bulk import cancel_future_visits
 from porchnote.scheduling.jobs import extend_visit_series
 from tests.support.schedule import (
     create_series_visits,
@@ -13,6 +9,7 @@ from tests.support.schedule import (
     list_scheduled_dates,
     post_series,
 )
+from tests.support.server import parse_success
 
 
 async def post_bulk_request(agency, action, **fields):
@@ -149,11 +146,11 @@ async def test_caregiver_of_another_organisation_is_forbidden(agency, other_agen
     assert response.status_code == 403
 
 
-async def test_cancel_future_visits_leaves_only_past_visits(agency, clock):
+async def test_discharge_ends_the_series_and_leaves_only_past_visits(agency, clock):
     visits = await create_series_visits(agency)
     clock.advance_time(days=2)
 
-    await agency.run_job(partial(cancel_future_visits, patient_id=UUID(visits[0]["patientId"])))
+    parse_success(await agency.manager.post(f"/patients/{visits[0]['patientId']}/discharge"))
     await extend_series_after(agency, 2)
 
     assert await list_scheduled_dates(agency) == ["01-13"]

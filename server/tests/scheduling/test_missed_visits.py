@@ -7,13 +7,6 @@ from porchnote.scheduling.jobs import mark_missed_visits
 from tests.support.schedule import cancel_visit, edit_visit
 
 
-@pytest.fixture
-async def missed_visit(agency, scheduled_chart, clock):
-    clock.advance_time(hours=3)
-    await agency.run_job(mark_missed_visits)
-    return await agency.get_visit(scheduled_chart.visit_id)
-
-
 async def test_visit_without_a_clock_in_becomes_missed_with_the_same_version(missed_visit):
     assert (missed_visit["status"], missed_visit["version"]) == ("missed", 1)
 

@@ -6,7 +6,7 @@ from sqlalchemy import func, select
 
 from porchnote.audit.models import AuditEntry
 from porchnote.core.database import create_owner_engine
-from porchnote.core.outbox import OutboxMessage
+from tests.support.outbox import list_queued_mail
 from tests.support.server import PASSWORD, ApiClient, parse_success
 
 NEW_PASSWORD = "a brand new password"
@@ -36,9 +36,7 @@ class AccountClient(ApiClient):
         return await self.get("/me", headers={"Authorization": f"Bearer {tokens['accessToken']}"})
 
     async def list_queued_mail(self):
-        async with self._runtime.create_session() as session:
-            statement = select(OutboxMessage).filter_by(recipient=self.email).order_by("created_at")
-            return (await session.scalars(statement)).all()
+        return await list_queued_mail(self._runtime, self.email)
 
     async def request_code(self, path, **fields):
         """Return the code that `path` mails. The clock advances so that the newest message sorts last."""

@@ -5,7 +5,8 @@ from uuid import UUID, uuid4
 from sqlalchemy import select
 
 from porchnote.organisations.models import Membership
-from porchnote.organisations.tenancy import run_for_organisation, set_current_org_id
+from porchnote.organisations.tenancy import set_current_org_id
+from porchnote.organisations.tenant_jobs import run_for_organisation
 from tests.support.server import create_user_client, parse_success
 
 HOME_POSITION = {"lat": 41.7637, "lng": -72.6851}

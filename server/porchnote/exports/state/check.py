@@ -27,7 +27,7 @@ from porchnote.exports.state.selection import (
     VisitCondition,
     build_range_condition,
 )
-from porchnote.staff.queries import list_active_admins
+from porchnote.organisations.members import list_active_admins
 from porchnote.visits.models import Visit, VisitStatus
 from porchnote.visits.tasks import TaskCode
 

@@ -1,14 +1,14 @@
 """Finds the records that a state would reject. A CSV file needs the federal elements; Sandata needs more."""
 
 from collections.abc import AsyncIterator
-from datetime import timedelta
 
 from sqlalchemy import func, or_, select, tuple_
 
 from porchnote.adjustments.models import ReasonCode, VisitAdjustment
 from porchnote.core.context import TenantContext
 from porchnote.core.downloads import stream_row_batches
-from porchnote.core.limits import MAX_VISIT_HOURS
+from porchnote.core.limits import MAX_VISIT_DURATION
+from porchnote.evv.exceptions import build_open_exception_filter
 from porchnote.evv.models import EvvExceptionCode
 from porchnote.exports.agency_settings import get_export_settings
 from porchnote.exports.state.models import StateExportFormat
@@ -24,10 +24,9 @@ _VISIT_REJECTIONS: dict[RejectionCode, VisitCondition] = {
     RejectionCode.CLOCK_OUT_MISSING: Visit.actual_end.is_(None),
     RejectionCode.DURATION_INVALID: or_(
         Visit.actual_end <= Visit.actual_start,
-        Visit.actual_end > Visit.actual_start + timedelta(hours=MAX_VISIT_HOURS),
+        Visit.actual_end > Visit.actual_start + MAX_VISIT_DURATION,
     ),
-    RejectionCode.LOCATION_UNEXPLAINED: Visit.exception_codes.contains([EvvExceptionCode.LOCATION_MISSING])
-    & ~Visit.acknowledged_exception_codes.contains([EvvExceptionCode.LOCATION_MISSING]),
+    RejectionCode.LOCATION_UNEXPLAINED: build_open_exception_filter(EvvExceptionCode.LOCATION_MISSING),
 }
 
 

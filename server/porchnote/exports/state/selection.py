@@ -1,7 +1,6 @@
 """SQL conditions on `Visit` that decide which visits an export covers."""
 
 from collections.abc import Iterable, Sequence
-from datetime import timedelta
 from uuid import UUID
 
 from sqlalchemy import ColumnElement, Select, Uuid, and_, func, literal, literal_column, select
@@ -10,7 +9,7 @@ from sqlalchemy.dialects.postgresql import ARRAY
 from porchnote.adjustments.models import MANUAL_EDIT_KINDS, AdjustmentKind
 from porchnote.core.context import TenantContext
 from porchnote.core.errors import FieldError
-from porchnote.core.local_time import get_day_start
+from porchnote.core.local_time import get_day_end, get_day_start
 from porchnote.core.projection import Expression
 from porchnote.exports.state.models import ExportedVisit, StateExport, StateExportFormat
 from porchnote.exports.state.schemas import CheckStateExportRequest
@@ -54,7 +53,7 @@ def build_range_condition(
         raise FieldError("endDate", "export_range_too_long", message, MAX_RANGE_DAYS)
     return and_(
         start_column >= get_day_start(body.start_date, context.time_zone),
-        start_column < get_day_start(body.end_date + timedelta(days=1), context.time_zone),
+        start_column < get_day_end(body.end_date, context.time_zone),
     )
 
 
