@@ -78,4 +78,5 @@ test('a cold start in airplane mode shows Today, the visit and the patient', asy
   await expect(phone.getText('Uses a walker indoors.')).toBeVisible();
   await phone.tapButton('Patient profile');
   await expect(phone.getText(/Ruth Whitfield/)).toBeVisible();
+  await expect(phone.getText(/Showing what was loaded/)).toBeVisible();
 });

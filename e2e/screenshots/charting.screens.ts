@@ -20,6 +20,8 @@ import {
 } from '../support/chartingSteps';
 import { failRequests } from '../support/failRequests';
 import { expect, test } from '../support/fixtures';
+import { openAlerts } from '../support/liveSteps';
+import { formatDateFromNow, goToDate } from '../support/scheduleSteps';
 
 /** After this time, the cached agenda no longer covers today. */
 const AGENDA_EXPIRY_MS = 4 * 24 * 60 * 60_000;
@@ -189,4 +191,36 @@ test('removed visit', async ({ phone, agency }) => {
     phone.getText(phone.t('charting:visit.removedTitle')),
   ).toBeVisible();
   await captureScreen(phone, 'visit-removed');
+});
+
+test('cancelled visit outside the agenda', async ({ phone, agency }) => {
+  const visit = await agency.createVisit(buildPeriod(7 * 24 * 60));
+  await requireData(
+    agency.manager.api.POST('/visits/{visit_id}/cancel', {
+      params: { path: { visit_id: visit.id } },
+      body: { reason: 'The family is visiting that day.' },
+    }),
+  );
+  // A caregiver reads only the patients of uncancelled visits.
+  await agency.createVisit({ patientId: visit.patientId });
+  await phone.signIn(agency.caregiver, agency);
+  await openAlerts(phone);
+  await captureScreen(phone, 'alerts-caregiver');
+  await phone.goBack();
+
+  await phone.openTab('MySchedule');
+  await goToDate(phone, formatDateFromNow(7));
+  await failRequests(phone, `**/visits/${visit.id}`);
+  await phone.tapCard(phone.t('visitStatus.cancelled'));
+  await captureWithText(phone, 'loadFailed', 'visit-error');
+  await phone.page.unrouteAll();
+  await phone.updateDevice({ isAirplaneMode: true });
+  await phone.tapButton(phone.t('actions.retry'));
+  await captureWithText(phone, 'offlineTitle', 'visit-offline');
+  await phone.updateDevice({ isAirplaneMode: false });
+  await captureWithText(
+    phone,
+    'charting:visit.cancelledTitle',
+    'visit-cancelled',
+  );
 });

@@ -8,7 +8,7 @@ import { EmptyState, type EmptyStateProps } from './EmptyState';
 import { LoadingState } from './LoadStates';
 import { type QueryState, QueryStatus } from './QueryView';
 
-export interface PagedQueryState<Item> extends QueryState<{
+interface PagedQueryState<Item> extends QueryState<{
   pages: Page<Item>[];
 }> {
   hasNextPage: boolean;

@@ -1,7 +1,7 @@
 import type { ComponentType } from 'react';
 import type { RootRouteParams, ScreenProps } from '../types/routes';
 
-export type ScreenMap = {
+type ScreenMap = {
   [Name in keyof RootRouteParams]?: ComponentType<ScreenProps<Name>>;
 };
 

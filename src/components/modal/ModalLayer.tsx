@@ -7,6 +7,7 @@ import {
   useState,
 } from 'react';
 import { BackHandler, Modal, Platform, StyleSheet, View } from 'react-native';
+import { MaxFontScaleContext } from '../FixedRegion';
 import { CoveredView, useModalCover } from './ScreenCover';
 
 interface ModalLayerProps {
@@ -55,20 +56,23 @@ function ModalWindow(baseLayer: ModalLayerProps) {
       animationType={ANIMATION_TYPE}
       onRequestClose={cover ? BackHandler.exitApp : topLayer.onClose}
     >
-      <CoveredView cover={cover}>
-        <LayersContext value={updateLayers}>
-          {layers.map(([id, layer]) => (
-            <View
-              key={id}
-              aria-hidden={layer !== topLayer}
-              collapsable={false}
-              style={StyleSheet.absoluteFill}
-            >
-              {layer.children}
-            </View>
-          ))}
-        </LayersContext>
-      </CoveredView>
+      {/* A layer opened from an action bar does not inherit its font limit. */}
+      <MaxFontScaleContext value={undefined}>
+        <CoveredView cover={cover}>
+          <LayersContext value={updateLayers}>
+            {layers.map(([id, layer]) => (
+              <View
+                key={id}
+                aria-hidden={layer !== topLayer}
+                collapsable={false}
+                style={StyleSheet.absoluteFill}
+              >
+                {layer.children}
+              </View>
+            ))}
+          </LayersContext>
+        </CoveredView>
+      </MaxFontScaleContext>
     </Modal>
   );
 }

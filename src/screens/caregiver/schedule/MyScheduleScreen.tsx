@@ -11,6 +11,7 @@ import {
   WeekStrip,
 } from '../../../components/schedule/WeekStrip';
 import { Screen } from '../../../components/Screen';
+import { StaleAgendaNotice } from '../../../components/sync/StaleAgendaNotice';
 import { VisitCard } from '../../../components/VisitCard';
 import { MAX_PAGE_SIZE } from '../../../domain/limits';
 import {
@@ -111,6 +112,7 @@ export function MyScheduleScreen() {
           message={t('empty.caregiverMessage')}
         />
       )}
+      {isCached && <StaleAgendaNotice />}
     </Screen>
   );
 }

@@ -1,21 +1,18 @@
-import { isAgendaDate } from '../../../domain/schedule';
-import { getLocalDate } from '../../../domain/time';
 import { useNavigation } from '@react-navigation/native';
 import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../../../components/EmptyState';
 import { HomeHeader } from '../../../components/HomeHeader';
-import {
-  ErrorState,
-  LoadingState,
-  StaleDataNotice,
-} from '../../../components/LoadStates';
+import { ErrorState, LoadingState } from '../../../components/LoadStates';
 import { ScreenFrame } from '../../../components/ScreenFrame';
 import { ScreenHeader } from '../../../components/ScreenHeader';
 import { ScrollContent } from '../../../components/ScrollContent';
 import { Section } from '../../../components/Section';
 import { ConflictCards } from '../../../components/sync/ConflictCards';
+import { StaleAgendaNotice } from '../../../components/sync/StaleAgendaNotice';
+import { isAgendaDate } from '../../../domain/schedule';
+import { getLocalDate } from '../../../domain/time';
 import { groupTodayVisits } from '../../../domain/todayVisits';
 import { useAsyncAction } from '../../../hooks/useAsyncAction';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
@@ -100,12 +97,7 @@ export function TodayScreen() {
                 message={t('today.emptyMessage')}
               />
             )}
-            {agendaFailure && fetchedAtMs !== null && (
-              <StaleDataNotice
-                loadedAtMs={fetchedAtMs}
-                onRetry={refreshAgenda}
-              />
-            )}
+            <StaleAgendaNotice />
           </Section>
         )}
         {!isTodayLoaded &&

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { QaCommentList } from '../../../components/chart/QaCommentList';
 import { TaskSummary } from '../../../components/chart/TaskSummary';
 import { Notice } from '../../../components/Notice';
+import { useCancelReasonText } from '../../../components/schedule/useCancelReasonText';
 import { Section } from '../../../components/Section';
 import { ConflictCards } from '../../../components/sync/ConflictCards';
 import {
@@ -22,6 +23,7 @@ import {
 /** Everything about a visit, read-only. */
 export function VisitRecord({ visit, patient }: VisitProps) {
   const { t } = useTranslation('charting');
+  const getCancelReasonText = useCancelReasonText();
   const { status } = visit;
   const comments = listCurrentComments(visit);
   const isUnstarted = isVisitUnstarted(visit);
@@ -39,7 +41,7 @@ export function VisitRecord({ visit, patient }: VisitProps) {
         <Notice
           tone="neutral"
           title={t('visit.cancelledTitle')}
-          message={visit.cancelReason}
+          message={getCancelReasonText(visit.cancelReason)}
         />
       ) : null}
       <QaCommentList comments={comments} section="general" />

@@ -10,6 +10,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListRow } from '../../../components/ListRow';
 import { QueryStatus } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { StaleAgendaNotice } from '../../../components/sync/StaleAgendaNotice';
 import { useGetPatientQuery } from '../../../store/api/patientsApi';
 import { useAppSelector } from '../../../store/hooks';
 import { selectIsManager } from '../../../store/session/sessionSlice';
@@ -67,7 +68,11 @@ export function PatientProfileScreen({
       }
       actionBar={isManager && <PatientActionBar patient={patient} />}
     >
-      {query.currentData && <QueryStatus query={query} />}
+      {query.currentData ? (
+        <QueryStatus query={query} />
+      ) : (
+        <StaleAgendaNotice />
+      )}
       {isManager && <HomeLocationNotice patient={patient} />}
       <PatientSummaryCards patient={patient} isManager={isManager} />
       <ClinicalSections patient={patient} isEditable={isManager} />
