@@ -101,8 +101,8 @@ test('charting and sign-off', async ({ phone, agency }) => {
   await captureScreen(phone, 'chart-task-refused');
   await phone.tapButton(phone.t('charting:chart.complete'));
   await expect(
-    phone.getButton(phone.t('charting:tasks.markRemainingDone')),
-  ).not.toBeInViewport();
+    phone.getByRole('radiogroup', phone.t('taskCodes.dressing')),
+  ).toBeInViewport({ ratio: 1 });
   await captureScreen(phone, 'chart-tasks-blocked');
   for (const tabName of [
     'Overview',
