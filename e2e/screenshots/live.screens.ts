@@ -6,6 +6,7 @@ import {
 } from '../../dev/testing/TestAgency';
 import type { Visit } from '../../src/types/api';
 import {
+  captureLoadFailures,
   captureScreen,
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
@@ -57,6 +58,7 @@ function reportEvent(
 test('dashboard', async ({ phone, agency }) => {
   const member = await agency.addMember('caregiver', LONG_STAFF_NAME);
   await addPhoneNumber(agency, member);
+  await addPhoneNumber(agency, agency.caregiver);
   const patient = await agency.createPatient(LONG_PATIENT_NAME);
   const longNames = { patientId: patient.id, caregiverUid: member.uid };
   const scheduledStart = formatTimeFromNow(-80);
@@ -97,7 +99,9 @@ test('dashboard', async ({ phone, agency }) => {
   await scrollToSection(phone, 'verification.title');
   await captureScreen(phone, 'dashboard-verification');
   for (const listName of ['late', 'incidents']) {
-    await openFullList(phone, listName);
+    await captureLoadFailures(phone, `dashboard-${listName}`, () =>
+      openFullList(phone, listName),
+    );
     await captureScreen(phone, `dashboard-${listName}-all`);
     await phone.goBack();
   }
@@ -106,7 +110,12 @@ test('dashboard', async ({ phone, agency }) => {
 });
 
 test('empty states', async ({ phone, agency }) => {
-  await phone.signIn(agency.admin, agency);
+  await captureLoadFailures(
+    phone,
+    'dashboard',
+    () => phone.signIn(agency.admin, agency),
+    '**/api/dashboard',
+  );
   await captureScreen(phone, 'dashboard-setup');
   await scrollToSection(phone, 'lists.in_progress.title');
   await captureScreen(phone, 'dashboard-empty');
@@ -118,9 +127,8 @@ test('empty states', async ({ phone, agency }) => {
 });
 
 test('error and offline states', async ({ phone, agency }) => {
-  await failRequests(phone, /\/api\/(dashboard|tasks)/);
+  await failRequests(phone, /\/api\/tasks/);
   await phone.signIn(agency.manager, agency);
-  await captureScreen(phone, 'dashboard-error');
   await phone.openMenuEntry('TaskList');
   await captureScreen(phone, 'tasks-error');
   await phone.goBack();

@@ -1,12 +1,13 @@
 import { createTestUser, TestAgency } from '../../dev/testing/TestAgency';
 import {
+  captureLoadFailures,
   captureScreen,
   captureWithText,
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
 } from '../support/captureScreen';
-import { failRequests } from '../support/failRequests';
-import { expect, test } from '../support/fixtures';
+import { test } from '../support/fixtures';
+import { addPhoneNumber } from '../support/liveSteps';
 import {
   inviteManager,
   openOrganisationPicker,
@@ -57,6 +58,7 @@ test('organisation picker', async ({ phone, server, agency }) => {
 
 test('staff', async ({ phone, agency }) => {
   const member = await agency.addMember('caregiver', LONG_STAFF_NAME);
+  await addPhoneNumber(agency, member);
   const patient = await agency.createPatient(LONG_PATIENT_NAME);
   const visitFields = { caregiverUid: member.uid, patientId: patient.id };
   await agency.sendClockEvent(
@@ -68,7 +70,9 @@ test('staff', async ({ phone, agency }) => {
   await agency.createVisit(visitFields);
   await inviteManager(agency, LONG_EMAIL);
   await phone.signIn(agency.admin, agency);
-  await phone.openMenuEntry('StaffList');
+  await captureLoadFailures(phone, 'staff-list', () =>
+    phone.openMenuEntry('StaffList'),
+  );
   await captureScreen(phone, 'staff-list');
 
   await phone.tapCard(LONG_EMAIL);
@@ -91,7 +95,9 @@ test('staff', async ({ phone, agency }) => {
   );
   await phone.tapButton(phone.t('actions.clearSearch'));
 
-  await phone.tapCard(LONG_STAFF_NAME);
+  await captureLoadFailures(phone, 'staff-member', () =>
+    phone.tapCard(LONG_STAFF_NAME),
+  );
   await captureScreen(phone, 'staff-member');
   await phone.tapButton(phone.t('organisation:member.deactivate'));
   await captureScreen(phone, 'staff-deactivate');
@@ -118,7 +124,9 @@ test('organisation settings', async ({ phone, agency }) => {
     'settings-invalid',
   );
 
-  await phone.tapCard(phone.t('organisation:serviceTypes.title'));
+  await captureLoadFailures(phone, 'settings-service-types', () =>
+    phone.tapCard(phone.t('organisation:serviceTypes.title')),
+  );
   await captureScreen(phone, 'settings-service-types');
   await phone.tapCard('T1019');
   await captureScreen(phone, 'settings-service-type');
@@ -135,7 +143,9 @@ test('audit log', async ({ phone, agency }) => {
     params: { path: { org_id: agency.id } },
     body: { geofenceMeters: 200, officePhone: '860 555 0142' },
   });
-  await phone.openMenuEntry('AuditLog');
+  await captureLoadFailures(phone, 'audit', () =>
+    phone.openMenuEntry('AuditLog'),
+  );
   await captureScreen(phone, 'audit-log');
 
   await phone.tapButton(phone.t('audit:filters.dateRange'));
@@ -151,12 +161,6 @@ test('audit log', async ({ phone, agency }) => {
   await selectOption(phone, phone.t('audit:actions.sign_in_failed.label'));
   await captureWithText(phone, 'audit:emptyTitle', 'audit-empty');
 
-  await failRequests(phone, '**/audit?*');
-  await phone.tapButton(
-    phone.t('audit:removeFilter', { name: phone.t('audit:filters.user') }),
-  );
-  await captureWithText(phone, 'loadFailed', 'audit-error');
-  await phone.updateDevice({ isAirplaneMode: true });
-  await phone.tapButton(phone.t('actions.retry'));
-  await captureWithText(phone, 'offlineTitle', 'audit-offline');
+  await phone.tapButton(phone.t('audit:filters.patient'));
+  await captureScreen(phone, 'audit-patients');
 });

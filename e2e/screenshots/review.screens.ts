@@ -8,12 +8,14 @@ import {
 } from '../../dev/testing/TestAgency';
 import type { Visit } from '../../src/types/api';
 import {
+  captureLoadFailures,
   captureScreen,
+  captureSection,
+  captureWithText,
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
 } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import type { Phone } from '../support/Phone';
 import { startPastVisit, submitPastVisit } from '../support/reviewSetup';
 import {
   addSectionComment,
@@ -22,14 +24,6 @@ import {
 } from '../support/reviewSteps';
 
 const FAR_CLOCK_IN = { lat: 41.7655, lng: -72.6805, accuracyM: 60 };
-
-async function captureSection(phone: Phone, text: string, name: string) {
-  await phone
-    .getText(text)
-    .last()
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen(phone, name);
-}
 
 /** Sends a refused task, a fall with a photo and a staff signature, whether or not the visit accepts them. */
 async function sendChartEdits(
@@ -95,15 +89,23 @@ test('QA review', async ({ phone, agency }) => {
 
   await phone.openMenuEntry('QaQueue');
   await captureScreen(phone, 'qa-queue');
-  await phone.tapCard(visit.patientName);
+  await captureLoadFailures(phone, 'qa-review', () =>
+    phone.tapCard(visit.patientName),
+  );
   await captureScreen(phone, 'qa-review');
-  await captureSection(phone, phone.t('qa:changes.title'), 'qa-review-changes');
+  await captureSection(phone, 'qa:changes.title', 'qa-review-changes');
+  await captureSection(phone, 'qa:sections.times', 'qa-review-times');
   await addSectionComment(phone, 'tasks', 'Did you offer a bed bath?');
-  await captureSection(phone, phone.t('qa:sections.tasks'), 'qa-review-tasks');
-  await captureSection(phone, phone.t('qa:sections.notes'), 'qa-review-notes');
-  await captureSection(phone, phone.t('qa:history.title'), 'qa-review-history');
+  await captureSection(phone, 'qa:sections.tasks', 'qa-review-tasks');
+  await captureSection(phone, 'qa:sections.notes', 'qa-review-notes');
+  await captureSection(phone, 'qa:history.title', 'qa-review-history');
   await phone.tapButton(phone.t('qa:review.return'));
   await captureScreen(phone, 'qa-return');
+  await phone.tapButton(phone.t('qa:return.submit'));
+  await expect(phone.getText('Eleanor Whitfield').first()).toBeVisible();
+  await phone.goBack();
+  await phone.getByRole('radio', phone.t('qa:queue.returned.label')).click();
+  await captureWithText(phone, 'visitStatus.returned', 'qa-queue-returned');
 });
 
 test('exceptions', async ({ phone, agency }) => {
@@ -121,11 +123,13 @@ test('exceptions', async ({ phone, agency }) => {
   await phone.tapButton(phone.t('exceptions:list.addPaperVisit'));
   await captureScreen(phone, 'exceptions-paper-visit');
   await phone.goBack();
-  await phone.tapCard(visit.patientName);
+  await captureLoadFailures(phone, 'exceptions-verification', () =>
+    phone.tapCard(visit.patientName),
+  );
   await captureScreen(phone, 'exceptions-verification');
   await captureSection(
     phone,
-    phone.t('exceptions:location.title'),
+    'exceptions:location.title',
     'exceptions-diagram',
   );
   await phone.tapCard(phone.t('exceptions:actions.acknowledgement'));
@@ -136,7 +140,7 @@ test('exceptions', async ({ phone, agency }) => {
   await phone.tapButton(phone.t('exceptions:form.submit'));
   await captureSection(
     phone,
-    phone.t('exceptions:form.reasonSection'),
+    'exceptions:form.reasonSection',
     'exceptions-form-errors',
   );
   await attestAdjustment(
@@ -146,7 +150,7 @@ test('exceptions', async ({ phone, agency }) => {
   );
   await captureSection(
     phone,
-    phone.t('exceptions:verification.adjustments'),
+    'exceptions:verification.adjustments',
     'exceptions-adjustments',
   );
 });
@@ -181,7 +185,7 @@ test('conflict note', async ({ phone, agency }) => {
   await openVisitVerification(phone, visit.patientName);
   await captureSection(
     phone,
-    phone.t('exceptions:codes.sync_conflict'),
+    'exceptions:codes.sync_conflict',
     'exceptions-conflict',
   );
   await phone.tapButton(phone.t('exceptions:actions.conflict_conversion'));
@@ -193,34 +197,20 @@ test('conflict note', async ({ phone, agency }) => {
   );
   await captureSection(
     phone,
-    phone.t('exceptions:conflict.converted'),
+    'exceptions:conflict.converted',
     'exceptions-conflict-converted',
   );
 });
 
-for (const [name, routeName, url] of [
-  ['qa-queue', 'QaQueue', '**/qa-queue*'],
-  ['exceptions-list', 'ExceptionList', '**/evv-exceptions*'],
+for (const [name, routeName] of [
+  ['qa-queue', 'QaQueue'],
+  ['exceptions-list', 'ExceptionList'],
 ] as const) {
   test(`${name} states`, async ({ phone, agency }) => {
     await phone.signIn(agency.manager, agency);
-    await phone.page.route(url, async route =>
-      route.fulfill({
-        response: await route.fetch(),
-        status: 500,
-        json: { code: 'server_error', message: 'Failed' },
-      }),
+    await captureLoadFailures(phone, name, () =>
+      phone.openMenuEntry(routeName),
     );
-    await phone.openMenuEntry(routeName);
-    await captureSection(phone, phone.t('loadFailed'), `${name}-error`);
-
-    await phone.page.route(url, route => route.abort());
-    await phone.tapButton(phone.t('actions.retry'));
-    await captureSection(phone, phone.t('offlineTitle'), `${name}-offline`);
-
-    await phone.page.unroute(url);
-    await phone.tapButton(phone.t('actions.retry'));
-    await expect(phone.getButton(phone.t('actions.retry'))).toBeHidden();
     await captureScreen(phone, `${name}-empty`);
   });
 }

@@ -2,11 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { runSql } from '../../dev/stack/database';
 import { formatTimeFromNow } from '../../dev/testing/TestAgency';
 import {
+  captureLoadFailures,
   captureScreen,
+  captureWithText,
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
 } from '../support/captureScreen';
-import { failRequests } from '../support/failRequests';
 import { test } from '../support/fixtures';
 import {
   createDailySeries,
@@ -41,10 +42,12 @@ test('manager schedule', async ({ phone, agency }) => {
     },
   });
   await phone.signIn(agency.manager, agency);
-  await phone.openTab('Schedule');
+  await captureLoadFailures(phone, 'schedule', () => phone.openTab('Schedule'));
   await captureScreen(phone, 'schedule-day');
 
-  await phone.tapCard(openVisit.patientName);
+  await captureLoadFailures(phone, 'schedule-overview', () =>
+    phone.tapCard(openVisit.patientName),
+  );
   await captureScreen(phone, 'schedule-overview-in-progress');
   await phone.goBack();
 
@@ -69,6 +72,7 @@ test('manager schedule', async ({ phone, agency }) => {
   await phone.tapButton(t('schedule:bulk.title'));
   await selectOption(phone, t('schedule:bulk.ranges.openEnded'));
   await captureScreen(phone, 'schedule-bulk-change');
+  phone.acceptNextDialog();
   await phone.goBack();
 
   await phone.tapButton(t('schedule:addVisit'));
@@ -101,9 +105,13 @@ test('manager schedule states', async ({ phone, agency, server }) => {
   await phone.getButton(phone.t('schedule:inactiveAssignee.action')).waitFor();
   await captureScreen(phone, 'schedule-empty');
 
-  await failRequests(phone, '**/visits?*');
-  await phone.tapButton(phone.t('schedule:week.next'));
-  await captureScreen(phone, 'schedule-error');
+  const visit = await agency.createVisit({ caregiverUid: agency.manager.uid });
+  await phone.tapCard(visit.patientName);
+  await captureWithText(
+    phone,
+    'schedule:overview.work',
+    'schedule-overview-own',
+  );
 });
 
 test('caregiver schedule', async ({ phone, agency }) => {

@@ -1,12 +1,13 @@
 import type { TestAgency } from '../../dev/testing/TestAgency';
 import {
+  captureLoadFailures,
   captureScreen,
+  captureSection,
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
 } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { selectOption } from '../support/organisationSteps';
-import type { Phone } from '../support/Phone';
 import { startPastVisit } from '../support/reviewSetup';
 import {
   confirmAllTravel,
@@ -30,14 +31,6 @@ async function enterFullWeek(agency: TestAgency) {
   await enterLastWeekVisits(agency, 5, ['07:00-13:00', '13:40-20:15']);
 }
 
-async function captureAt(phone: Phone, key: string, name: string) {
-  await phone
-    .getText(phone.t(key))
-    .last()
-    .evaluate(element => element.scrollIntoView());
-  await captureScreen(phone, name);
-}
-
 test('hours', async ({ agency, phone }) => {
   await enterFullWeek(agency);
   await phone.signIn(agency.caregiver, agency);
@@ -45,8 +38,8 @@ test('hours', async ({ agency, phone }) => {
   await captureScreen(phone, 'hours-empty');
   await showPreviousWeek(phone);
   await captureScreen(phone, 'hours');
-  await captureAt(phone, 'timesheets:sections.days', 'hours-days');
-  await captureAt(
+  await captureSection(phone, 'timesheets:sections.days', 'hours-days');
+  await captureSection(
     phone,
     'timesheets:sections.adjustments',
     'hours-adjustments',
@@ -56,7 +49,11 @@ test('hours', async ({ agency, phone }) => {
   await fillTimeReport(phone, 'I stayed until 12:15 to wait for her daughter.');
   await captureScreen(phone, 'hours-report');
   await phone.tapButton(phone.t('timesheets:report.submit'));
-  await captureAt(phone, 'timesheets:sections.reports', 'hours-report-queued');
+  await captureSection(
+    phone,
+    'timesheets:sections.reports',
+    'hours-report-queued',
+  );
   await showPreviousWeek(phone);
   await captureScreen(phone, 'hours-offline');
 });
@@ -66,14 +63,18 @@ test('timesheets', async ({ agency, phone }) => {
   const caregiver = await agency.addMember('caregiver', LONG_STAFF_NAME);
   await enterLastWeekVisits(agency, 2, ['08:00-15:45'], { caregiver });
   await phone.signIn(agency.manager, agency);
-  await phone.openMenuEntry('TimesheetList');
+  await captureLoadFailures(phone, 'timesheets', () =>
+    phone.openMenuEntry('TimesheetList'),
+  );
   await captureScreen(phone, 'timesheets-empty');
   await showPreviousWeek(phone);
   await captureScreen(phone, 'timesheets');
 
-  await phone.tapCard(agency.caregiver.displayName);
+  await captureLoadFailures(phone, 'timesheet-detail', () =>
+    phone.tapCard(agency.caregiver.displayName),
+  );
   await captureScreen(phone, 'timesheet-detail');
-  await captureAt(phone, 'timesheets:sections.days', 'timesheet-days');
+  await captureSection(phone, 'timesheets:sections.days', 'timesheet-days');
   await phone.tapCard(phone.t('timesheets:travel.status.proposed'));
   await captureScreen(phone, 'timesheet-travel');
 });
@@ -83,10 +84,12 @@ test('payroll export', async ({ agency, phone }) => {
   await startPastVisit(agency, 5, LONG_PATIENT_NAME);
   await phone.signIn(agency.admin, agency);
   await phone.openMenuEntry('TimesheetList');
-  await openPayrollExport(phone);
+  await captureLoadFailures(phone, 'payroll-check', () =>
+    phone.tapButton(phone.t('timesheets:payroll.title')),
+  );
   await selectOption(phone, phone.t('timesheets:payroll.weeks', { count: 2 }));
   await captureScreen(phone, 'payroll');
-  await captureAt(
+  await captureSection(
     phone,
     'timesheets:issues.travelExplanation',
     'payroll-issues',
@@ -97,7 +100,11 @@ test('payroll export', async ({ agency, phone }) => {
   phone.acceptNextDialog();
   await exportPayroll(phone);
   await confirmAllTravel(phone);
-  await captureAt(phone, 'timesheets:totals.regularMinutes', 'payroll-changed');
+  await captureSection(
+    phone,
+    'timesheets:totals.regularMinutes',
+    'payroll-changed',
+  );
   await phone.goBack();
   await showPreviousWeek(phone);
   await expect(

@@ -1,4 +1,5 @@
 import { AxeBuilder } from '@axe-core/playwright';
+import { failRequests } from './failRequests';
 import { expect, test } from './fixtures';
 import type { Phone } from './Phone';
 
@@ -56,4 +57,28 @@ export async function captureSection(
     .last()
     .evaluate(element => element.scrollIntoView());
   await captureScreen(phone, name);
+}
+
+/**
+ * Captures the error and offline states of a screen that has not loaded before, and then lets it load.
+ * `urlPattern` matches the requests that fail meanwhile.
+ */
+export async function captureLoadFailures(
+  phone: Phone,
+  name: string,
+  openScreen: () => Promise<unknown>,
+  urlPattern = '**/api/**',
+) {
+  await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
+  await failRequests(phone, urlPattern);
+  await openScreen();
+  await captureWithText(phone, 'loadFailed', `${name}-error`);
+
+  await phone.updateDevice({ isAirplaneMode: true });
+  await phone.page.unroute(urlPattern);
+  await phone.tapButton(phone.t('actions.retry'));
+  await captureWithText(phone, 'offlineTitle', `${name}-offline`);
+
+  await phone.updateDevice({ isAirplaneMode: false });
+  await expect(phone.getText(phone.t('offlineTitle'))).toBeHidden();
 }

@@ -97,6 +97,7 @@ INCIDENTS = DashboardList(
     expressions={
         "patient_name": select(Patient.name).where(Patient.id == Note.patient_id).scalar_subquery(),
         "author_name": select_display_name(Note.author_uid),
+        "author_phone": select(User.phone).where(User.uid == Note.author_uid).scalar_subquery(),
     },
     condition=build_recent_incident_filter(CURRENT_TIME),
     sort_columns=(Note.server_time, Note.id),

@@ -34,6 +34,7 @@ class IncidentResponse(ApiModel):
     type: NoteType
     patient_name: str
     author_name: str
+    author_phone: str | None
     created_at: datetime
 
 

@@ -109,6 +109,15 @@ async def test_incidents_are_falls_and_incidents_newest_first(agency, open_chart
     assert [incident["type"] for incident in incidents] == ["incident", "fall"]
 
 
+async def test_incident_has_its_authors_phone_number(agency, open_chart):
+    parse_success(await agency.caregiver.patch("/me", json={"phone": "8605550142"}))
+    await open_chart.create_note(type="fall")
+
+    [incident] = (await get_dashboard(agency))["incidents"]
+
+    assert incident["authorPhone"] == "(860) 555-0142"
+
+
 async def test_incident_entered_in_error_is_omitted(agency, open_chart):
     [note] = parse_success(await open_chart.create_note(type="fall"))["notes"]
 

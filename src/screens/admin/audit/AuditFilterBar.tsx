@@ -5,11 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { IconButton } from '../../../components/IconButton';
 import { PatientPickerSheet } from '../../../components/patients/PatientPickerSheet';
-import { Pill, PillGroup } from '../../../components/Pill';
+import { Pill } from '../../../components/Pill';
+import { PillRow } from '../../../components/PillRow';
 import { MemberPickerSheet } from '../../../components/staff/MemberPickerSheet';
 import type { AuditFilter } from '../../../domain/auditFilter';
 import type { DateRange } from '../../../domain/dateRange';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { spacing } from '../../../theme/tokens';
 import { AuditActionSheet } from './AuditActionSheet';
 import { DateRangeSheet } from './DateRangeSheet';
 
@@ -42,32 +44,36 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
   };
 
   return (
-    <PillGroup>
-      {FILTER_NAMES.map(name => {
-        const label = t(`filters.${name}`);
-        const valueLabel = valueLabels[name];
-        return (
-          <View key={name} style={styles.filter}>
-            <View style={styles.pill}>
-              <Pill
-                role="button"
-                icon={ChevronDown}
-                label={valueLabel ? `${label}: ${valueLabel}` : label}
-                isSelected={valueLabel !== undefined}
-                onPress={() => setOpenSheet(name)}
-              />
-            </View>
-            {valueLabel ? (
-              <IconButton
-                icon={X}
-                colour="secondaryText"
-                label={t('removeFilter', { name: label })}
-                onPress={() => onChange({ ...filter, [name]: undefined })}
-              />
-            ) : null}
+    <>
+      <PillRow>
+        {FILTER_NAMES.filter(name => !filter[name]).map(name => (
+          <Pill
+            key={name}
+            role="button"
+            icon={ChevronDown}
+            label={t(`filters.${name}`)}
+            onPress={() => setOpenSheet(name)}
+          />
+        ))}
+      </PillRow>
+      {FILTER_NAMES.filter(name => filter[name]).map(name => (
+        <View key={name} style={styles.activeFilter}>
+          <View style={styles.pill}>
+            <Pill
+              isSelected
+              role="button"
+              label={`${t(`filters.${name}`)}: ${valueLabels[name]}`}
+              onPress={() => setOpenSheet(name)}
+            />
           </View>
-        );
-      })}
+          <IconButton
+            icon={X}
+            colour="secondaryText"
+            label={t('removeFilter', { name: t(`filters.${name}`) })}
+            onPress={() => onChange({ ...filter, [name]: undefined })}
+          />
+        </View>
+      ))}
       {openSheet === 'user' && (
         <MemberPickerSheet
           title={t('filters.user')}
@@ -99,11 +105,17 @@ export function AuditFilterBar({ filter, onChange }: AuditFilterBarProps) {
           onClose={closeSheet}
         />
       )}
-    </PillGroup>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  filter: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  activeFilter: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    marginTop: -spacing.sm,
+    marginRight: -spacing.md,
+  },
   pill: { flexShrink: 1 },
 });

@@ -18,6 +18,7 @@ import {
   parseWholeNumber,
 } from '../../../domain/organisationSettings';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useInvalidFieldMessage } from '../../../hooks/useInvalidFieldMessage';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { useUpdateOrganisationMutation } from '../../../store/api/organisationsApi';
@@ -43,6 +44,7 @@ function SettingsForm({ organisation }: { organisation: Organisation }) {
   const [initialValues] = useState(() => buildSettingsValues(organisation));
   const form = useForm({ defaultValues: initialValues });
   const { isDirty, dirtyFields } = form.formState;
+  const invalidFieldMessage = useInvalidFieldMessage(form);
   const disableGuard = useUnsavedChangesGuard(isDirty);
   const title = t('common:menu.OrganisationSettings');
 
@@ -75,7 +77,7 @@ function SettingsForm({ organisation }: { organisation: Organisation }) {
   return (
     <Screen
       title={title}
-      errorMessage={errorMessage}
+      errorMessage={errorMessage ?? invalidFieldMessage}
       actionBar={
         <Button
           label={t('common:actions.save')}

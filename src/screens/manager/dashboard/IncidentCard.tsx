@@ -5,6 +5,7 @@ import { PersonCard } from '../../../components/PersonCard';
 import { StatusChip } from '../../../components/StatusChip';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import type { Incident } from '../../../store/api/dashboardApi';
+import { CallCaregiverButton } from './CallCaregiverButton';
 
 export function IncidentCard({ incident }: { incident: Incident }) {
   const { t } = useTranslation(['dashboard', 'common']);
@@ -26,6 +27,14 @@ export function IncidentCard({ incident }: { incident: Incident }) {
       onPress={() =>
         navigation.navigate('VisitOverview', { visitId: incident.visitId })
       }
-    />
+    >
+      {incident.authorPhone ? (
+        <CallCaregiverButton
+          variant="secondary"
+          name={incident.authorName}
+          phoneNumber={incident.authorPhone}
+        />
+      ) : null}
+    </PersonCard>
   );
 }

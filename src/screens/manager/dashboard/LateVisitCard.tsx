@@ -1,18 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
-import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { Typography } from '../../../components/Typography';
-import { useExternalApps } from '../../../hooks/useExternalApps';
 import type { DashboardVisit } from '../../../store/api/dashboardApi';
+import { CallCaregiverButton } from './CallCaregiverButton';
 import { DashboardVisitCard } from './DashboardVisitCard';
 import { DurationChip } from './DurationChip';
 
 export function LateVisitCard({ visit }: { visit: DashboardVisit }) {
   const { t } = useTranslation('dashboard');
   const navigation = useNavigation();
-  const { openDialer } = useExternalApps();
   const { caregiverPhone } = visit;
   return (
     <DashboardVisitCard
@@ -30,11 +28,9 @@ export function LateVisitCard({ visit }: { visit: DashboardVisit }) {
       )}
       <ButtonRow>
         {caregiverPhone && (
-          <Button
-            icon={Phone}
-            label={t('call')}
-            accessibilityLabel={t('callLabel', { name: visit.caregiverName })}
-            onPress={() => openDialer(caregiverPhone)}
+          <CallCaregiverButton
+            name={visit.caregiverName}
+            phoneNumber={caregiverPhone}
           />
         )}
         <Button

@@ -31,7 +31,7 @@ export function ExceptionListScreen({
         flags={openCodes.map(code => (
           <ExceptionSummary key={code} code={code} />
         ))}
-        actionLabel={t('list.open')}
+
         onPress={() =>
           navigation.navigate('VisitVerification', { visitId: visit.id })
         }

@@ -17,7 +17,9 @@ export function ExceptionSummary({ code }: { code: ExceptionCode }) {
         tone={getExceptionTone({ code, isAcknowledged: false })}
         label={t(`codes.${code}`)}
       />
-      <Typography>{t(`explanations.${code}`)}</Typography>
+      <Typography colour="secondaryText">
+        {t(`explanations.${code}`)}
+      </Typography>
     </View>
   );
 }

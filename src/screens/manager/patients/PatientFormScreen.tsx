@@ -15,6 +15,7 @@ import {
   type PatientFormValues,
 } from '../../../domain/patientForm';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useInvalidFieldMessage } from '../../../hooks/useInvalidFieldMessage';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import {
@@ -57,6 +58,7 @@ function PatientForm({ patient, navigation }: PatientFormProps) {
   const [initialValues] = useState(() => buildPatientFormValues(patient));
   const form = useForm<PatientFormValues>({ defaultValues: initialValues });
   const { isDirty, dirtyFields } = form.formState;
+  const invalidFieldMessage = useInvalidFieldMessage(form);
   const disableGuard = useUnsavedChangesGuard(isDirty);
   const showWriteResult = useWriteFeedback();
   const [createPatient] = useCreatePatientMutation();
@@ -100,7 +102,7 @@ function PatientForm({ patient, navigation }: PatientFormProps) {
     <Screen
       title={t(patient ? 'form.editTitle' : 'form.addTitle')}
       subtitle={patient?.name}
-      errorMessage={errorMessage}
+      errorMessage={errorMessage ?? invalidFieldMessage}
       actionBar={
         <Button
           label={t('form.submit')}

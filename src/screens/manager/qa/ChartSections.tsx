@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../../components/Card';
@@ -10,6 +12,7 @@ import { MedicationList } from '../../../components/clinical/MedicationList';
 import { AdjustmentList } from '../../../components/evv/AdjustmentList';
 import { ConflictNoteCard } from '../../../components/evv/ConflictNoteCard';
 import { VerifiedTimes } from '../../../components/evv/VerifiedTimes';
+import { ListRow } from '../../../components/ListRow';
 import { PhotoThumbnails } from '../../../components/photos/PhotoThumbnails';
 import { Section } from '../../../components/Section';
 import { StatusChip } from '../../../components/StatusChip';
@@ -27,6 +30,7 @@ interface ChartSectionsProps {
 /** The submitted snapshot, with each section's comments under it. */
 export function ChartSections({ review, onComment }: ChartSectionsProps) {
   const { t } = useTranslation('qa');
+  const navigation = useNavigation();
   const { visit, content } = review;
 
   function renderSection(section: CommentableSection, children: ReactNode) {
@@ -53,6 +57,15 @@ export function ChartSections({ review, onComment }: ChartSectionsProps) {
         <>
           <VerifiedTimes visit={visit} />
           <AdjustmentList adjustments={visit.adjustments} />
+          <Card>
+            <ListRow
+              icon={ShieldCheck}
+              title={t('review.openVerification')}
+              onPress={() =>
+                navigation.navigate('VisitVerification', { visitId: visit.id })
+              }
+            />
+          </Card>
         </>,
       )}
       {renderSection('tasks', <TaskSummary tasks={content.tasks} />)}

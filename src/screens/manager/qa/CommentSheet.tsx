@@ -32,6 +32,7 @@ export function CommentSheet({ visit, section, onClose }: CommentSheetProps) {
   return (
     <FormSheet
       title={t(`sections.${section}`)}
+      subtitle={visit.patientName}
       form={form}
       submitLabel={t('comment.submit')}
       onSubmit={saveComment}

@@ -141,7 +141,7 @@ function QaQueueCard({
       time={t('queue.submittedAt', {
         time: formatDateTime(item.submittedAt ?? item.scheduledEnd),
       })}
-      actionLabel={t('queue.open')}
+
       onPress={onPress}
     />
   );

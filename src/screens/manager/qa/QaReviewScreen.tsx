@@ -1,8 +1,9 @@
+import FileDown from 'lucide-react-native/icons/file-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QaCommentList } from '../../../components/chart/QaCommentList';
 import { VisitIdentityCard } from '../../../components/evv/VisitIdentityCard';
-import { ListRow } from '../../../components/ListRow';
+import { IconButton } from '../../../components/IconButton';
 import { QueryView } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
 import { useGetChartReviewQuery } from '../../../store/api/qaApi';
@@ -26,6 +27,15 @@ export function QaReviewScreen({ route, navigation }: ScreenProps<'QaReview'>) {
     <Screen
       title={t('review.title')}
       subtitle={loadedReview?.visit.patientName}
+      headerAccessory={
+        loadedReview && (
+          <IconButton
+            icon={FileDown}
+            label={t('chartPdf:title')}
+            onPress={() => navigation.navigate('ChartExport', { visitId })}
+          />
+        )
+      }
       onRefresh={query.refetch}
       actionBar={
         isAwaitingDecision && <DecisionButtons review={loadedReview} />
@@ -35,18 +45,7 @@ export function QaReviewScreen({ route, navigation }: ScreenProps<'QaReview'>) {
         {review => (
           <>
             <ReviewNotices review={review} />
-            <VisitIdentityCard visit={review.visit} showsExceptions>
-              <ListRow
-                title={t('review.openVerification')}
-                onPress={() =>
-                  navigation.navigate('VisitVerification', { visitId })
-                }
-              />
-              <ListRow
-                title={t('chartPdf:title')}
-                onPress={() => navigation.navigate('ChartExport', { visitId })}
-              />
-            </VisitIdentityCard>
+            <VisitIdentityCard visit={review.visit} showsExceptions />
             <QaCommentList
               comments={review.visit.qaComments}
               section="general"

@@ -30,6 +30,7 @@ export function ReturnSheet({ visit, ...sheetProps }: ReturnSheetProps) {
   return (
     <FormSheet
       title={t('return.title')}
+      subtitle={visit.patientName}
       form={form}
       submitLabel={t('return.submit')}
       {...sheetProps}

@@ -42,6 +42,7 @@ export function DeclineReferralSheet({
   return (
     <FormSheet
       title={t('decline.title')}
+      subtitle={referral.patientName}
       submitLabel={t('decline.title')}
       isDestructive
       form={form}

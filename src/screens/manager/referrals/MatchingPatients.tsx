@@ -21,9 +21,7 @@ export function MatchingPatients({
 }: MatchingPatientsProps) {
   const { t } = useTranslation('referrals');
   const navigation = useNavigation();
-  if (referral.matchingPatients.length === 0) {
-    return null;
-  }
+
   return (
     <>
       <Notice

@@ -6,6 +6,7 @@ import { ButtonRow } from '../../../components/ButtonRow';
 import { Notice } from '../../../components/Notice';
 import { QueryStatus } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { Section } from '../../../components/Section';
 import { useGetReferralQuery } from '../../../store/api/referralsApi';
 import type { ScreenProps } from '../../../types/routes';
 import { DeclineReferralSheet } from './DeclineReferralSheet';
@@ -74,12 +75,20 @@ export function ReferralDetailScreen({
       ) : null}
       {referral && (
         <>
-          <MatchingPatients
-            referral={referral}
-            isDisabled={isAccepting}
-            onLink={matchId => acceptReferral(referral, matchId)}
-          />
-          <ReferralCards referral={referral} />
+          {referral.matchingPatients.length > 0 ? (
+            <>
+              <MatchingPatients
+                referral={referral}
+                isDisabled={isAccepting}
+                onLink={matchId => acceptReferral(referral, matchId)}
+              />
+              <Section title={t('duplicate.referralSection')}>
+                <ReferralCards referral={referral} />
+              </Section>
+            </>
+          ) : (
+            <ReferralCards referral={referral} />
+          )}
           {isDeclineSheetOpen && (
             <DeclineReferralSheet
               referral={referral}

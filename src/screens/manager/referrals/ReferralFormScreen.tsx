@@ -22,6 +22,7 @@ import {
   formatFullName,
 } from '../../../domain/patientForm';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
+import { useInvalidFieldMessage } from '../../../hooks/useInvalidFieldMessage';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { useCreateReferralMutation } from '../../../store/api/referralsApi';
@@ -47,6 +48,7 @@ export function ReferralFormScreen({
       otherService: '',
     },
   });
+  const invalidFieldMessage = useInvalidFieldMessage(form);
   const disableGuard = useUnsavedChangesGuard(form.formState.isDirty);
   const showWriteResult = useWriteFeedback();
   const [createReferral] = useCreateReferralMutation();
@@ -79,7 +81,7 @@ export function ReferralFormScreen({
   return (
     <Screen
       title={t('form.title')}
-      errorMessage={errorMessage}
+      errorMessage={errorMessage ?? invalidFieldMessage}
       actionBar={
         <Button
           label={t('form.submit')}

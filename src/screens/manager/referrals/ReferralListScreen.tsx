@@ -5,6 +5,7 @@ import { FilterChips } from '../../../components/FilterChips';
 import { ListScreen } from '../../../components/ListScreen';
 import { PagedList } from '../../../components/PagedList';
 import { PersonCard } from '../../../components/PersonCard';
+import { PillRow } from '../../../components/PillRow';
 import { SearchField } from '../../../components/SearchField';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
@@ -42,14 +43,16 @@ export function ReferralListScreen({
               value={searchText}
               onChange={setSearchText}
             />
-            <FilterChips
-              options={STATUS_FILTERS.map(value => ({
-                value,
-                label: t(`list.filters.${value ?? 'all'}`),
-              }))}
-              value={status}
-              onChange={setStatus}
-            />
+            <PillRow>
+              <FilterChips
+                options={STATUS_FILTERS.map(value => ({
+                  value,
+                  label: t(`list.filters.${value ?? 'all'}`),
+                }))}
+                value={status}
+                onChange={setStatus}
+              />
+            </PillRow>
           </>
         }
         emptyState={{

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FormSelectField } from '../../../components/form/FormSelectField';
 import { FormSheet } from '../../../components/form/FormSheet';
 import { Typography } from '../../../components/Typography';
+import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { useCancelFollowingVisitsMutation } from '../../../store/api/scheduleApi';
 import { useCancelVisitMutation } from '../../../store/api/visitsApi';
@@ -24,6 +25,7 @@ export function CancelVisitSheet({
   onClose(): void;
 }) {
   const { t } = useTranslation('schedule');
+  const { formatDate } = useDateFormat();
   const showWriteResult = useWriteFeedback();
   const scopeOptions = useSeriesScopeOptions();
   const [cancelVisit] = useCancelVisitMutation();
@@ -50,6 +52,7 @@ export function CancelVisitSheet({
     <FormSheet
       isDestructive
       title={t('cancel.title')}
+      subtitle={`${formatDate(visit.scheduledStart)} · ${visit.patientName}`}
       submitLabel={t(`cancel.confirm.${form.watch('scope')}`)}
       form={form}
       onSubmit={submitCancellation}

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PatientPickerSheet } from '../../../components/patients/PatientPickerSheet';
-import { Pill, PillGroup } from '../../../components/Pill';
+import { Pill } from '../../../components/Pill';
+import { PillRow } from '../../../components/PillRow';
 import { MemberPickerSheet } from '../../../components/staff/MemberPickerSheet';
 import type { SchedulePerson } from '../../../types/routes/schedule';
 
@@ -31,7 +32,7 @@ export function PersonFilter({ person, onChange }: PersonFilterProps) {
   const { caregiverUid, patientId } = getPersonIds(person);
   return (
     <>
-      <PillGroup>
+      <PillRow>
         <Pill
           label={t('everyone')}
           isSelected={!person}
@@ -47,7 +48,7 @@ export function PersonFilter({ person, onChange }: PersonFilterProps) {
           isSelected={Boolean(patientId)}
           onPress={() => setOpenPicker('patient')}
         />
-      </PillGroup>
+      </PillRow>
       {openPicker === 'caregiver' && (
         <MemberPickerSheet
           includesDeactivated

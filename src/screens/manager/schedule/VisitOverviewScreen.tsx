@@ -16,6 +16,7 @@ import { useCancelReasonText } from '../../../components/schedule/useCancelReaso
 import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { VisitStatusChip } from '../../../components/VisitStatusChip';
+import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useGetVisitSeriesQuery } from '../../../store/api/scheduleApi';
 import { useGetVisitQuery } from '../../../store/api/visitsApi';
 import type { Visit } from '../../../types/api';
@@ -25,11 +26,15 @@ import { VisitActionBar, VisitActionList } from './VisitActions';
 
 export function VisitOverviewScreen({ route }: ScreenProps<'VisitOverview'>) {
   const { t } = useTranslation('schedule');
+  const { formatDateTime } = useDateFormat();
   const getCancelReasonText = useCancelReasonText();
   const query = useGetVisitQuery(route.params.visitId);
   return (
     <Screen
       title={t('overview.title')}
+      subtitle={
+        query.currentData && formatDateTime(query.currentData.scheduledStart)
+      }
       onRefresh={query.refetch}
       actionBar={
         query.currentData && <VisitActionBar visit={query.currentData} />

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import type { Option } from '../../../components/types';
-import { getWeekday } from '../../../domain/schedule';
+import { DAYS_PER_WEEK, getWeekday } from '../../../domain/schedule';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useWeekDates } from '../../../hooks/useWeekDates';
@@ -23,10 +23,13 @@ export function useRecurrenceFormat() {
     weekdays: number[];
     endDate: string | null;
   }): string {
-    const days = weekdayOptions
-      .filter(option => weekdays.includes(option.value))
-      .map(option => option.label)
-      .join(', ');
+    const days =
+      weekdays.length === DAYS_PER_WEEK
+        ? t('repeat.day')
+        : weekdayOptions
+            .filter(option => weekdays.includes(option.value))
+            .map(option => option.label)
+            .join(', ');
     return endDate
       ? t('repeat.summaryUntil', { days, date: formatCalendarDate(endDate) })
       : t('repeat.summary', { days });

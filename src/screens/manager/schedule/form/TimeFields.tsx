@@ -1,7 +1,9 @@
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { FieldRow } from '../../../../components/form/FieldRow';
 import { FormDateTimeField } from '../../../../components/form/FormDateTimeField';
 import { FormSection } from '../../../../components/form/FormSection';
+import { Typography } from '../../../../components/Typography';
 import {
   computeVisitPeriod,
   endsNextDay,
@@ -26,7 +28,9 @@ export function TimeFields({
     const duration = formatDuration(
       getScheduledMinutes(computeVisitPeriod(period, timeZone)),
     );
-    return endsNextDay(period) ? t('form.endsNextDay', { duration }) : duration;
+    return t(endsNextDay(period) ? 'form.endsNextDay' : 'form.duration', {
+      duration,
+    });
   }
 
   return (
@@ -39,19 +43,23 @@ export function TimeFields({
           label={t('fields.date')}
         />
       )}
-      <FormDateTimeField
-        form={form}
-        name="startTime"
-        mode="time"
-        label={t('fields.startTime')}
-      />
-      <FormDateTimeField
-        form={form}
-        name="endTime"
-        mode="time"
-        label={t('fields.endTime')}
-        hint={startTime && endTime ? describeDuration() : undefined}
-      />
+      <FieldRow>
+        <FormDateTimeField
+          form={form}
+          name="startTime"
+          mode="time"
+          label={t('fields.startTime')}
+        />
+        <FormDateTimeField
+          form={form}
+          name="endTime"
+          mode="time"
+          label={t('fields.endTime')}
+        />
+      </FieldRow>
+      {startTime && endTime ? (
+        <Typography variant="caption">{describeDuration()}</Typography>
+      ) : null}
     </FormSection>
   );
 }
