@@ -14,7 +14,7 @@ export type ReplyScript = (
   sendDefaultReply: () => Response,
 ) => Response | Promise<Response>;
 
-export function buildReply(body: unknown, status = 200): Response {
+function buildReply(body: unknown, status = 200): Response {
   return new Response(JSON.stringify(body), {
     status,
     headers: { 'X-Server-Time': String(Date.now()) },

@@ -10,7 +10,7 @@ import { createLocalError } from './errors';
 import type { HttpRequest } from './transport';
 
 /** It covers the time that the server takes to write the file, and the transfer. */
-export const DOWNLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
+const DOWNLOAD_TIMEOUT_MS = 10 * MINUTE_MS;
 
 /** The name becomes a path on the phone, so it has no separator and does not start with a dot. */
 const FILE_NAME_PATTERN = /filename="(\w[\w.-]*)"/;

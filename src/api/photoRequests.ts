@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../domain/time';
 import type { ApiClient, RequestScope } from './apiClient';
 import { readJson } from './transport';
 
-export const PHOTO_TIMEOUT_MS = 3 * MINUTE_MS;
+const PHOTO_TIMEOUT_MS = 3 * MINUTE_MS;
 
 export interface PhotoReference {
   visitId: string;

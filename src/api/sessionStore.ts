@@ -1,8 +1,8 @@
-import { createSerialExecutor, retryRead } from '../domain/async';
+import { createSerialExecutor } from '../domain/async';
 import { createObservable, type ReadonlyObservable } from '../services/emitter';
 import type { SecureStorage } from '../services/types';
 import type { Organisation, Schemas } from '../types/api';
-import { createLocalError } from './errors';
+import { readSecureItem, writeSecureItem } from './secureItems';
 
 const STORAGE_KEY = 'session.v1';
 
@@ -29,16 +29,7 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
   const runSerially = createSerialExecutor();
 
   async function saveSession(value: Session | null): Promise<void> {
-    try {
-      await (value
-        ? secureStorage.setItem(STORAGE_KEY, JSON.stringify(value))
-        : secureStorage.removeItem(STORAGE_KEY));
-    } catch {
-      throw createLocalError(
-        'storage_failed',
-        `Secure storage write failed: key="${STORAGE_KEY}"`,
-      );
-    }
+    await writeSecureItem(secureStorage, STORAGE_KEY, value);
     session.setValue(value);
   }
 
@@ -46,8 +37,7 @@ export function createSessionStore(secureStorage: SecureStorage): SessionStore {
     getValue: session.getValue,
     subscribe: session.subscribe,
     async loadSession() {
-      const json = await retryRead(() => secureStorage.getItem(STORAGE_KEY));
-      session.setValue(json ? JSON.parse(json) : null);
+      session.setValue(await readSecureItem(secureStorage, STORAGE_KEY));
     },
     replaceSession: value => runSerially(() => saveSession(value)),
     updateSession: (uid, changes) =>

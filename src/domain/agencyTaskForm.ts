@@ -1,4 +1,5 @@
 import type { AgencyTask, Schemas } from '../types/api';
+import { pickChangedValues } from './changedValues';
 import { combineDateAndTime, getLocalDate, getLocalTime } from './time';
 
 export interface TaskFormValues {
@@ -37,19 +38,13 @@ export function buildTaskRequest(
   };
 }
 
-/** Returns the edited fields only, so that saving does not undo another manager's edit of the others. */
 export function buildTaskChanges(
   initialValues: TaskFormValues,
   values: TaskFormValues,
   timeZone: string,
 ): Schemas['UpdateAgencyTaskRequest'] {
-  const initialRequest: Record<string, unknown> = buildTaskRequest(
-    initialValues,
-    timeZone,
-  );
-  return Object.fromEntries(
-    Object.entries(buildTaskRequest(values, timeZone)).filter(
-      ([field, value]) => value !== initialRequest[field],
-    ),
+  return pickChangedValues(
+    buildTaskRequest(initialValues, timeZone),
+    buildTaskRequest(values, timeZone),
   );
 }

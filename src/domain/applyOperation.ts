@@ -10,6 +10,7 @@ import type {
   User,
   Visit,
 } from '../types/api';
+import { hasSignature } from './chartRules';
 import { computeDistanceM } from './clockRules';
 import { getEffectiveTime, type VisitOperation } from './operations';
 
@@ -142,12 +143,7 @@ function applySignature(
     unableReason: body.unableReason ?? null,
     signedAt: getEffectiveTime(body),
   };
-  const isIncluded = visit.signatures.some(
-    ({ signer, signedAt }) =>
-      signer === signature.signer &&
-      Date.parse(signedAt) === Date.parse(signature.signedAt),
-  );
-  return isIncluded
+  return hasSignature(visit, signature.signer, signature.signedAt)
     ? visit
     : { ...visit, signatures: [...visit.signatures, signature] };
 }

@@ -27,19 +27,3 @@ export function resolveWithin<Result>(
     promise.then(resolve, reject).finally(() => clearTimeout(timer));
   });
 }
-
-const READ_RETRY_DELAYS_MS = [50, 200, 800];
-
-/** Retries `read`, because the iOS keychain rejects reads at random. */
-export async function retryRead<Result>(
-  read: () => Promise<Result>,
-): Promise<Result> {
-  for (const delayMs of READ_RETRY_DELAYS_MS) {
-    try {
-      return await read();
-    } catch {
-      await waitForMs(delayMs);
-    }
-  }
-  return read();
-}

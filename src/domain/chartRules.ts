@@ -42,6 +42,19 @@ export function isReturnedForAddedTask(
   return visit.status === 'returned' && listCurrentComments(visit).length === 0;
 }
 
+/** `signer` and `signedAt` identify a signature in a draft, in the queue and on the server. */
+export function hasSignature(
+  { signatures }: Pick<Visit, 'signatures'>,
+  signer: Schemas['Signer'],
+  signedAt: string,
+): boolean {
+  return signatures.some(
+    signature =>
+      signature.signer === signer &&
+      Date.parse(signature.signedAt) === Date.parse(signedAt),
+  );
+}
+
 /** Returns each signer's last signature, the patient's first. */
 export function listLatestSignatures(signatures: Signature[]): Signature[] {
   return (['patient', 'staff'] as const).flatMap(signer =>

@@ -1,13 +1,4 @@
-import { pickChangedValues, splitDisplayName } from './exportSettings';
-
-test('picks edited and cleared fields only', () => {
-  const changes = pickChangedValues(
-    { providerId: '1', defaultPayerId: 'CTDSS', adpCompanyCode: 'X7Z' },
-    { providerId: '2', defaultPayerId: '', adpCompanyCode: 'X7Z' },
-  );
-
-  expect(changes).toEqual({ providerId: '2', defaultPayerId: '' });
-});
+import { splitDisplayName } from './exportSettings';
 
 test.each([
   ['Carla Díaz', 'Carla', 'Díaz'],

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from './time';
 
-export const IDLE_TIMEOUT_MS = 15 * MINUTE_MS;
+const IDLE_TIMEOUT_MS = 15 * MINUTE_MS;
 
 /** A smaller step backwards is an automatic time correction. */
 const CLOCK_ROLLBACK_TOLERANCE_MS = 5_000;

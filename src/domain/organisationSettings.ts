@@ -1,5 +1,6 @@
 /** Conversions between the settings forms and their requests. The server checks ranges and codes. */
 import type { Organisation, Schemas } from '../types/api';
+import { pickChangedValues } from './changedValues';
 
 export interface SettingsValues {
   name: string;
@@ -38,20 +39,22 @@ export function buildSettingsValues(
   };
 }
 
-/** Returns the edited fields only, so that a save does not undo another admin's change to the others. */
-export function buildSettingsRequest(
-  initialValues: SettingsValues,
+function parseSettingsValues(
   values: SettingsValues,
 ): Schemas['UpdateOrganisationRequest'] {
-  const request = {
+  return {
     ...values,
     geofenceMeters: parseWholeNumber(values.geofenceMeters),
     overtimeThresholdHours: parseWholeNumber(values.overtimeThresholdHours),
   };
-  const fieldNames = Object.keys(values) as (keyof SettingsValues)[];
-  return Object.fromEntries(
-    fieldNames
-      .filter(name => values[name] !== initialValues[name])
-      .map(name => [name, request[name]]),
+}
+
+export function buildSettingsRequest(
+  initialValues: SettingsValues,
+  values: SettingsValues,
+): Schemas['UpdateOrganisationRequest'] {
+  return pickChangedValues(
+    parseSettingsValues(initialValues),
+    parseSettingsValues(values),
   );
 }

@@ -1,5 +1,6 @@
 import type { Patient, Schemas, TaskCode } from '../types/api';
 import { formatBirthDateInput, parseBirthDate } from './birthDate';
+import { pickChangedValues } from './changedValues';
 
 export const EMPTY_DEMOGRAPHICS = {
   firstName: '',
@@ -71,17 +72,15 @@ export function buildDemographicsBody<Values extends DemographicValues>(
   };
 }
 
-/** Returns only the edited fields, so that saving keeps another manager's changes to the rest. */
 export function buildPatientChanges(
   initialValues: PatientFormValues,
   values: PatientFormValues,
   today: string,
 ): Schemas['UpdatePatientRequest'] {
-  const body = buildDemographicsBody(values, today);
-  const changedFields = (
-    Object.keys(values) as (keyof PatientFormValues)[]
-  ).filter(field => String(values[field]) !== String(initialValues[field]));
-  return Object.fromEntries(changedFields.map(field => [field, body[field]]));
+  return pickChangedValues(
+    buildDemographicsBody(initialValues, today),
+    buildDemographicsBody(values, today),
+  );
 }
 
 export function formatFullName({

@@ -48,7 +48,7 @@ export function buildStrokePath(points: Point[]): string {
 }
 
 /** Returns x, y, x, y, … of every command, or null if `svgPath` is malformed. */
-function parseCoordinates(svgPath: string): number[] | null {
+function parsePathCoordinates(svgPath: string): number[] | null {
   if (!/^M[MLQ0-9., ]+$/.test(svgPath)) {
     return null;
   }
@@ -75,7 +75,7 @@ export function findSignatureError(svgPath: string): SignatureError | null {
   if (svgPath.length > MAX_SIGNATURE_PATH_LENGTH) {
     return 'string_too_long';
   }
-  const coordinates = parseCoordinates(svgPath);
+  const coordinates = parsePathCoordinates(svgPath);
   if (!coordinates) {
     return 'signature_invalid';
   }

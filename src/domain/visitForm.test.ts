@@ -3,7 +3,6 @@ import {
   buildSeriesUpdate,
   buildVisitUpdate,
   EMPTY_VISIT_FORM,
-  getChangedValues,
   getFirstPeriod,
   listPeriodWarnings,
   type VisitFormValues,
@@ -16,12 +15,6 @@ const VALUES: VisitFormValues = {
   endTime: '11:00',
   weekdays: [1, 3],
 };
-
-test('reports only the values that differ', () => {
-  expect(
-    getChangedValues({ ...VALUES, weekdays: [1, 3], endTime: '12:00' }, VALUES),
-  ).toEqual({ endTime: '12:00' });
-});
 
 test('a single visit recurs on its own date only', () => {
   expect(buildRecurrence(VALUES)).toMatchObject({

@@ -63,18 +63,6 @@ export function buildVisitFormValues(
   };
 }
 
-export function getChangedValues(
-  values: VisitFormValues,
-  savedValues: VisitFormValues,
-): Partial<VisitFormValues> {
-  const names = Object.keys(values) as (keyof VisitFormValues)[];
-  return Object.fromEntries(
-    names
-      .filter(name => String(values[name]) !== String(savedValues[name]))
-      .map(name => [name, values[name]]),
-  );
-}
-
 export function hasPeriodChange({
   startDate,
   startTime,

@@ -2,7 +2,7 @@ import { xchacha20poly1305 } from '@noble/ciphers/chacha.js';
 import { managedNonce, randomBytes } from '@noble/ciphers/utils.js';
 import { v4 as createUuid } from 'uuid';
 import { createLocalError } from '../api/errors';
-import { retryRead } from '../domain/async';
+import { readSecureItem, writeSecureItem } from '../api/secureItems';
 import { decodeBase64, encodeBase64 } from '../domain/base64';
 import type { AppServices, FileStore, SecureStorage } from '../services/types';
 
@@ -29,7 +29,7 @@ async function createKey(secureStorage: SecureStorage): Promise<StoredKey> {
     id: createUuid(),
     keyBase64: encodeBase64(randomBytes(KEY_LENGTH_BYTES)),
   };
-  await secureStorage.setItem(KEY_STORAGE_KEY, JSON.stringify(storedKey));
+  await writeSecureItem(secureStorage, KEY_STORAGE_KEY, storedKey);
   return storedKey;
 }
 
@@ -41,11 +41,13 @@ export async function openEncryptedFileStore({
   files,
   secureStorage,
 }: Pick<AppServices, 'files' | 'secureStorage'>): Promise<EncryptedFileStore> {
-  const keyJson = await retryRead(() => secureStorage.getItem(KEY_STORAGE_KEY));
+  const existingKey = await readSecureItem<StoredKey>(
+    secureStorage,
+    KEY_STORAGE_KEY,
+  );
   const isKeyLost =
-    keyJson === null && (await files.listDirectory(ROOT_DIRECTORY)).length > 0;
-  const storedKey: StoredKey =
-    keyJson === null ? await createKey(secureStorage) : JSON.parse(keyJson);
+    !existingKey && (await files.listDirectory(ROOT_DIRECTORY)).length > 0;
+  const storedKey = existingKey ?? (await createKey(secureStorage));
   const cipher = managedNonce(xchacha20poly1305)(
     decodeBase64(storedKey.keyBase64),
   );

@@ -1,6 +1,6 @@
 import { type PropsWithChildren, useEffect, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { retryRead } from '../../domain/async';
+import { readSecureItem, writeSecureItem } from '../../api/secureItems';
 import {
   LANGUAGE_PREFERENCES,
   LanguageContext,
@@ -34,7 +34,7 @@ export function LanguageProvider({ children }: PropsWithChildren) {
       : resolveLanguage(config.languageTag);
 
   useEffect(() => {
-    retryRead(() => secureStorage.getItem(STORAGE_KEY)).then(
+    readSecureItem<string>(secureStorage, STORAGE_KEY).then(
       storedValue => setPreference(parsePreference(storedValue)),
       () => setPreference('device'),
     );
@@ -52,7 +52,7 @@ export function LanguageProvider({ children }: PropsWithChildren) {
   }, [dispatch, isReachable, language, uid]);
 
   async function savePreference(value: LanguagePreference): Promise<void> {
-    await secureStorage.setItem(STORAGE_KEY, value);
+    await writeSecureItem(secureStorage, STORAGE_KEY, value);
     setPreference(value);
   }
 

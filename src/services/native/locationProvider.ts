@@ -23,7 +23,7 @@ function convertToPosition(fix: GeolocationResponse): Position {
   };
 }
 
-function convertToFailure(error: GeolocationError): LocationFailure {
+function convertToLocationFailure(error: GeolocationError): LocationFailure {
   if (error.code === error.PERMISSION_DENIED) {
     return 'blocked';
   }
@@ -42,7 +42,7 @@ const watchIosPosition: PositionSource = ({ onPosition, onFailure }) => {
     },
     error => {
       // Core Location keeps searching after any other error.
-      if (convertToFailure(error) === 'blocked') {
+      if (convertToLocationFailure(error) === 'blocked') {
         onFailure('blocked');
       }
     },
@@ -56,7 +56,7 @@ function createAndroidSource(enableHighAccuracy: boolean): PositionSource {
   return ({ onPosition, onFailure }) => {
     Geolocation.getCurrentPosition(
       fix => onPosition(convertToPosition(fix)),
-      error => onFailure(convertToFailure(error)),
+      error => onFailure(convertToLocationFailure(error)),
       { enableHighAccuracy, maximumAge: 0, timeout: SEARCH_TIMEOUT_MS },
     );
   };

@@ -41,7 +41,7 @@ export async function captureResult<Data>(
   }
 }
 
-/** For reads, and for writes that are never queued: account and password calls. */
+/** For reads, and for writes that are never queued. */
 export function sendRequest<Argument, Data>(
   call: ApiCall<Argument, Data>,
 ): QueryFunction<Argument, Data> {

@@ -1,3 +1,4 @@
+import { hasSignature } from '../../domain/chartRules';
 import { getEffectiveTime } from '../../domain/operations';
 import type { Schemas, TaskCode } from '../../types/api';
 import type { AppThunk } from '../rootReducer';
@@ -48,12 +49,7 @@ export function enqueueSignatures(
   return async (dispatch, getState) => {
     const chart = selectAgendaVisit(getState(), visit.id);
     for (const { body, time } of entries) {
-      const isQueued = chart?.signatures.some(
-        ({ signer, signedAt }) =>
-          signer === body.signer &&
-          Date.parse(signedAt) === Date.parse(getEffectiveTime(time)),
-      );
-      if (!isQueued) {
+      if (!chart || !hasSignature(chart, body.signer, getEffectiveTime(time))) {
         await dispatch(
           enqueueVisitOperation(visit, { kind: 'signature', body }, time),
         );

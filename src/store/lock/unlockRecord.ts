@@ -1,5 +1,4 @@
-import { createLocalError } from '../../api/errors';
-import { retryRead } from '../../domain/async';
+import { readSecureItem, writeSecureItem } from '../../api/secureItems';
 import type { SecretHash } from '../../domain/secretHash';
 import type { SecureStorage } from '../../services/types';
 
@@ -37,21 +36,13 @@ export async function readUnlockRecord(
   secureStorage: SecureStorage,
   uid: string,
 ): Promise<UnlockRecord | null> {
-  const json = await retryRead(() => secureStorage.getItem(STORAGE_KEY));
-  const record: UnlockRecord | null = json ? JSON.parse(json) : null;
+  const record = await readSecureItem<UnlockRecord>(secureStorage, STORAGE_KEY);
   return record?.uid === uid ? record : null;
 }
 
-export async function writeUnlockRecord(
+export function writeUnlockRecord(
   secureStorage: SecureStorage,
   record: UnlockRecord | null,
 ): Promise<void> {
-  try {
-    await secureStorage.setItem(STORAGE_KEY, JSON.stringify(record));
-  } catch {
-    throw createLocalError(
-      'storage_failed',
-      `Secure storage rejected a write: key=${STORAGE_KEY}`,
-    );
-  }
+  return writeSecureItem(secureStorage, STORAGE_KEY, record);
 }

@@ -4,6 +4,7 @@ import {
   applyPatientOperation,
   applyVisitOperation,
 } from '../../domain/applyOperation';
+import { isChartOpen } from '../../domain/chartRules';
 import {
   getEffectiveTime,
   isVisitOperation,
@@ -72,8 +73,8 @@ export function selectAgendaVisit(
 }
 
 export function selectIsChartOpen(state: RootState, visitId: string): boolean {
-  const status = selectAgendaVisit(state, visitId)?.status;
-  return status === 'in_progress' || status === 'returned';
+  const visit = selectAgendaVisit(state, visitId);
+  return visit !== undefined && isChartOpen(visit);
 }
 
 /** Returns every cached visit in start-time order. */

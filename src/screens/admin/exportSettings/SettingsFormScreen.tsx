@@ -4,7 +4,7 @@ import { type FieldValues, useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../../components/Button';
 import { Screen } from '../../../components/Screen';
-import { pickChangedValues } from '../../../domain/exportSettings';
+import { pickChangedValues } from '../../../domain/changedValues';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';

@@ -4,7 +4,7 @@ import { FormSection } from '../../../components/form/FormSection';
 import { FormTextField } from '../../../components/form/FormTextField';
 import { Notice } from '../../../components/Notice';
 import { QueryScreen } from '../../../components/QueryScreen';
-import { pickChangedValues } from '../../../domain/exportSettings';
+import { pickChangedValues } from '../../../domain/changedValues';
 import { TASK_CATEGORIES, TASK_CODES } from '../../../domain/taskCodes';
 import {
   type ExportSettings,

@@ -2,11 +2,11 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { pickChangedValues } from '../../../../domain/changedValues';
 import {
   buildSeriesUpdate,
   buildVisitFormValues,
   buildVisitUpdate,
-  getChangedValues,
   type VisitFormValues,
 } from '../../../../domain/visitForm';
 import { useDateFormat } from '../../../../hooks/useDateFormat';
@@ -48,7 +48,7 @@ export function useVisitEditor(visit: Visit, series?: VisitSeries) {
   }
 
   async function saveChanges(values: VisitFormValues): Promise<void> {
-    const changes = getChangedValues(values, savedValues);
+    const changes = pickChangedValues(savedValues, values);
     if (!(await confirmSchedule(values, changes))) {
       return;
     }
