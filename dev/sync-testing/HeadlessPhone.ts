@@ -14,6 +14,7 @@ function suspendForever(): Promise<never> {
 /** Runs the app's real sync engine and store on a `FakeDevice`, with a disk that can fill and a process that can be killed. */
 export class HeadlessPhone {
   readonly device = new FakeDevice();
+  services!: HeadlessServices;
   engine!: SyncEngine;
   store!: AppStore;
   isDiskFull = false;
@@ -31,10 +32,10 @@ export class HeadlessPhone {
   async restartApp(): Promise<void> {
     this.killApp();
     this.appProcess = { isKilled: false };
-    const services = this.createServices(this.appProcess);
-    this.engine = createSyncEngine(services);
+    this.services = this.createServices(this.appProcess);
+    this.engine = createSyncEngine(this.services);
     this.store = createStore({
-      services: services as AppServices,
+      services: this.services as AppServices,
       engine: this.engine,
     });
     await this.engine.loadStoredData();

@@ -21,9 +21,7 @@ const FIX_DELAY_MS = 10_000;
 async function createPhone() {
   const phone = await createSyncFixture();
   phone.setAirplaneMode(true);
-  const { location } = phone.store.dispatch(
-    (_dispatch, _getState, { services }) => services,
-  );
+  const { location } = phone.services;
   const { getCurrentPosition } = location;
   location.getCurrentPosition = () =>
     waitForMs(FIX_DELAY_MS).then(getCurrentPosition);
