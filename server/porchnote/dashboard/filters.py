@@ -1,15 +1,14 @@
 """Conditions that depend on the current time, and are therefore computed on read."""
 
 from datetime import datetime, timedelta
-from enum import StrEnum
 
-from sqlalchemy import ColumnElement, and_, literal_column
+from sqlalchemy import ColumnElement, and_
 
 from porchnote.adjustments.models import IS_CONVERTED_NOTE
 from porchnote.agency_tasks.models import AgencyTask, AgencyTaskStatus
 from porchnote.charting.models import URGENT_NOTE_TYPES, Note
-from porchnote.core.limits import MAX_VISIT_HOURS
-from porchnote.core.projection import Expression
+from porchnote.core.filters import build_status_filter
+from porchnote.core.limits import MAX_VISIT_DURATION
 from porchnote.visits.models import Visit, VisitStatus
 
 LATE_THRESHOLD = timedelta(minutes=15)
@@ -18,16 +17,11 @@ INCIDENT_PERIOD = timedelta(days=3)
 CurrentTime = datetime | ColumnElement[datetime]
 
 
-def build_status_filter(column: Expression, status: StrEnum) -> ColumnElement[bool]:
-    """Compare with a literal, so that a cached query plan can use partial indexes and column statistics."""
-    return column == literal_column(f"'{status}'")
-
-
 def build_late_visit_filter(now: CurrentTime) -> ColumnElement[bool]:
     """Match visits without a clock-in after `LATE_THRESHOLD`. Past its end, a visit is missed instead."""
     return and_(
         build_status_filter(Visit.status, VisitStatus.SCHEDULED),
-        Visit.scheduled_start.between(now - timedelta(hours=MAX_VISIT_HOURS), now - LATE_THRESHOLD),
+        Visit.scheduled_start.between(now - MAX_VISIT_DURATION, now - LATE_THRESHOLD),
         Visit.scheduled_end >= now,
     )
 

@@ -8,15 +8,12 @@ from sqlalchemy import ColumnElement, DateTime, bindparam, literal_column, selec
 from porchnote.auth.models import User, select_display_name
 from porchnote.charting.models import Note
 from porchnote.core.context import TenantContext
+from porchnote.core.filters import build_status_filter
 from porchnote.core.models import TenantModel
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import Expression, build_json_array, build_json_object, select_fields
 from porchnote.core.schemas import ApiModel, Page
-from porchnote.dashboard.filters import (
-    build_late_visit_filter,
-    build_recent_incident_filter,
-    build_status_filter,
-)
+from porchnote.dashboard.filters import build_late_visit_filter, build_recent_incident_filter
 from porchnote.dashboard.schemas import DashboardVisitResponse, IncidentResponse
 from porchnote.evv.exceptions import HAS_OPEN_EXCEPTION
 from porchnote.evv.models import EvvEvent, EvvEventType

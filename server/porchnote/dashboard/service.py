@@ -6,9 +6,10 @@ from sqlalchemy import ColumnElement, ScalarSelect, Text, bindparam, cast, func,
 
 from porchnote.core.compiled_statement import CompiledStatement
 from porchnote.core.context import TenantContext
+from porchnote.core.filters import build_status_filter
 from porchnote.core.models import TenantModel
 from porchnote.core.projection import build_json_object
-from porchnote.dashboard.filters import build_overdue_task_filter, build_status_filter
+from porchnote.dashboard.filters import build_overdue_task_filter
 from porchnote.dashboard.lists import CURRENT_TIME, IN_PROGRESS_VISITS, INCIDENTS, LATE_VISITS
 from porchnote.dashboard.schemas import DashboardResponse, VerificationRateResponse
 from porchnote.evv.exceptions import HAS_OPEN_EXCEPTION

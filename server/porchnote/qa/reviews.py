@@ -2,13 +2,14 @@
 
 from uuid import UUID
 
-from sqlalchemy import literal_column, select, tuple_
+from sqlalchemy import select, tuple_
 
 from porchnote.auth.models import select_display_name
 from porchnote.charting.models import URGENT_NOTE_TYPES, ChartSubmission, Note
 from porchnote.charting.schemas import ChartContent
 from porchnote.core.context import RequestContext
 from porchnote.core.errors import RuleError
+from porchnote.core.filters import build_status_filter
 from porchnote.core.pagination import PageRequest, fetch_page
 from porchnote.core.projection import build_json_array, select_fields
 from porchnote.core.schemas import Page
@@ -24,8 +25,7 @@ from porchnote.visits.models import Visit, VisitStatus
 from porchnote.visits.schemas import VisitResponse
 from porchnote.visits.service import read_visit
 
-# A literal, so that a generic plan can use the partial index `ix_visits_qa_queue`.
-IS_IN_QA_QUEUE = Visit.status == literal_column(f"'{VisitStatus.SUBMITTED}'")
+IS_IN_QA_QUEUE = build_status_filter(Visit.status, VisitStatus.SUBMITTED)
 
 _QUEUE_SORT_COLUMNS = (Visit.submitted_at, Visit.id)
 
@@ -44,13 +44,13 @@ _SELECT_QUEUE_ITEMS = select_fields(
     ),
 ).where(IS_IN_QA_QUEUE)
 
-SELECT_SUBMISSION_SUMMARIES = select_fields(
+_SELECT_SUBMISSION_SUMMARIES = select_fields(
     SubmissionSummaryResponse,
     ChartSubmission,
     submitted_by_name=select_display_name(ChartSubmission.submitted_by),
 ).order_by(ChartSubmission.number)
 
-SELECT_QA_DECISIONS = select_fields(
+_SELECT_QA_DECISIONS = select_fields(
     QaDecisionResponse, QaDecision, reviewer_name=select_display_name(QaDecision.reviewer_uid)
 ).order_by(QaDecision.submission_number)
 
@@ -78,8 +78,8 @@ async def read_chart_review(context: RequestContext, visit_id: UUID) -> ChartRev
         select(ChartSubmission.content).where(is_submission).order_by(ChartSubmission.number.desc()).limit(2)
     )
     content, *previous_contents = (ChartContent.model_validate(snapshot) for snapshot in snapshots)
-    submission_rows = await context.session.execute(SELECT_SUBMISSION_SUMMARIES.where(is_submission))
-    decision_rows = await context.session.execute(SELECT_QA_DECISIONS.where(QaDecision.visit_id == visit_id))
+    submission_rows = await context.session.execute(_SELECT_SUBMISSION_SUMMARIES.where(is_submission))
+    decision_rows = await context.session.execute(_SELECT_QA_DECISIONS.where(QaDecision.visit_id == visit_id))
     return ChartReviewResponse(
         visit=visit,
         content=content,
