@@ -1,11 +1,18 @@
+import { formatTimeFromNow, requireData } from '../../dev/testing/TestAgency';
 import { getLocalDate } from '../../src/domain/time';
 import { expect, getNoonTimeZone, test } from '../support/fixtures';
 import { startPastVisit, submitPastVisit } from '../support/reviewSetup';
 import {
+  approveChart,
   attestAdjustment,
   closeForgottenClockOut,
   openVisitVerification,
 } from '../support/reviewSteps';
+import {
+  fillVisitDetails,
+  formatDateFromNow,
+  openPicker,
+} from '../support/scheduleSteps';
 
 test('a manager closes a forgotten clock-out', async ({ phone, agency }) => {
   // The imprecise position lists the visit without waiting for the job that raises `missing_clock_out`.
@@ -51,4 +58,68 @@ test('one tap adopts the clock-in position as the home', async ({
   await phone.tapButton('Use clock-in spot as home');
 
   await expect(phone.getText('No open exceptions')).toBeVisible();
+});
+
+test('a manager enters an unscheduled visit from paper', async ({
+  phone,
+  agency,
+}) => {
+  const patient = await agency.createPatient();
+  await phone.signIn(agency.manager, agency);
+  await phone.openMenuEntry('ExceptionList');
+  await phone.tapButton('Paper visit');
+  await fillVisitDetails(phone, {
+    patientName: patient.name,
+    startTime: '09:00',
+    endTime: '11:00',
+  });
+  await openPicker(phone, 'schedule:fields.caregiver');
+  await phone.getByRole('radio', /^Carla/).click();
+  await phone.pickDateTime('Start date', formatDateFromNow(-1));
+
+  await attestAdjustment(phone, 'phone_unusable', 'From the signed sheet.');
+
+  const { items } = await requireData(agency.manager.api.GET('/visits'));
+  expect(items).toMatchObject([
+    {
+      patientId: patient.id,
+      caregiverUid: agency.caregiver.uid,
+      status: 'submitted',
+    },
+  ]);
+});
+
+test('a missed visit leaves the list once it has a reason', async ({
+  phone,
+  agency,
+}) => {
+  await agency.createVisit({
+    scheduledStart: formatTimeFromNow(-180),
+    scheduledEnd: formatTimeFromNow(-120),
+  });
+  await phone.signIn(agency.manager, agency);
+  await phone.openMenuEntry('ExceptionList');
+  // The job that marks missed visits runs once a minute.
+  await phone.getButton('Say why it was missed').click({ timeout: 80_000 });
+
+  await attestAdjustment(phone, 'hospital_stay', 'Admitted last night.');
+
+  await expect(phone.getText('No open exceptions')).toBeVisible();
+});
+
+test('a note can be added to an approved chart', async ({ phone, agency }) => {
+  const visit = await submitPastVisit(agency, 3);
+  await phone.signIn(agency.manager, agency);
+  await phone.openTab('Schedule');
+  await phone.tapCard(visit.patientName);
+  await phone.tapButton('Review chart');
+  await approveChart(phone);
+  await phone.tapButton('Verification and adjustments');
+  await phone.tapButton('Add a note');
+  await phone.getField('Note').fill('Her daughter reported a bruise.');
+
+  await attestAdjustment(phone, 'other', 'Reported by phone.');
+
+  await phone.tapButton('Open the chart');
+  await expect(phone.getText('Added after approval')).toBeVisible();
 });

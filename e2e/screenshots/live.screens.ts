@@ -113,15 +113,18 @@ test('empty states', async ({ phone, agency }) => {
   await captureLoadFailures(
     phone,
     'dashboard',
-    () => phone.signIn(agency.admin, agency),
+    async () => {
+      await phone.signIn(agency.admin, agency);
+      // Meanwhile the WebSocket connects, which refetches the dashboard.
+      await openAlerts(phone);
+      await captureScreen(phone, 'alerts-empty');
+      await phone.goBack();
+    },
     '**/api/dashboard',
   );
   await captureScreen(phone, 'dashboard-setup');
   await scrollToSection(phone, 'lists.in_progress.title');
   await captureScreen(phone, 'dashboard-empty');
-  await openAlerts(phone);
-  await captureScreen(phone, 'alerts-empty');
-  await phone.goBack();
   await phone.openMenuEntry('TaskList');
   await captureScreen(phone, 'tasks-empty');
 });

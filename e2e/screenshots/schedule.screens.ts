@@ -4,6 +4,7 @@ import { formatTimeFromNow } from '../../dev/testing/TestAgency';
 import {
   captureLoadFailures,
   captureScreen,
+  captureSection,
   captureWithText,
   LONG_PATIENT_NAME,
   LONG_STAFF_NAME,
@@ -81,8 +82,9 @@ test('manager schedule', async ({ phone, agency }) => {
   await fillVisitDetails(phone, {
     patientName: patient.name,
     startTime: '16:00',
-    endTime: '02:00',
+    endTime: '00:30',
   });
+  await captureSection(phone, 'schedule:form.timeSection', 'schedule-new-time');
   await selectOption(phone, t('schedule:repeat.weekly'));
   await phone.getText(t('schedule:repeat.noEndHint')).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'schedule-new-repeat');

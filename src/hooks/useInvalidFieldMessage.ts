@@ -9,7 +9,7 @@ import { useTranslation } from 'react-i18next';
 export function useInvalidFieldMessage<Values extends FieldValues>({
   control,
 }: UseFormReturn<Values>): string | undefined {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation();
   const { errors } = useFormState({ control });
-  return Object.keys(errors).length > 0 ? t('form.checkFields') : undefined;
+  return Object.keys(errors).length > 0 ? t('checkFields') : undefined;
 }

@@ -4,12 +4,14 @@ import { Button } from '../../../components/Button';
 import { useExternalApps } from '../../../hooks/useExternalApps';
 
 interface CallCaregiverButtonProps {
+  label: string;
   name: string;
   phoneNumber: string;
   variant?: 'secondary';
 }
 
 export function CallCaregiverButton({
+  label,
   name,
   phoneNumber,
   variant,
@@ -20,7 +22,7 @@ export function CallCaregiverButton({
     <Button
       variant={variant}
       icon={Phone}
-      label={t('call')}
+      label={label}
       accessibilityLabel={t('callLabel', { name })}
       onPress={() => openDialer(phoneNumber)}
     />

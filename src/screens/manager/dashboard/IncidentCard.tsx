@@ -31,6 +31,7 @@ export function IncidentCard({ incident }: { incident: Incident }) {
       {incident.authorPhone ? (
         <CallCaregiverButton
           variant="secondary"
+          label={t('callReporter')}
           name={incident.authorName}
           phoneNumber={incident.authorPhone}
         />

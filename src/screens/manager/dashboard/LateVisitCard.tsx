@@ -29,6 +29,7 @@ export function LateVisitCard({ visit }: { visit: DashboardVisit }) {
       <ButtonRow>
         {caregiverPhone && (
           <CallCaregiverButton
+            label={t('call')}
             name={visit.caregiverName}
             phoneNumber={caregiverPhone}
           />

@@ -8,12 +8,22 @@ import { useWeekDates } from '../../../hooks/useWeekDates';
 export function useRecurrenceFormat() {
   const { t } = useTranslation('schedule');
   const { formatCalendarDate } = useDateFormat();
-  const weekdayOptions: Option<number>[] = useWeekDates(
-    useCurrentDate(),
-  ).dates.map(localDate => ({
+  const { dates } = useWeekDates(useCurrentDate());
+  const weekdayOptions: Option<number>[] = dates.map(localDate => ({
     value: getWeekday(localDate),
     label: formatCalendarDate(localDate, { weekday: 'short' }),
   }));
+
+  function formatWeekdays(weekdays: number[]): string {
+    if (weekdays.length === DAYS_PER_WEEK) {
+      return t('repeat.day');
+    }
+    const weekday = weekdays.length === 1 ? 'long' : 'short';
+    return dates
+      .filter(localDate => weekdays.includes(getWeekday(localDate)))
+      .map(localDate => formatCalendarDate(localDate, { weekday }))
+      .join(', ');
+  }
 
   /** `Every Mon, Wed until Mar 1, 2027` */
   function formatRecurrence({
@@ -23,13 +33,7 @@ export function useRecurrenceFormat() {
     weekdays: number[];
     endDate: string | null;
   }): string {
-    const days =
-      weekdays.length === DAYS_PER_WEEK
-        ? t('repeat.day')
-        : weekdayOptions
-            .filter(option => weekdays.includes(option.value))
-            .map(option => option.label)
-            .join(', ');
+    const days = formatWeekdays(weekdays);
     return endDate
       ? t('repeat.summaryUntil', { days, date: formatCalendarDate(endDate) })
       : t('repeat.summary', { days });

@@ -35,9 +35,9 @@ export function PayrollSummary({
       ) : (
         <Notice tone="neutral" message={t('errors.payroll_empty')} />
       )}
-      {warnings.map(warning => (
-        <Notice key={warning} tone="warning" message={warning} />
-      ))}
+      {warnings.length > 0 && (
+        <Notice tone="warning" message={warnings.join('\n\n')} />
+      )}
       {warnings.length === 0 && hasPaidTime && (
         <Notice tone="success" message={t('payroll.noRisks')} />
       )}
