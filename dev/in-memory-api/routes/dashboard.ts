@@ -21,7 +21,7 @@ function listIncidents({
       note =>
         ['fall', 'incident'].includes(note.type) && !note.isEnteredInError,
     )
-    .map(note => ({ ...note, patientName }));
+    .map(note => ({ ...note, patientName, authorPhone: null }));
 }
 
 export const dashboardRoutes = new Hono<ApiEnvironment>();
