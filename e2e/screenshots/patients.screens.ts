@@ -205,6 +205,9 @@ test('referrals', async ({ phone, agency }) => {
   ).toBeVisible();
   await captureScreen(phone, 'referrals-accepted');
   await phone.goBack();
-  await phone.getByRole('radio', t('referrals:list.filters.declined')).click();
-  await captureScreen(phone, 'referrals-list-empty');
+  await captureWithText(
+    phone,
+    'referrals:list.empty.new.title',
+    'referrals-list-empty',
+  );
 });

@@ -72,6 +72,9 @@ test('manager schedule', async ({ phone, agency }) => {
   await captureScreen(phone, 'schedule-filtered');
   await phone.tapButton(t('schedule:bulk.title'));
   await selectOption(phone, t('schedule:bulk.ranges.openEnded'));
+  await phone
+    .getText(t('schedule:bulk.reassign.series', { count: 1 }))
+    .waitFor();
   await captureScreen(phone, 'schedule-bulk-change');
   phone.acceptNextDialog();
   await phone.goBack();

@@ -2,9 +2,9 @@ import { Children, type PropsWithChildren } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { spacing } from '../../theme/tokens';
 
-const MIN_FIELD_WIDTH = 130;
+const MIN_FIELD_WIDTH = 160;
 
-/** Lays short fields side by side, and stacks them at large font sizes. */
+/** Lays short fields side by side, and stacks them on a narrow screen or at a large font size. */
 export function FieldRow({ children }: PropsWithChildren) {
   const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   return (

@@ -14,7 +14,7 @@ export function FormServiceTypeField<Values extends { serviceTypeId: string }>({
   form,
   currentId,
 }: FormServiceTypeFieldProps<Values>) {
-  const { t } = useTranslation('schedule');
+  const { t } = useTranslation(['schedule', 'common']);
   const query = useListServiceTypesQuery();
   const options = (query.currentData?.items ?? [])
     .filter(({ id, isActive }) => isActive || id === currentId)
@@ -29,7 +29,9 @@ export function FormServiceTypeField<Values extends { serviceTypeId: string }>({
         form={form}
         name={'serviceTypeId' as Path<Values>}
         label={t('fields.service')}
-        placeholder={t('fields.chooseService')}
+        placeholder={t(
+          query.isLoading ? 'common:loading' : 'fields.chooseService',
+        )}
         options={options}
       />
       {query.isError && !query.currentData && <QueryStatus query={query} />}

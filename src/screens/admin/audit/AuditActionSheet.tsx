@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { BottomSheet } from '../../../components/BottomSheet';
 import { FilterChips } from '../../../components/FilterChips';
 import { OptionRow } from '../../../components/OptionRow';
-import { PillRow } from '../../../components/PillRow';
 import { ScrollContent } from '../../../components/ScrollContent';
 import {
   AUDIT_CATEGORIES,
@@ -31,16 +30,14 @@ export function AuditActionSheet({
   return (
     <BottomSheet title={t('filters.action')} onClose={onClose} hasList>
       <ScrollContent>
-        <PillRow>
-          <FilterChips
-            options={AUDIT_CATEGORIES.map(name => ({
-              value: name,
-              label: t(`categories.${name}`),
-            }))}
-            value={category}
-            onChange={setCategory}
-          />
-        </PillRow>
+        <FilterChips
+          options={AUDIT_CATEGORIES.map(name => ({
+            value: name,
+            label: t(`categories.${name}`),
+          }))}
+          value={category}
+          onChange={setCategory}
+        />
         {listAuditActions(category).map(action => (
           <OptionRow
             key={action}

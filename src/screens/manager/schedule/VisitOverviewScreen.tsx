@@ -68,7 +68,9 @@ export function VisitOverviewScreen({ route }: ScreenProps<'VisitOverview'>) {
               />
             ) : null}
             {visit.notes.length > 0 && <NoteSection visit={visit} />}
-            <ClockTimes visit={visit} />
+            <Section title={t('overview.times')}>
+              <ClockTimes visit={visit} />
+            </Section>
             <Section title={t('overview.tasks')}>
               <TaskSummary tasks={visit.tasks} />
             </Section>
