@@ -1,4 +1,5 @@
 import { readJson } from '../../src/api/transport';
+import { waitForMs } from '../../src/domain/async';
 import { selectUser } from '../../src/store/session/sessionSlice';
 import { readDraft, saveDraft } from '../../src/store/sync/draftThunks';
 import { buildClockInput, buildNoteInput } from './operationInputs';
@@ -67,6 +68,35 @@ test('a switch without a connection keeps the current organisation', async () =>
   );
 
   expect(phone.getVisit()).toBeDefined();
+});
+
+describe('during a switch whose reply is slow', () => {
+  let switchResult;
+
+  beforeEach(async () => {
+    server.scriptNextReply('/agenda', sendDefaultReply =>
+      waitForMs(10_000).then(sendDefaultReply),
+    );
+    switchResult = phone.engine
+      .switchOrganisation('org-2')
+      .catch(error => error.failure);
+    await flushPendingWork();
+  });
+
+  test('signing out does not wait', async () => {
+    phone.engine.signOut();
+    await flushPendingWork();
+
+    expect(getSignedInUid()).toBeUndefined();
+  });
+
+  test("another user's sign-in cancels the switch", async () => {
+    phone.signIn('user-2');
+    await jest.advanceTimersByTimeAsync(10_000);
+
+    expect(await switchResult).toMatchObject({ code: 'session_ended' });
+    expect(phone.getVisit('visit-c')).toBeUndefined();
+  });
 });
 
 describe('with six operations and a draft unsent', () => {

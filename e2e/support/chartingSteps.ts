@@ -77,7 +77,7 @@ export async function drawSignature(phone: Phone, signer: Signer) {
   await mouse.up();
 }
 
-export async function markRemainingTasksDone(phone: Phone) {
+async function markRemainingTasksDone(phone: Phone) {
   const button = phone.getButton(phone.t('charting:tasks.markRemainingDone'));
   await button.click();
   await expect(button).toBeDisabled();

@@ -1,6 +1,7 @@
 /** A signed-in manager's steps. Those that take `patientName` start from a screen with the tab bar. */
 import { expect } from './fixtures';
 import type { Phone } from './Phone';
+import { openPicker } from './scheduleSteps';
 
 export async function openChartReview(phone: Phone, patientName: string) {
   await phone.openMenuEntry('QaQueue');
@@ -47,7 +48,7 @@ export async function attestAdjustment(
   reasonKey: string,
   memo: string,
 ) {
-  await phone.tapButton(new RegExp(`^${phone.t('exceptions:form.reason')}: `));
+  await openPicker(phone, 'exceptions:form.reason');
   await phone
     .getByRole('radio', phone.t(`exceptions:reasons.${reasonKey}`))
     .click();

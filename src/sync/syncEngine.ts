@@ -173,13 +173,26 @@ export function createSyncEngine(services: SyncServices) {
   async function switchOrganisation(orgId: string): Promise<void> {
     const { uid } = requireSession().user;
     const update = await fetchAgenda({ uid, orgId });
+    await runTransition(() => openOrganisation(uid, update));
+  }
+
+  async function openOrganisation(
+    uid: string,
+    update: AgendaUpdate,
+  ): Promise<void> {
+    if (api.getCurrentScope().uid !== uid) {
+      throw createLocalError(
+        'session_ended',
+        `User signed out during the switch: uid=${uid}`,
+      );
+    }
+    const { organisation } = update.agenda;
+    const orgId = organisation.id;
     if (!isCurrentScope({ uid, orgId })) {
       await closeOrganisationData();
       await localData.openOrganisationData(uid, orgId);
     }
-    await session.updateSession(uid, {
-      organisation: update.agenda.organisation,
-    });
+    await session.updateSession(uid, { organisation });
     await cache.storeAgenda(update);
     // A reply that arrived during the switch was not cached, and can be newer than `update`.
     refreshAgenda();
@@ -287,12 +300,11 @@ export function createSyncEngine(services: SyncServices) {
     ...localData.stores,
     refreshAgenda,
     synchroniseNow,
+    switchOrganisation,
     loadStoredData: () => runTransition(loadStoredData),
     startSession: (tokens: Schemas['SessionResponse']) =>
       runTransition(() => startSession(tokens)),
     signOut: () => runTransition(signOut),
-    switchOrganisation: (orgId: string) =>
-      runTransition(() => switchOrganisation(orgId)),
     dismissNotices: () =>
       updateStatus({ isKeyLost: false, isAccessDenied: false }),
   };
