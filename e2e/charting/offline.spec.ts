@@ -80,3 +80,18 @@ test('a cold start in airplane mode shows Today, the visit and the patient', asy
   await expect(phone.getText(/Ruth Whitfield/)).toBeVisible();
   await expect(phone.getText(/Showing what was loaded/)).toBeVisible();
 });
+
+test('Schedule says that a visit charted offline has not reached the office', async ({
+  phone,
+  openVisit,
+}) => {
+  await phone.updateDevice({ isAirplaneMode: true });
+  await addNote(phone, NOTE_TEXT);
+  await phone.goBack();
+
+  await phone.openTab('MySchedule');
+
+  await expect(
+    phone.getButton(new RegExp(openVisit.patientName)),
+  ).toContainText('Saved on phone');
+});

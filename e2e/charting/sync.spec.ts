@@ -85,7 +85,7 @@ test('the sync screen explains a rejected note and sends it on a retry', async (
   });
   await addNote(phone, 'Ate a full lunch.');
   await phone.tapCard("1 item couldn't be sent");
-  await expect(phone.getText(/10,000 characters or fewer/)).toBeVisible();
+  await expect(phone.getText(/10000 characters or fewer/)).toBeVisible();
   await expect(phone.getText('Ate a full lunch.')).toBeVisible();
   await phone.page.unrouteAll();
 

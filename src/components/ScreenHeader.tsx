@@ -4,7 +4,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useIsTabScreen } from '../hooks/useIsTabScreen';
-import { spacing } from '../theme/tokens';
+import { sizes, spacing } from '../theme/tokens';
 import { HeaderTitle } from './HeaderTitle';
 import { IconButton } from './IconButton';
 
@@ -40,7 +40,7 @@ export function ScreenHeader({
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 60,
+    minHeight: sizes.touchTarget + 2 * spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,

@@ -43,7 +43,7 @@ export function useDateFormat() {
         `${formatDate(instant)}, ${formatTime(instant)}`,
       /** `Jan 12, 2027, 9:30 AM` */
       formatFullDateTime: (instant: Instant) =>
-        formatZonedTime(instant, DateTime.DATETIME_MED),
+        `${formatZonedTime(instant, DateTime.DATE_MED)}, ${formatTime(instant)}`,
       formatTimeRange: (start: Instant, end: Instant) =>
         `${formatTime(start)} – ${formatTime(end)}`,
       /** Formats `YYYY-MM-DD` without passing it through a time zone; by default as `Jan 1, 1938`. */

@@ -12,6 +12,7 @@ import {
 } from '../../../components/schedule/WeekStrip';
 import { Screen } from '../../../components/Screen';
 import { StaleAgendaNotice } from '../../../components/sync/StaleAgendaNotice';
+import { VisitSyncChip } from '../../../components/sync/VisitSyncChip';
 import { VisitCard } from '../../../components/VisitCard';
 import { MAX_PAGE_SIZE } from '../../../domain/limits';
 import {
@@ -96,6 +97,11 @@ export function MyScheduleScreen() {
           key={visit.id}
           visit={visit}
           detail={visit.serviceTypeName}
+          flags={
+            visit.actualStart && sources.cachedVisits.includes(visit)
+              ? [<VisitSyncChip key="sync" visitId={visit.id} />]
+              : []
+          }
           actionLabel={t('charting:today.action.view')}
           showsDate={
             getLocalDate(visit.scheduledStart, timeZone) !== selectedDate

@@ -56,7 +56,9 @@ export function VisitPatientCard({ visit, patient }: VisitProps) {
         />
       )}
       <ButtonRow>
-        {patient && <DirectionsButton address={patient.address} />}
+        {patient && visit.status !== 'cancelled' && (
+          <DirectionsButton address={patient.address} />
+        )}
         <Button
           variant="secondary"
           icon={User}

@@ -48,10 +48,12 @@ export function VisitRecord({ visit, patient }: VisitProps) {
       <VisitPatientCard visit={visit} patient={patient} />
       {isUnstarted && <CareSection patient={patient} />}
       <TimesSection visit={visit} />
-      <Section title={t('visit.tasks')}>
-        <QaCommentList comments={comments} section="tasks" />
-        <TaskSummary tasks={visit.tasks} />
-      </Section>
+      {status !== 'cancelled' && (
+        <Section title={t('visit.tasks')}>
+          <QaCommentList comments={comments} section="tasks" />
+          <TaskSummary tasks={visit.tasks} />
+        </Section>
+      )}
       {visit.notes.length > 0 && (
         <Section title={t('notes.title')}>
           <QaCommentList comments={comments} section="notes" />
