@@ -1,4 +1,3 @@
-import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import {
   isPatientSignatureExpired,
   serialiseSignedContent,
@@ -10,6 +9,7 @@ import {
 } from '../../../domain/operations';
 import { findSignatureError } from '../../../domain/signaturePath';
 import { findTextErrorCode } from '../../../domain/text';
+import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import { useDraft } from '../../../hooks/useDraft';
 import { getSignatureDraftName } from '../../../store/charting/chartThunks';
 import type { SignatureEntry } from '../../../store/charting/clockAttemptSlice';
