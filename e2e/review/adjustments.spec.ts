@@ -1,3 +1,4 @@
+import { runSql } from '../../dev/stack/database';
 import { formatTimeFromNow, requireData } from '../../dev/testing/TestAgency';
 import { getLocalDate } from '../../src/domain/time';
 import { expect, getNoonTimeZone, test } from '../support/fixtures';
@@ -92,15 +93,21 @@ test('a manager enters an unscheduled visit from paper', async ({
 test('a missed visit leaves the list once it has a reason', async ({
   phone,
   agency,
+  server,
 }) => {
-  await agency.createVisit({
+  const visit = await agency.createVisit({
     scheduledStart: formatTimeFromNow(-180),
     scheduledEnd: formatTimeFromNow(-120),
   });
+  // Stands in for `mark_missed_visits`, which runs only once a minute.
+  await runSql(
+    server.databaseUrl,
+    "UPDATE visits SET status = 'missed', exception_codes = '{missing_clock_in}' WHERE id = $1",
+    [visit.id],
+  );
   await phone.signIn(agency.manager, agency);
   await phone.openMenuEntry('ExceptionList');
-  // The job that marks missed visits runs once a minute.
-  await phone.getButton('Say why it was missed').click({ timeout: 80_000 });
+  await phone.tapButton('Say why it was missed');
 
   await attestAdjustment(phone, 'hospital_stay', 'Admitted last night.');
 
