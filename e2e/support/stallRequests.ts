@@ -14,10 +14,9 @@ export async function stallRequests({ page }: Phone): Promise<string[]> {
     }
   });
   // A restart also ends the requests of the previous process.
-  page.on('request', request => {
-    if (request.isNavigationRequest()) {
-      stalledRequests.clear();
-    }
+  page.on('framenavigated', () => {
+    stalledRequests.clear();
+    abandonedUrls.length = 0;
   });
   return abandonedUrls;
 }
