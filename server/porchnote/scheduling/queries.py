@@ -69,6 +69,8 @@ async def list_visits(
     if filters.patient_id:
         await get_readable_patient(context, filters.patient_id)
         statement = statement.where(Visit.patient_id == filters.patient_id)
+    elif not context.is_manager:
+        statement = statement.where(Visit.caregiver_uid == context.uid)
     if filters.statuses:
         statement = statement.where(Visit.status.in_(filters.statuses))
     visits = await fetch_page(

@@ -68,6 +68,7 @@ async def create_visit(body: CreateVisitRequest, context: ManagerContext) -> Vis
 async def list_visits(
     filters: Annotated[VisitFilter, Depends(_parse_visit_filter)], page: PageQuery, context: MemberContext
 ) -> Page[VisitSummaryResponse]:
+    """A caregiver gets their own visits, or with patientId every visit of that patient."""
     return await queries.list_visits(context, filters, page)
 
 

@@ -57,8 +57,14 @@ async def test_colleague_reads_no_position_signature_or_review(colleague, review
     assert list_filled_worker_fields(visit) == []
 
 
+async def test_visit_list_without_a_patient_omits_the_visit_of_a_colleague(colleague, reviewed_visit):
+    visits = await list_visits(colleague)
+
+    assert reviewed_visit["id"] not in [visit["id"] for visit in visits]
+
+
 async def test_visit_list_omits_the_exceptions_of_a_colleague(colleague, reviewed_visit):
-    (visit,) = await list_visits(colleague, status="returned")
+    (visit,) = await list_visits(colleague, status="returned", patientId=reviewed_visit["patientId"])
 
     assert (visit["id"], visit["evvExceptions"]) == (reviewed_visit["id"], [])
 
