@@ -2,7 +2,7 @@ import { listReceivedMail } from '../../dev/stack/testServer';
 import { requireData } from '../../dev/testing/TestAgency';
 import { createUniqueEmail, registerAccount } from '../support/accountSteps';
 import { expect, test } from '../support/fixtures';
-import { selectOption, submitInvitation } from '../support/organisationSteps';
+import { submitInvitation } from '../support/organisationSteps';
 import {
   createDailySeries,
   formatDateFromNow,
@@ -20,7 +20,7 @@ test('acceptance check 10: audit log records actions', async ({
   await phone.openMenuEntry('AuditLog');
 
   await phone.tapButton('Person');
-  await selectOption(phone, 'Carla Jiménez');
+  await phone.selectOption('Carla Jiménez');
 
   for (const sentence of [
     'Carla Jiménez submitted a chart for Eleanor Whitfield',
@@ -95,7 +95,7 @@ test('Reassign before a deactivation moves every upcoming visit', async ({
   await phone.tapButton('Deactivate');
   await phone.tapButton('Reassign 3 visits');
   await openPicker(phone, 'schedule:bulk.newCaregiver');
-  await selectOption(phone, 'Marcus Bell');
+  await phone.selectOption('Marcus Bell');
 
   phone.acceptNextDialog();
   await phone.tapButton('Reassign 3 visits');
@@ -136,7 +136,7 @@ test('an admin who gives up the role continues as a manager', async ({
   await phone.tapCard('Alice Moreau');
 
   phone.acceptNextDialog();
-  await selectOption(phone, 'Manager');
+  await phone.selectOption('Manager');
 
   await phone.openTab('More');
   await expect(phone.getButton('QA queue')).toBeVisible();

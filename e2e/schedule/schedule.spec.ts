@@ -7,7 +7,6 @@ import {
   formatDateFromNow,
   goToDate,
   openPicker,
-  selectOption,
 } from '../support/scheduleSteps';
 
 async function listVisits(agency: TestAgency) {
@@ -62,7 +61,7 @@ test('a manager schedules weekly visits and edits this and the following ones', 
     startTime: '15:00',
     endTime: '17:00',
   });
-  await selectOption(phone, 'Every week');
+  await phone.selectOption('Every week');
   await phone.pickDateTime('Last day', formatDateFromNow(14));
   await chooseCaregiver(phone, 'Carla');
   await phone.tapButton('Schedule');
@@ -70,7 +69,7 @@ test('a manager schedules weekly visits and edits this and the following ones', 
   await phone.tapButton('Next week');
   await phone.tapCard(patient.name);
   await phone.tapButton('Edit');
-  await selectOption(phone, 'This and following');
+  await phone.selectOption('This and following');
   await phone.pickDateTime('End time', '18:00');
   await phone.tapButton('Save');
 
@@ -120,7 +119,7 @@ test('reassigning to someone who is booked asks first', async ({
   await phone.openTab('Schedule');
   await phone.tapCard(visit.patientName);
   await phone.tapButton('Reassign');
-  await selectOption(phone, 'Marcus Bell.*Booked');
+  await phone.getByRole('radio', /^Marcus Bell.*Booked/).click();
 
   const dialog = phone.page.waitForEvent('dialog');
   phone.acceptNextDialog();
@@ -140,11 +139,11 @@ test("a sick day moves only that day's visits to a substitute", async ({
   await createDailySeries(agency, { endDate: formatDateFromNow(1) });
   await phone.signIn(agency.manager, agency);
   await phone.openTab('Schedule');
-  await selectOption(phone, 'Caregiver');
-  await selectOption(phone, 'Carla');
+  await phone.selectOption('Caregiver');
+  await phone.selectOption('Carla Jiménez');
   await phone.tapButton('Change several visits');
   await openPicker(phone, 'schedule:bulk.newCaregiver');
-  await selectOption(phone, 'Alice');
+  await phone.selectOption('Alice Moreau');
 
   phone.acceptNextDialog();
   await phone.tapButton('Reassign 2 visits');
@@ -164,10 +163,10 @@ test('a later first day moves the last day of a bulk change along', async ({
   await createDailySeries(agency, { endDate: formatDateFromNow(3) });
   await phone.signIn(agency.manager, agency);
   await phone.openTab('Schedule');
-  await selectOption(phone, 'Caregiver');
-  await selectOption(phone, 'Carla');
+  await phone.selectOption('Caregiver');
+  await phone.selectOption('Carla Jiménez');
   await phone.tapButton('Change several visits');
-  await selectOption(phone, 'Several days');
+  await phone.selectOption('Several days');
 
   await phone.pickDateTime('First day', formatDateFromNow(2));
 

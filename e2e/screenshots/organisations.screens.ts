@@ -11,7 +11,6 @@ import { addPhoneNumber } from '../support/liveSteps';
 import {
   inviteManager,
   openOrganisationPicker,
-  selectOption,
   submitInvitation,
 } from '../support/organisationSteps';
 
@@ -149,16 +148,16 @@ test('audit log', async ({ phone, agency }) => {
   await captureScreen(phone, 'audit-log');
 
   await phone.tapButton(phone.t('audit:filters.dateRange'));
-  await selectOption(phone, phone.t('dateRange.last30Days'));
+  await phone.selectOption(phone.t('dateRange.last30Days'));
   await captureScreen(phone, 'audit-dates');
   await phone.tapButton(phone.t('audit:showEntries'));
   await agency.addMember('caregiver', LONG_STAFF_NAME);
   await phone.tapButton(phone.t('audit:filters.user'));
   await captureScreen(phone, 'audit-members');
-  await selectOption(phone, LONG_STAFF_NAME);
+  await phone.selectOption(LONG_STAFF_NAME);
   await phone.tapButton(phone.t('audit:filters.action'));
   await captureScreen(phone, 'audit-actions');
-  await selectOption(phone, phone.t('audit:actions.sign_in_failed.label'));
+  await phone.selectOption(phone.t('audit:actions.sign_in_failed.label'));
   await captureWithText(phone, 'audit:emptyTitle', 'audit-empty');
 
   await phone.tapButton(phone.t('audit:filters.patient'));

@@ -15,7 +15,6 @@ import {
   fillVisitDetails,
   formatDateFromNow,
   goToDate,
-  selectOption,
 } from '../support/scheduleSteps';
 
 test('manager schedule', async ({ phone, agency }) => {
@@ -58,7 +57,7 @@ test('manager schedule', async ({ phone, agency }) => {
   await captureScreen(phone, 'schedule-reassign');
   await phone.goBack();
   await phone.tapButton(t('actions.edit'));
-  await selectOption(phone, t('schedule:scope.following'));
+  await phone.selectOption(t('schedule:scope.following'));
   await captureScreen(phone, 'schedule-edit-series');
   await phone.goBack();
   await phone.tapButton(t('schedule:cancel.title'));
@@ -67,11 +66,11 @@ test('manager schedule', async ({ phone, agency }) => {
   await captureScreen(phone, 'schedule-overview-actions');
   await phone.goBack();
 
-  await selectOption(phone, t('schedule:fields.caregiver'));
-  await selectOption(phone, LONG_STAFF_NAME);
+  await phone.selectOption(t('schedule:fields.caregiver'));
+  await phone.selectOption(LONG_STAFF_NAME);
   await captureScreen(phone, 'schedule-filtered');
   await phone.tapButton(t('schedule:bulk.title'));
-  await selectOption(phone, t('schedule:bulk.ranges.openEnded'));
+  await phone.selectOption(t('schedule:bulk.ranges.openEnded'));
   await phone
     .getText(t('schedule:bulk.reassign.series', { count: 1 }))
     .waitFor();
@@ -88,11 +87,11 @@ test('manager schedule', async ({ phone, agency }) => {
     endTime: '00:30',
   });
   await captureSection(phone, 'schedule:form.timeSection', 'schedule-new-time');
-  await selectOption(phone, t('schedule:repeat.weekly'));
+  await phone.selectOption(t('schedule:repeat.weekly'));
   await phone.getText(t('schedule:repeat.noEndHint')).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'schedule-new-repeat');
   await phone.tapButton(t('actions.next'));
-  await selectOption(phone, LONG_STAFF_NAME);
+  await phone.selectOption(LONG_STAFF_NAME);
   await captureScreen(phone, 'schedule-new-caregiver');
   await phone.tapButton(t('actions.next'));
   await captureScreen(phone, 'schedule-new-tasks');

@@ -7,7 +7,6 @@ import {
   LONG_STAFF_NAME,
 } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
-import { selectOption } from '../support/organisationSteps';
 import { startPastVisit } from '../support/reviewSetup';
 import {
   confirmAllTravel,
@@ -87,14 +86,14 @@ test('payroll export', async ({ agency, phone }) => {
   await captureLoadFailures(phone, 'payroll-check', () =>
     phone.tapButton(phone.t('timesheets:payroll.title')),
   );
-  await selectOption(phone, phone.t('timesheets:payroll.weeks', { count: 2 }));
+  await phone.selectOption(phone.t('timesheets:payroll.weeks', { count: 2 }));
   await captureScreen(phone, 'payroll');
   await captureSection(
     phone,
     'timesheets:issues.travelExplanation',
     'payroll-issues',
   );
-  await selectOption(phone, 'ADP');
+  await phone.selectOption('ADP');
   await captureScreen(phone, 'payroll-adp');
 
   phone.acceptNextDialog();

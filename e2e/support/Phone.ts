@@ -53,6 +53,18 @@ export class Phone {
       .click();
   }
 
+  /** Taps the radio row whose title is `label`, in the topmost sheet. */
+  async selectOption(label: string) {
+    await this.page
+      .getByRole('radio')
+      .filter({
+        has: this.page.getByText(label, { exact: true }),
+        visible: true,
+      })
+      .last()
+      .click();
+  }
+
   /** `name` is a route name of `TabRouteParams`. */
   async openTab(name: string) {
     await this.getByRole('tab', this.t(`tabs.${name}`)).click();

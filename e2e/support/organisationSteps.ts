@@ -29,14 +29,3 @@ export function inviteManager(agency: TestAgency, email: string) {
     agency.admin.api.POST('/staff', { body: { email, role: 'manager' } }),
   );
 }
-
-/** Taps the radio button with `label`, whatever its detail line. */
-export async function selectOption(phone: Phone, label: string) {
-  await phone.page
-    .getByRole('radio')
-    .filter({
-      has: phone.page.getByText(label, { exact: true }),
-      visible: true,
-    })
-    .click();
-}

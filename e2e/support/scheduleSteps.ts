@@ -35,14 +35,6 @@ export async function openPicker(phone: Phone, labelKey: string) {
   await phone.tapButton(new RegExp(`^${phone.t(labelKey)}: `));
 }
 
-/** Selects the radio button whose name starts with `label`. */
-export async function selectOption(phone: Phone, label: string) {
-  await phone
-    .getByRole('radio', new RegExp(`^${label}`))
-    .last()
-    .click();
-}
-
 export async function goToDate(phone: Phone, localDate: string) {
   await phone.pickDateTime(phone.t('schedule:week.goToDate'), localDate);
 }
@@ -57,7 +49,7 @@ export async function fillVisitDetails(
     await phone.page.getByRole('dialog').getByText(details.patientName).click();
   }
   await openPicker(phone, 'schedule:fields.service');
-  await selectOption(phone, 'Personal care');
+  await phone.selectOption('Personal care');
   await phone.pickDateTime(
     phone.t('schedule:fields.startTime'),
     details.startTime,
@@ -68,6 +60,6 @@ export async function fillVisitDetails(
 /** Goes from the first step of a new visit to its last step. */
 export async function chooseCaregiver(phone: Phone, caregiverName: string) {
   await phone.tapButton(phone.t('actions.next'));
-  await selectOption(phone, caregiverName);
+  await phone.selectOption(caregiverName);
   await phone.tapButton(phone.t('actions.next'));
 }

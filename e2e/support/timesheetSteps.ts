@@ -7,7 +7,6 @@ import {
 } from '../../src/domain/time';
 import { captureSharedFile } from './exportSteps';
 import { expect } from './fixtures';
-import { selectOption } from './organisationSteps';
 import type { Phone } from './Phone';
 
 const PATIENTS = [
@@ -96,7 +95,7 @@ export async function exportPayroll(
   phone: Phone,
   format: 'csv' | 'adp' = 'csv',
 ) {
-  await selectOption(phone, phone.t(`timesheets:payroll.formats.${format}`));
+  await phone.selectOption(phone.t(`timesheets:payroll.formats.${format}`));
   return captureSharedFile(phone, () =>
     phone.tapButton(phone.t('timesheets:payroll.submit')),
   );

@@ -1,6 +1,5 @@
 import { requireData, type TestAgency } from '../../dev/testing/TestAgency';
 import { expect, test } from '../support/fixtures';
-import { selectOption } from '../support/organisationSteps';
 import type { Phone } from '../support/Phone';
 import { startPastVisit } from '../support/reviewSetup';
 import {
@@ -106,7 +105,7 @@ test('holds the ADP file back while an identifier is missing', async ({
   await openLastWeek(phone, agency, ['08:00-10:00']);
   await openPayrollExport(phone);
 
-  await selectOption(phone, 'ADP');
+  await phone.selectOption('ADP');
 
   await expect(phone.getText('Missing payroll numbers (1)')).toBeVisible();
   await expect(phone.getButton('Export')).toBeDisabled();
@@ -126,7 +125,7 @@ test("exports two weeks in ADP's layout", async ({ agency, phone }) => {
   await enterLastWeekVisits(agency, -6, ['08:00-09:15']);
   await openLastWeek(phone, agency, ['08:00-10:00']);
   await openPayrollExport(phone);
-  await selectOption(phone, '2 weeks');
+  await phone.selectOption('2 weeks');
 
   const file = await exportPayroll(phone, 'adp');
 
