@@ -59,10 +59,7 @@ def build_booking_filter(
 async def list_visits(
     context: RequestContext, filters: VisitFilter, page: PageRequest
 ) -> Page[VisitSummaryResponse]:
-    statement = SELECT_VISIT_SUMMARIES.where(
-        build_patient_access_filter(context, Visit.patient_id),
-        build_period_filter(filters.period_start, filters.period_end),
-    )
+    statement = SELECT_VISIT_SUMMARIES.where(build_period_filter(filters.period_start, filters.period_end))
     if filters.caregiver_uid:
         await get_membership_status(context, filters.caregiver_uid)
         statement = statement.where(Visit.caregiver_uid == filters.caregiver_uid)
@@ -70,7 +67,9 @@ async def list_visits(
         await get_readable_patient(context, filters.patient_id)
         statement = statement.where(Visit.patient_id == filters.patient_id)
     elif not context.is_manager:
-        statement = statement.where(Visit.caregiver_uid == context.uid)
+        # IS TRUE prevents a join, for which PostgreSQL would sort the caregiver's whole history.
+        is_readable = build_patient_access_filter(context, Visit.patient_id).is_(True)
+        statement = statement.where(Visit.caregiver_uid == context.uid, is_readable)
     if filters.statuses:
         statement = statement.where(Visit.status.in_(filters.statuses))
     visits = await fetch_page(
