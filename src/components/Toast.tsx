@@ -9,7 +9,10 @@ import { Typography } from './Typography';
 const MIN_DURATION_MS = 3_000;
 const DURATION_PER_CHARACTER_MS = 70;
 
-/** Shows the store's toast message at the top, where the keyboard cannot hide it. Touches pass through. */
+/** Clears the tab bar with its raised button, and an action bar. */
+const BOTTOM_OFFSET = 92;
+
+/** Shows the store's toast message. An error is at the top, where the keyboard cannot hide it. */
 export function Toast() {
   const dispatch = useAppDispatch();
   const insets = useSafeAreaInsets();
@@ -34,8 +37,9 @@ export function Toast() {
         role="status"
         style={[
           styles.toast,
-          message.isError && styles.error,
-          { top: insets.top + spacing.sm },
+          message.isError
+            ? [styles.error, { top: insets.top + spacing.sm }]
+            : { bottom: insets.bottom + BOTTOM_OFFSET },
         ]}
       >
         <Typography variant="bodyStrong" colour="onPrimary">
