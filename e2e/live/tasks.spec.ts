@@ -1,4 +1,8 @@
-import { requireData, type TestAgency } from '../../dev/testing/TestAgency';
+import {
+  formatTimeFromNow,
+  requireData,
+  type TestAgency,
+} from '../../dev/testing/TestAgency';
 import { expect, test } from '../support/fixtures';
 import { createAgencyTask } from '../support/liveSteps';
 
@@ -28,6 +32,46 @@ test('a task that was completed offline reaches the office after reconnecting', 
   await expect
     .poll(() => listTasks(agency))
     .toMatchObject([{ status: 'done' }]);
+});
+
+test('a caregiver finds a completed task under Done', async ({
+  agency,
+  phone,
+}) => {
+  const task = await createAgencyTask(agency);
+  await requireData(
+    agency.caregiver.api.POST('/tasks/{task_id}/complete', {
+      params: { path: { task_id: task.id } },
+      body: { deviceTime: formatTimeFromNow(0) },
+    }),
+  );
+  await phone.signIn(agency.caregiver, agency);
+  await phone.openTab('MyTasks');
+
+  await phone.selectOption('Done');
+
+  await expect(phone.getByRole('checkbox', task.title)).toBeChecked();
+});
+
+test("Today's overdue count opens only the overdue tasks", async ({
+  agency,
+  phone,
+}) => {
+  await createAgencyTask(agency, {
+    title: 'Due later',
+    dueAt: formatTimeFromNow(60),
+  });
+  await createAgencyTask(agency, {
+    title: 'Due earlier',
+    dueAt: formatTimeFromNow(-60),
+  });
+  await phone.signIn(agency.caregiver, agency);
+
+  await phone.tapCard('Overdue task');
+
+  await expect(phone.getText(/^Due (earlier|later)$/)).toHaveText([
+    'Due earlier',
+  ]);
 });
 
 test('a manager assigns a task about a visit', async ({ agency, phone }) => {

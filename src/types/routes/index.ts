@@ -15,7 +15,7 @@ import type { TimesheetRouteParams } from './timesheet';
 export type CaregiverTabParams = {
   Today: undefined;
   MySchedule: undefined;
-  MyTasks: undefined;
+  MyTasks: TaskRouteParams['TaskList'];
   Hours: undefined;
   Profile: undefined;
 };

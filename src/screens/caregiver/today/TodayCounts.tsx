@@ -3,6 +3,7 @@ import House from 'lucide-react-native/icons/house';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { CountCard, CountGrid } from '../../../components/CountCard';
+import { isTaskOverdue } from '../../../domain/agencyTasks';
 import {
   type DisplayStatus,
   getDisplayStatus,
@@ -28,8 +29,8 @@ export function TodayCounts({
   const { t } = useTranslation('charting');
   const navigation = useNavigation();
   const isManager = useAppSelector(selectIsManager);
-  const overdueCount = useAppSelector(selectAgendaTasks).filter(
-    task => task.status === 'open' && Date.parse(task.dueAt) < nowMs,
+  const overdueCount = useAppSelector(selectAgendaTasks).filter(task =>
+    isTaskOverdue(task, nowMs),
   ).length;
   const remainingCount = visits.filter(visit =>
     REMAINING_STATUSES.includes(getDisplayStatus(visit, nowMs)),
@@ -39,7 +40,10 @@ export function TodayCounts({
     if (isManager) {
       navigation.navigate('TaskList', { filter: 'overdue' });
     } else {
-      navigation.navigate('Tabs', { screen: 'MyTasks' });
+      navigation.navigate('Tabs', {
+        screen: 'MyTasks',
+        params: { filter: 'overdue' },
+      });
     }
   }
 

@@ -1,14 +1,11 @@
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
-import { FilterChips } from '../../../components/FilterChips';
 import { ListScreen } from '../../../components/ListScreen';
 import { PagedList } from '../../../components/PagedList';
 import { useListAgencyTasksInfiniteQuery } from '../../../store/api/agencyTasksApi';
 import type { ScreenProps } from '../../../types/routes';
-import type { TaskFilter } from '../../../types/routes/task';
 import { TaskCard } from './TaskCard';
-
-const FILTERS: TaskFilter[] = ['open', 'overdue', 'done'];
+import { TaskFilterChips } from './TaskFilterChips';
 
 export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>) {
   const { t } = useTranslation('tasks');
@@ -26,11 +23,7 @@ export function TaskListScreen({ navigation, route }: ScreenProps<'TaskList'>) {
       <PagedList
         query={query}
         header={
-          <FilterChips
-            options={FILTERS.map(value => ({
-              value,
-              label: t(`filters.${value}`),
-            }))}
+          <TaskFilterChips
             value={filter}
             onChange={value => navigation.setParams({ filter: value })}
           />

@@ -1,6 +1,7 @@
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import { useTranslation } from 'react-i18next';
 import { StatusChip } from '../../../components/StatusChip';
+import { isTaskOverdue } from '../../../domain/agencyTasks';
 import { useCurrentTime } from '../../../hooks/useCurrentTime';
 import type { AgencyTask } from '../../../types/api';
 
@@ -13,12 +14,12 @@ interface TaskStatusChipProps {
 /** Renders nothing for an open task that is not due yet. */
 export function TaskStatusChip({ task, isPending }: TaskStatusChipProps) {
   const { t } = useTranslation('tasks');
-  const isPastDue = Date.parse(task.dueAt) < useCurrentTime();
+  const isOverdue = isTaskOverdue(task, useCurrentTime());
   if (isPending) {
     return <StatusChip icon={CloudUpload} label={t('status.pending')} />;
   }
   if (task.status === 'done') {
     return <StatusChip tone="success" label={t('status.done')} />;
   }
-  return isPastDue && <StatusChip tone="error" label={t('status.overdue')} />;
+  return isOverdue && <StatusChip tone="error" label={t('status.overdue')} />;
 }
