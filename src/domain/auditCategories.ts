@@ -13,15 +13,15 @@ export const AUDIT_CATEGORIES = [
 
 export type AuditCategory = (typeof AUDIT_CATEGORIES)[number];
 
-/** In the order of the action filter. */
-const CATEGORIES_BY_ACTION: Record<AuditAction, AuditCategory> = {
+/** In the order of the action filter. Null marks an action that is recorded without an organisation. */
+const CATEGORIES_BY_ACTION: Record<AuditAction, AuditCategory | null> = {
   signed_in: 'accounts',
   sign_in_failed: 'accounts',
   sign_in_failures_reported: 'accounts',
   signed_out: 'accounts',
-  session_refreshed: 'accounts',
+  session_refreshed: null,
   session_revoked: 'accounts',
-  registration_requested: 'accounts',
+  registration_requested: null,
   account_registered: 'accounts',
   password_reset_requested: 'accounts',
   password_reset: 'accounts',
@@ -96,5 +96,5 @@ export function getAuditCategory(action: AuditAction): AuditCategory {
 
 export function listAuditActions(category: AuditCategory): AuditAction[] {
   const actions = Object.keys(CATEGORIES_BY_ACTION) as AuditAction[];
-  return actions.filter(action => getAuditCategory(action) === category);
+  return actions.filter(action => CATEGORIES_BY_ACTION[action] === category);
 }
