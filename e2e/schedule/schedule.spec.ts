@@ -32,7 +32,7 @@ test('06:00 on the day that DST starts in New York is stored and shown as 06:00,
     endTime: '08:00',
   });
   await phone.pickDateTime('Date', '2027-03-14');
-  await chooseCaregiver(phone, 'Carla');
+  await chooseCaregiver(phone, 'Carla Jiménez');
 
   // Once the date has passed, the form asks for confirmation.
   phone.acceptNextDialog();
@@ -63,7 +63,7 @@ test('a manager schedules weekly visits and edits this and the following ones', 
   });
   await phone.selectOption('Every week');
   await phone.pickDateTime('Last day', formatDateFromNow(14));
-  await chooseCaregiver(phone, 'Carla');
+  await chooseCaregiver(phone, 'Carla Jiménez');
   await phone.tapButton('Schedule');
 
   await phone.tapButton('Next week');
