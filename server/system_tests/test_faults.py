@@ -2,6 +2,7 @@
 
 import asyncio
 import os
+import shutil
 import signal
 import time
 from uuid import uuid4
@@ -25,6 +26,12 @@ async def installation(work_directory):
         installation = Installation(work_directory / "installation", storage_directory=volume_path)
         async with installation.run_services(), installation.run_server():
             yield installation
+
+
+@pytest.fixture(autouse=True)
+def delete_earlier_photos(installation):
+    """On a fast machine, the photos of several tests would fill the volume."""
+    shutil.rmtree(installation.storage_directory / "photos", ignore_errors=True)
 
 
 async def restart_after_outage(server, signal_number):

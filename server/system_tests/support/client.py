@@ -26,7 +26,7 @@ RETRY_DELAY_SECONDS = 0.2
 @cache
 def build_jpeg():
     output = BytesIO()
-    Image.effect_noise((320, 240), sigma=50).save(output, "JPEG")
+    Image.effect_noise((160, 120), sigma=50).save(output, "JPEG")
     return output.getvalue()
 
 
