@@ -1,4 +1,5 @@
 import { useDateFormat } from '../hooks/useDateFormat';
+import { useServiceName } from '../hooks/useServiceName';
 import type { VisitSummary } from '../types/api';
 import { PersonCard, type PersonCardProps } from './PersonCard';
 import { VisitStatusChip } from './VisitStatusChip';
@@ -13,12 +14,13 @@ interface VisitCardProps extends Pick<
 
 /** By default, `detail` is the caregiver and the service. */
 export function VisitCard({ visit, showsDate, ...cardProps }: VisitCardProps) {
+  const getServiceName = useServiceName();
   const { formatDate, formatTimeRange } = useDateFormat();
   const timeRange = formatTimeRange(visit.scheduledStart, visit.scheduledEnd);
   return (
     <PersonCard
       name={visit.patientName}
-      detail={`${visit.caregiverName} · ${visit.serviceTypeName}`}
+      detail={`${visit.caregiverName} · ${getServiceName(visit.serviceTypeName)}`}
       chip={<VisitStatusChip visit={visit} />}
       time={
         showsDate

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useServiceName } from '../../hooks/useServiceName';
 import type { Schemas } from '../../types/api';
 import { Card } from '../Card';
 import { InfoRow } from '../InfoRow';
@@ -19,6 +20,7 @@ export function AdjustmentList({ adjustments }: { adjustments: Adjustment[] }) {
 
 function AdjustmentCard({ adjustment }: { adjustment: Adjustment }) {
   const { t } = useTranslation('exceptions');
+  const getServiceName = useServiceName();
   const { formatDateTime } = useDateFormat();
   const getReasonName = useReasonName();
   const { previousStart, previousEnd, newStart, newEnd } = adjustment;
@@ -39,8 +41,8 @@ function AdjustmentCard({ adjustment }: { adjustment: Adjustment }) {
       label: t('times.service'),
       isChanged:
         adjustment.previousServiceTypeName !== adjustment.newServiceTypeName,
-      previousValue: adjustment.previousServiceTypeName,
-      value: adjustment.newServiceTypeName,
+      previousValue: getServiceName(adjustment.previousServiceTypeName),
+      value: getServiceName(adjustment.newServiceTypeName),
     },
   ].filter(({ isChanged }) => isChanged);
 

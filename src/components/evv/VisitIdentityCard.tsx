@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { useServiceName } from '../../hooks/useServiceName';
 import type { VisitSummary } from '../../types/api';
 import { Card, Divider } from '../Card';
 import { PersonRow } from '../PersonRow';
@@ -17,11 +18,12 @@ export function VisitIdentityCard({
   showsExceptions,
   children,
 }: VisitIdentityCardProps) {
+  const getServiceName = useServiceName();
   return (
     <Card>
       <PersonRow
         name={visit.patientName}
-        detail={`${visit.caregiverName} · ${visit.serviceTypeName}`}
+        detail={`${visit.caregiverName} · ${getServiceName(visit.serviceTypeName)}`}
         chip={<VisitStatusChip visit={visit} />}
       />
       {showsExceptions && <ExceptionChips exceptions={visit.evvExceptions} />}

@@ -1,5 +1,6 @@
 import type { FieldValues, Path, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useServiceName } from '../../hooks/useServiceName';
 import { useListServiceTypesQuery } from '../../store/api/serviceTypesApi';
 import { FormSelectField } from '../form/FormSelectField';
 import { QueryStatus } from '../QueryView';
@@ -15,12 +16,13 @@ export function FormServiceTypeField<Values extends { serviceTypeId: string }>({
   currentId,
 }: FormServiceTypeFieldProps<Values>) {
   const { t } = useTranslation(['schedule', 'common']);
+  const getServiceName = useServiceName();
   const query = useListServiceTypesQuery();
   const options = (query.currentData?.items ?? [])
     .filter(({ id, isActive }) => isActive || id === currentId)
     .map(({ id, name, procedureCode }) => ({
       value: id,
-      label: name,
+      label: getServiceName(name),
       detail: procedureCode,
     }));
   return (

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { getLocalDate } from '../../domain/time';
 import type { TimesheetVisit, TravelGap } from '../../domain/timesheets';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useServiceName } from '../../hooks/useServiceName';
 import { sizes, spacing, type Tone } from '../../theme/tokens';
 import { Icon, type IconSource } from '../Icon';
 import { StatusChip } from '../StatusChip';
@@ -76,6 +77,7 @@ export function VisitRow({
   onPress,
 }: PressableRowProps & { visit: TimesheetVisit }) {
   const { t } = useTranslation('timesheets');
+  const getServiceName = useServiceName();
   const { formatDateTime, formatTime, formatTimeRange, timeZone } =
     useDateFormat();
   const { actualStart, actualEnd } = visit;
@@ -94,7 +96,7 @@ export function VisitRow({
   return (
     <EntryRow
       icon={House}
-      title={visit.patientName ?? visit.serviceTypeName}
+      title={visit.patientName ?? getServiceName(visit.serviceTypeName)}
       timeText={getTimeText()}
       minutes={actualEnd ? visit.minutes : null}
       onPress={onPress}

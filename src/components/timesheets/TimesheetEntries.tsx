@@ -9,6 +9,7 @@ import {
   type TravelGap,
 } from '../../domain/timesheets';
 import { useDateFormat } from '../../hooks/useDateFormat';
+import { useServiceName } from '../../hooks/useServiceName';
 import { spacing } from '../../theme/tokens';
 import { Card, Divider } from '../Card';
 import { EmptyState } from '../EmptyState';
@@ -28,6 +29,7 @@ export function TimesheetEntries({
   ...actions
 }: EntryActions & { timesheet: Timesheet }) {
   const { t } = useTranslation('timesheets');
+  const getServiceName = useServiceName();
   const { formatDate, timeZone } = useDateFormat();
   const groups = groupEntriesByDate(timesheet, timeZone);
   const adjustedVisits = timesheet.visits.filter(
@@ -54,7 +56,7 @@ export function TimesheetEntries({
           {adjustedVisits.map(visit => (
             <Fragment key={visit.id}>
               <Typography variant="label" colour="secondaryText">
-                {`${formatDate(visit.actualStart)} · ${visit.patientName ?? visit.serviceTypeName}`}
+                {`${formatDate(visit.actualStart)} · ${visit.patientName ?? getServiceName(visit.serviceTypeName)}`}
               </Typography>
               <AdjustmentList adjustments={visit.adjustments} />
             </Fragment>

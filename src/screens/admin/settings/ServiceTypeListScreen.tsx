@@ -6,6 +6,7 @@ import { FormSection } from '../../../components/form/FormSection';
 import { ListRow } from '../../../components/ListRow';
 import { QueryStatus } from '../../../components/QueryView';
 import { Screen } from '../../../components/Screen';
+import { useServiceName } from '../../../hooks/useServiceName';
 import {
   type ServiceType,
   useListServiceTypesQuery,
@@ -14,6 +15,7 @@ import { ServiceTypeSheet } from './ServiceTypeSheet';
 
 export function ServiceTypeListScreen() {
   const { t } = useTranslation('organisation');
+  const getServiceName = useServiceName();
   const query = useListServiceTypesQuery();
   const [sheet, setSheet] = useState<{ serviceType?: ServiceType }>();
   const serviceTypes = query.currentData?.items ?? [];
@@ -55,7 +57,7 @@ export function ServiceTypeListScreen() {
           {items.map(serviceType => (
             <ListRow
               key={serviceType.id}
-              title={serviceType.name}
+              title={getServiceName(serviceType.name)}
               detail={describeBilling(serviceType)}
               onPress={() => setSheet({ serviceType })}
             />

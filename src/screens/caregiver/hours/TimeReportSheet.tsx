@@ -10,6 +10,7 @@ import {
   type TimesheetVisit,
 } from '../../../domain/timesheets';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useServiceName } from '../../../hooks/useServiceName';
 import { useAppDispatch } from '../../../store/hooks';
 import { enqueueTimeReport } from '../../../store/sync/timeReports';
 import { showToast } from '../../../store/toastSlice';
@@ -36,6 +37,7 @@ export function TimeReportSheet({
   onClose,
 }: TimeReportSheetProps) {
   const { t } = useTranslation('timesheets');
+  const getServiceName = useServiceName();
   const dispatch = useAppDispatch();
   const { formatCalendarDate, formatDateTime, timeZone } = useDateFormat();
   const form = useForm<TimeReportValues>({
@@ -48,7 +50,7 @@ export function TimeReportSheet({
   const selectedVisitId = useWatch({ control: form.control, name: 'visitId' });
   const visitOptions = visits.map(visit => ({
     value: visit.id,
-    label: `${formatDateTime(visit.actualStart)} · ${visit.patientName ?? visit.serviceTypeName}`,
+    label: `${formatDateTime(visit.actualStart)} · ${visit.patientName ?? getServiceName(visit.serviceTypeName)}`,
   }));
 
   async function saveReport({

@@ -24,6 +24,7 @@ import {
 } from '../../../domain/schedule';
 import { getLocalDate } from '../../../domain/time';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useServiceName } from '../../../hooks/useServiceName';
 import { useWeekDates } from '../../../hooks/useWeekDates';
 import { useListVisitsInfiniteQuery } from '../../../store/api/visitsApi';
 import { useAppDispatch, useAppSelector } from '../../../store/hooks';
@@ -59,6 +60,7 @@ function useWeekVisitsQuery(localDate: string, timeZone: string) {
 
 export function MyScheduleScreen() {
   const { t } = useTranslation(['schedule', 'charting']);
+  const getServiceName = useServiceName();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { formatCalendarDate, timeZone } = useDateFormat();
@@ -96,7 +98,7 @@ export function MyScheduleScreen() {
         <VisitCard
           key={visit.id}
           visit={visit}
-          detail={visit.serviceTypeName}
+          detail={getServiceName(visit.serviceTypeName)}
           flags={
             visit.actualStart && sources.cachedVisits.includes(visit)
               ? [<VisitSyncChip key="sync" visitId={visit.id} />]

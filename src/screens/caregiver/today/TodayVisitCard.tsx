@@ -7,6 +7,7 @@ import { VisitCard } from '../../../components/VisitCard';
 import { isVisitUnstarted } from '../../../domain/chartRules';
 import { getLocalDate } from '../../../domain/time';
 import { useCurrentDate } from '../../../hooks/useCurrentDate';
+import { useServiceName } from '../../../hooks/useServiceName';
 import { useAppSelector } from '../../../store/hooks';
 import { selectTimeZone } from '../../../store/session/sessionSlice';
 import { selectAgendaPatient } from '../../../store/sync/agendaSelectors';
@@ -23,6 +24,7 @@ function TodayVisitCardContent({
   onOpen(visitId: string): void;
 }) {
   const { t } = useTranslation('charting');
+  const getServiceName = useServiceName();
   const timeZone = useAppSelector(selectTimeZone);
   const today = useCurrentDate();
   const address = useAppSelector(
@@ -36,7 +38,7 @@ function TodayVisitCardContent({
   return (
     <VisitCard
       visit={visit}
-      detail={address ?? visit.serviceTypeName}
+      detail={address ?? getServiceName(visit.serviceTypeName)}
       showsDate={getLocalDate(visit.scheduledStart, timeZone) !== today}
       flags={
         isUnstarted || status === 'returned'

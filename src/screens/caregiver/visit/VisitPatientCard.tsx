@@ -11,6 +11,7 @@ import { PersonRow } from '../../../components/PersonRow';
 import { VisitSyncChip } from '../../../components/sync/VisitSyncChip';
 import { VisitStatusChip } from '../../../components/VisitStatusChip';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useServiceName } from '../../../hooks/useServiceName';
 import { useAppSelector } from '../../../store/hooks';
 import { selectUser } from '../../../store/session/sessionSlice';
 import { AllergyNotice } from './AllergyNotice';
@@ -20,6 +21,7 @@ import type { VisitProps } from './types';
 /** Who the visit is for, when and where. */
 export function VisitPatientCard({ visit, patient }: VisitProps) {
   const { t } = useTranslation(['charting', 'common']);
+  const getServiceName = useServiceName();
   const navigation = useNavigation();
   const { formatDate, formatTimeRange } = useDateFormat();
   const uid = useAppSelector(selectUser)?.uid;
@@ -28,7 +30,7 @@ export function VisitPatientCard({ visit, patient }: VisitProps) {
     <Card>
       <PersonRow
         name={visit.patientName}
-        detail={visit.serviceTypeName}
+        detail={getServiceName(visit.serviceTypeName)}
         chip={<VisitStatusChip visit={visit} />}
       />
       {visit.status !== 'returned' && <VisitSyncChip visitId={visit.id} />}

@@ -10,6 +10,7 @@ import { Section } from '../../../components/Section';
 import { Typography } from '../../../components/Typography';
 import { VisitStatusChip } from '../../../components/VisitStatusChip';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useServiceName } from '../../../hooks/useServiceName';
 import {
   useListVisitsInfiniteQuery,
   type VisitFilter,
@@ -27,13 +28,14 @@ const PAST_VISIT_FILTER: VisitFilter = {
 
 function PastVisitCard({ visit }: { visit: VisitSummary }) {
   const { t } = useTranslation('patients');
+  const getServiceName = useServiceName();
   const navigation = useNavigation();
   const isManager = useAppSelector(selectIsManager);
   const { formatFullDateTime } = useDateFormat();
   return (
     <PersonCard
       name={visit.caregiverName}
-      detail={visit.serviceTypeName}
+      detail={getServiceName(visit.serviceTypeName)}
       chip={<VisitStatusChip visit={visit} />}
       time={formatFullDateTime(visit.scheduledStart)}
       actionLabel={t('visits.open')}

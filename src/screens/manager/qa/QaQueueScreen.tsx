@@ -11,6 +11,7 @@ import { StatusChip } from '../../../components/StatusChip';
 import { VisitCard } from '../../../components/VisitCard';
 import { listOpenExceptions } from '../../../domain/exceptionActions';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useServiceName } from '../../../hooks/useServiceName';
 import {
   type QaQueueItem,
   useListQaQueueInfiniteQuery,
@@ -100,13 +101,14 @@ function QaQueueCard({
   onPress(): void;
 }) {
   const { t } = useTranslation(['qa', 'common']);
+  const getServiceName = useServiceName();
   const { formatDateTime } = useDateFormat();
   const isOwnChart = useAppSelector(selectUser)?.uid === item.caregiverUid;
   const openExceptions = listOpenExceptions(item);
   return (
     <PersonCard
       name={item.patientName}
-      detail={`${item.caregiverName} · ${item.serviceTypeName}`}
+      detail={`${item.caregiverName} · ${getServiceName(item.serviceTypeName)}`}
       flags={[
         ...item.urgentNoteTypes.map(type => (
           <StatusChip

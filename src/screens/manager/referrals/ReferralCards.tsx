@@ -7,11 +7,13 @@ import { Card } from '../../../components/Card';
 import { InfoRow } from '../../../components/InfoRow';
 import { IdentityCard } from '../../../components/patients/IdentityCard';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useServiceName } from '../../../hooks/useServiceName';
 import type { Referral } from '../../../store/api/referralsApi';
 import { ReferralStatusChip } from './ReferralStatusChip';
 
 export function ReferralCards({ referral }: { referral: Referral }) {
   const { t } = useTranslation('referrals');
+  const getServiceName = useServiceName();
   const { formatDateTime } = useDateFormat();
   return (
     <>
@@ -24,7 +26,8 @@ export function ReferralCards({ referral }: { referral: Referral }) {
           icon={ClipboardList}
           label={t('fields.services')}
           value={
-            referral.servicesRequested.join(', ') || t('fields.noServices')
+            referral.servicesRequested.map(getServiceName).join(', ') ||
+            t('fields.noServices')
           }
         />
         <InfoRow

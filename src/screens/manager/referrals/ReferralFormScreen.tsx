@@ -23,6 +23,7 @@ import {
 } from '../../../domain/patientForm';
 import { useFormSubmit } from '../../../hooks/useFormSubmit';
 import { useInvalidFieldMessage } from '../../../hooks/useInvalidFieldMessage';
+import { useServiceName } from '../../../hooks/useServiceName';
 import { useUnsavedChangesGuard } from '../../../hooks/useUnsavedChangesGuard';
 import { useWriteFeedback } from '../../../hooks/useWriteFeedback';
 import { useCreateReferralMutation } from '../../../store/api/referralsApi';
@@ -119,6 +120,7 @@ function RequestedServiceFields({
   form: UseFormReturn<ReferralFormValues>;
 }) {
   const { t } = useTranslation('referrals');
+  const getServiceName = useServiceName();
   const { field } = useController({
     control: form.control,
     name: 'serviceNames',
@@ -136,7 +138,7 @@ function RequestedServiceFields({
               <Pill
                 key={id}
                 role="checkbox"
-                label={name}
+                label={getServiceName(name)}
                 isSelected={field.value.includes(name)}
                 onPress={() => field.onChange(toggleItem(field.value, name))}
               />

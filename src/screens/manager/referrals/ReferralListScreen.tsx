@@ -9,6 +9,7 @@ import { PillRow } from '../../../components/PillRow';
 import { SearchField } from '../../../components/SearchField';
 import { useDateFormat } from '../../../hooks/useDateFormat';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useServiceName } from '../../../hooks/useServiceName';
 import { useSearchReferralsInfiniteQuery } from '../../../store/api/referralsApi';
 import type { ScreenProps } from '../../../types/routes';
 import { ReferralStatusChip } from './ReferralStatusChip';
@@ -19,6 +20,7 @@ export function ReferralListScreen({
   navigation,
 }: ScreenProps<'ReferralList'>) {
   const { t } = useTranslation('referrals');
+  const getServiceName = useServiceName();
   const { formatDateTime } = useDateFormat();
   const [status, setStatus] = useState<(typeof STATUS_FILTERS)[number]>('new');
   const [searchText, setSearchText] = useState('');
@@ -63,9 +65,10 @@ export function ReferralListScreen({
         renderItem={referral => (
           <PersonCard
             name={referral.patientName}
-            detail={[referral.source, ...referral.servicesRequested].join(
-              ' · ',
-            )}
+            detail={[
+              referral.source,
+              ...referral.servicesRequested.map(getServiceName),
+            ].join(' · ')}
             chip={<ReferralStatusChip status={referral.status} />}
             time={formatDateTime(referral.receivedAt)}
             actionLabel={t(

@@ -17,6 +17,7 @@ import { Screen } from '../../../components/Screen';
 import { Section } from '../../../components/Section';
 import { VisitStatusChip } from '../../../components/VisitStatusChip';
 import { useDateFormat } from '../../../hooks/useDateFormat';
+import { useServiceName } from '../../../hooks/useServiceName';
 import { useGetVisitSeriesQuery } from '../../../store/api/scheduleApi';
 import { useGetVisitQuery } from '../../../store/api/visitsApi';
 import type { Visit } from '../../../types/api';
@@ -26,6 +27,7 @@ import { VisitActionBar, VisitActionList } from './VisitActions';
 
 export function VisitOverviewScreen({ route }: ScreenProps<'VisitOverview'>) {
   const { t } = useTranslation('schedule');
+  const getServiceName = useServiceName();
   const { formatDateTime } = useDateFormat();
   const getCancelReasonText = useCancelReasonText();
   const query = useGetVisitQuery(route.params.visitId);
@@ -46,7 +48,7 @@ export function VisitOverviewScreen({ route }: ScreenProps<'VisitOverview'>) {
             <Card>
               <PersonRow
                 name={visit.patientName}
-                detail={visit.serviceTypeName}
+                detail={getServiceName(visit.serviceTypeName)}
                 chip={<VisitStatusChip visit={visit} />}
               />
               <ExceptionChips exceptions={visit.evvExceptions} />
