@@ -49,7 +49,7 @@ export async function fillVisitDetails(
     await phone.page.getByRole('dialog').getByText(details.patientName).click();
   }
   await openPicker(phone, 'schedule:fields.service');
-  await phone.selectOption('Personal care');
+  await phone.selectOption(phone.t('serviceNames.Personal care'));
   await phone.pickDateTime(
     phone.t('schedule:fields.startTime'),
     details.startTime,
